@@ -1,0 +1,7 @@
+export { allAirports, findAirport, type Airport } from './catalog';
+export { findCity } from './cities';
+export { AIRPORT_CREDITS } from './credits';
+export { foldText } from './fold';
+export { distanceKm, withNearby } from './nearby';
+export { placeName, placeTag, searchPlaces, type Place } from './places';
+export { searchAirports } from './search';
