@@ -18,7 +18,7 @@ function withoutGenericWords(name: string): string {
     .replace(/\(.*?\)/g, ' ')
     .replace(/[’‘]/g, "'")
     .replace(GENERIC_WORDS, ' ')
-    .replace(/\s+-\s*|\s*-\s+|[–—/,]/g, ' ')
+    .replace(/\s+-\s*|\s*-\s+|[–—/,"]/g, ' ')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(GENERIC_ENDING, '')

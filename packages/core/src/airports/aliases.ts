@@ -119,4 +119,11 @@ export const CITY_ALIASES: Readonly<Record<string, string>> = {
   SCL: 'Santiago de Chile',
   CUZ: 'Cuzco',
   VVI: 'Santa Cruz de la Sierra',
+  SNA: 'Orange County',
+  RDU: 'Raleigh-Durham',
+  PBI: 'Palm Beach',
+  EMA: 'East Midlands',
+  MJT: 'Lesbos',
+  GCM: 'Cayman',
+  MPH: 'Boracay',
 };

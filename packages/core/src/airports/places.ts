@@ -1,7 +1,7 @@
 import { findAirport, findAirports, type Airport } from './catalog';
 import { airportsOfCityName, cityOf, metroOf, type City } from './cities';
 import { regionOf } from './regions';
-import { searchAirports } from './search';
+import { search } from './search';
 
 /** A row of the airport picker: one airport, or all those of a city. */
 export interface Place {
@@ -29,8 +29,7 @@ function cityPlace({ codes, name, country }: City): Place {
 
 /** The results of `searchAirports`, led by an "all airports" row when the query means such a city. */
 export function searchPlaces(query: string): Place[] {
-  const airports = searchAirports(query);
-  const city = airports[0] && cityOf(airports[0]);
+  const { airports, city } = search(query);
   const places = airports.map(airportPlace);
   return city && city.codes.length > 1 ? [cityPlace(city), ...places] : places;
 }

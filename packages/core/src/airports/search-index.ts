@@ -1,13 +1,15 @@
-import { airportKeywords, allAirports, type Airport } from './catalog';
+import { airportKeywords, allAirports, findAirport, type Airport } from './catalog';
 import { metroOf, otherCityNames } from './cities';
 import { foldText, nameKey } from './fold';
 import { lazy } from './lazy';
+import { RANK } from './packed';
+import type { Query } from './query';
 import { COUNTRY_ALIASES, regionOf } from './regions';
 
 /** An airport's folded text. Every `…Words` field has a space before and after each word. */
 export interface Entry {
   airport: Airport;
-  /** Keys of the city's name and of its other names. */
+  /** Keys of the city's name, then of its other names and its city code. */
   cityKeys: string[];
   cityWords: string;
   nameKey: string;
@@ -17,47 +19,83 @@ export interface Entry {
   areaWords: string;
 }
 
-const padded = (words: readonly string[]) => ` ${words.join(' ')} `;
+/** A short query matches thousands of airports, and only the best known of them could be listed. */
+const MAX_CANDIDATES = 80;
+
+function cityNames({ code, city }: Airport): string[] {
+  const metro = metroOf(code);
+  return [city, ...otherCityNames(code), ...(metro ? [metro.code] : [])];
+}
 
 function countryNames({ country, country_code }: Airport): string[] {
   return [country, ...(COUNTRY_ALIASES[country_code]?.split(', ') ?? [])];
 }
 
-function regionNames(code: string): string[] {
+function regionNames({ code }: Airport): string[] {
   const region = regionOf(code);
   return region ? [region.name, region.abbreviation] : [];
 }
 
-const foldedCountries = new Map<string, string>();
-
-function foldedCountry(airport: Airport): string {
-  let folded = foldedCountries.get(airport.country_code);
-  if (!folded)
-    foldedCountries.set(airport.country_code, (folded = foldText(countryNames(airport).join(' '))));
-  return folded;
+function aliasWords(airport: Airport): string {
+  const names = cityNames(airport).slice(1).concat(regionNames(airport));
+  // Busy cities are also typed as one word: "newyork", "hongkong".
+  if (airport.rank >= RANK.busy && airport.city.includes(' ')) names.push(airport.city.replace(/ /g, ''));
+  return names.length > 0 ? foldText(names.join(' ')) : '';
 }
 
-/** All the words that find each airport, in the order of `allAirports`. */
-export const searchLines = lazy(() => {
+/**
+ * One line of words an airport, best known first, all in one string: the engine's own `indexOf` scans it
+ * faster than JavaScript without a JIT could build or walk a word index.
+ */
+const searchText = lazy(() => {
   const keywords = airportKeywords();
-  return allAirports().map((airport, row) => {
-    const { code, name, city } = airport;
-    const extras = airport.scheduled
-      ? [...otherCityNames(code), ...regionNames(code), metroOf(code)?.code ?? ''].join(' ')
-      : '';
-    const own = foldText(`${code} ${name === city ? city : `${city} ${name}`} ${extras}`.trimEnd());
-    return ` ${own} ${keywords[row]} ${foldedCountry(airport)} `;
+  const countries = new Map<string, string>();
+  const lines = allAirports().map((airport, row) => {
+    let country = countries.get(airport.country_code);
+    if (!country) countries.set(airport.country_code, (country = foldText(countryNames(airport).join(' '))));
+    const { code, city, name } = airport;
+    const own = foldText(name === city ? `${code} ${city}` : `${code} ${city} ${name}`);
+    return ` ${own} ${keywords[row]} ${airport.scheduled ? aliasWords(airport) : ''} ${country} `;
   });
+  return `\n${lines.join('\n')}\n`;
 });
 
-const entries = new Map<Airport, Entry>();
+function airportOfLine(line: string): Airport {
+  return findAirport(line.slice(1, 4).toUpperCase())!;
+}
+
+/** The best-known airports whose line holds `needle` and passes `accepts`. */
+function scan(needle: string, accepts: (line: string) => boolean): Airport[] {
+  const text = searchText();
+  const found: Airport[] = [];
+  let at = text.indexOf(needle);
+  while (at >= 0 && found.length < MAX_CANDIDATES) {
+    const end = text.indexOf('\n', at);
+    const line = text.slice(text.lastIndexOf('\n', at) + 1, end);
+    if (accepts(line)) found.push(airportOfLine(line));
+    at = text.indexOf(needle, end);
+  }
+  return found;
+}
+
+/** Airports with a word that starts with each word of the query. May hold an airport twice. */
+export function candidatesFor({ wordStarts }: Query): Airport[] {
+  const longest = wordStarts.reduce((a, b) => (b.length > a.length ? b : a));
+  const hasAllWords = (line: string) => wordStarts.every((word) => line.includes(word));
+  const found = scan(longest, hasAllWords);
+  // A small town with exactly this name must not be crowded out by larger ones that start with it.
+  return found.length < MAX_CANDIDATES ? found : [...found, ...scan(`${longest} `, hasAllWords)];
+}
+
+const padded = (words: readonly string[]) => ` ${words.join(' ')} `;
+const entries = lazy(() => new Map<Airport, Entry>());
 
 /** Built on demand, since a query scores only a few airports. */
 export function entryOf(airport: Airport): Entry {
-  let entry = entries.get(airport);
+  let entry = entries().get(airport);
   if (!entry) {
-    const cities = [airport.city, ...otherCityNames(airport.code)].map(foldText);
-    const areas = [...countryNames(airport), ...regionNames(airport.code)].map(foldText);
+    const cities = cityNames(airport).map(foldText);
+    const areas = [...countryNames(airport), ...regionNames(airport)].map(foldText);
     const name = foldText(airport.name);
     entry = {
       airport,
@@ -68,7 +106,7 @@ export function entryOf(airport: Airport): Entry {
       areaKeys: areas.map(nameKey),
       areaWords: padded(areas),
     };
-    entries.set(airport, entry);
+    entries().set(airport, entry);
   }
   return entry;
 }
