@@ -1,0 +1,5 @@
+export * from './dropMessage';
+export * from './edit';
+export * from './judge';
+export * from './schemas';
+export * from './status';

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { CURRENCIES, fitsDecimals, formatAmount, MAX_BUDGET } from '../money';
+import { tripProblems, tripRequestSchema, tripSchema, type DepartureRange, type Problem } from '../trips';
+
+export const budgetSchema = z
+  .number('The budget must be a number.')
+  .positive('The budget must be more than 0.')
+  .max(MAX_BUDGET, `The budget is at most ${formatAmount(MAX_BUDGET, 'EUR')}.`);
+
+export const alertFieldsSchema = tripSchema.extend({ max_price: budgetSchema });
+export type AlertFields = z.output<typeof alertFieldsSchema>;
+
+const createdViaSchema = z.enum(['form', 'copilot']);
+export type CreatedVia = z.output<typeof createdViaSchema>;
+const chosenStatusSchema = z.enum(['active', 'paused']);
+
+export const newAlertSchema = tripRequestSchema.extend({
+  max_price: budgetSchema,
+  id: z.uuid('The id must be a UUID.').toLowerCase().optional(),
+  created_via: createdViaSchema.default('form'),
+  status: chosenStatusSchema.default('active'),
+});
+export type NewAlert = z.input<typeof newAlertSchema>;
+
+export const alertChangeSchema = alertFieldsSchema
+  .extend({ created_via: createdViaSchema, status: chosenStatusSchema, last_notified_price: z.null() })
+  .partial();
+export type AlertChange = z.output<typeof alertChangeSchema>;
+
+export function alertProblems(fields: AlertFields, now: number, saved?: DepartureRange): Problem[] {
+  const problems = tripProblems(fields, now, saved);
+  if (fitsDecimals(fields.max_price, fields.currency)) return problems;
+  const message = `${fields.currency} has ${CURRENCIES[fields.currency].decimals || 'no'} decimals.`;
+  return [...problems, { field: 'max_price', message }];
+}

@@ -1,0 +1,52 @@
+import { CURRENCIES, isCurrency, type Currency } from './currencies';
+
+export const MAX_BUDGET = 1_000_000_000;
+
+/** Whole minor units, rounded half up. Moves the decimal point in the text, since 1.005 * 100 is not 100.5. */
+export function toMinor(amount: number, currency: Currency): number {
+  const [digits, exponent] = amount.toExponential().split('e');
+  return Math.round(Number(`${digits}e${Number(exponent) + CURRENCIES[currency].decimals}`));
+}
+
+export const toMajor = (minor: number, currency: Currency): number =>
+  minor / 10 ** CURRENCIES[currency].decimals;
+
+export const fitsDecimals = (amount: number, currency: Currency): boolean =>
+  toMajor(toMinor(amount, currency), currency) === amount;
+
+export const subtractAmounts = (from: number, amount: number, currency: Currency): number =>
+  toMajor(toMinor(from, currency) - toMinor(amount, currency), currency);
+
+export const perPerson = (total: number, passengers: number, currency: Currency): number =>
+  toMajor(Math.round(toMinor(total, currency) / passengers), currency);
+
+function toFraction(value: number): [numerator: bigint, denominator: bigint] {
+  const [mantissa = '', exponent] = value.toExponential().split('e');
+  const digits = mantissa.replace('.', '');
+  const shift = Number(exponent) - (digits.length - 1);
+  return shift >= 0 ? [BigInt(digits) * 10n ** BigInt(shift), 1n] : [BigInt(digits), 10n ** BigInt(-shift)];
+}
+
+/** `amount` in minor units of `target`, rounded half up. Both rates are units for one of the same base. */
+export function convertToMinor(amount: number, sourceRate: number, targetRate: number, target: Currency) {
+  const [amountTop, amountBottom] = toFraction(amount);
+  const [sourceTop, sourceBottom] = toFraction(sourceRate);
+  const [targetTop, targetBottom] = toFraction(targetRate);
+  const top = amountTop * targetTop * sourceBottom * 10n ** BigInt(CURRENCIES[target].decimals);
+  const bottom = amountBottom * targetBottom * sourceTop;
+  return Number((2n * top + bottom) / (2n * bottom));
+}
+
+/** "1,200" or "79.90": decimals only when they are not zero. A source may quote a currency we do not list. */
+export function formatAmount(amount: number, currency: string): string {
+  const decimals = isCurrency(currency) ? CURRENCIES[currency].decimals : 2;
+  const [whole = '', fraction = ''] = amount.toFixed(decimals).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
+  return Number(fraction) > 0 ? `${grouped}.${fraction}` : grouped;
+}
+
+export function formatMoney(amount: number, currency: string, approx = false): string {
+  const symbol = isCurrency(currency) ? CURRENCIES[currency].symbol : currency;
+  const gap = /[A-Z]$/.test(symbol) ? '\u00a0' : '';
+  return `${approx ? 'approx. ' : ''}${symbol}${gap}${formatAmount(amount, currency)}`;
+}

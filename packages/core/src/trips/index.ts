@@ -1,0 +1,5 @@
+export * from './fit';
+export * from './problems';
+export * from './schemas';
+export * from './today';
+export * from './wording';
