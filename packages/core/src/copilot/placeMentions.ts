@@ -1,0 +1,141 @@
+import { findCity, foldText } from '../airports';
+import {
+  airportOfCity,
+  busyAirportNamed,
+  isArea,
+  isWellKnown,
+  placeInArea,
+  placeOfShortWord,
+  type NamedPlace,
+} from './placeNames';
+import { wordSet, type Sentence, type Stretch } from './sentence';
+import { AMBIGUOUS_NAMES, isEverydayWord, isJoiningWord, NAME_PREFIXES } from './vocabulary';
+
+export interface PlaceMention extends Stretch {
+  /** Missing for a name that no known place has. */
+  place?: NamedPlace;
+  /** Whether the name alone shows that a place is meant. If not, its position has to. */
+  isSure: boolean;
+}
+
+const LONGEST_NAME = 6;
+const LONGEST_QUALIFIER = 4;
+const LONGEST_UNKNOWN_NAME = 4;
+const AIRPORT_WORDS = wordSet('airport airports international intl');
+const NAME_PARTICLES = wordSet('of the');
+
+const isName = (word: string) => /^[^\d#,/<]/.test(word);
+
+/** The words from `start` on, longest run first, with hyphens left out. */
+function runsFrom(sentence: Sentence, start: number, longest: number): { words: string; end: number }[] {
+  const runs: { words: string; end: number }[] = [];
+  let words = '';
+  for (let at = start; at < start + longest && isName(sentence.word(at)); at++) {
+    if (sentence.word(at) === '-') {
+      if (at === start) break;
+      continue;
+    }
+    words = words ? `${words} ${sentence.word(at)}` : sentence.word(at);
+    runs.unshift({ words, end: at + 1 });
+  }
+  return runs;
+}
+
+function standsOut(sentence: Sentence, at: number): boolean {
+  return sentence.hasLowerCase && /^[A-Z]{2,3}$/.test(sentence.tokens[at]?.typed ?? '');
+}
+
+function oneWordAt(sentence: Sentence, start: number): PlaceMention | undefined {
+  const word = sentence.word(start);
+  const inCapitals = standsOut(sentence, start);
+  const isEveryday = isEverydayWord(word);
+  if (isEveryday && !(inCapitals && word.length === 3)) return undefined;
+  const place =
+    word.length === 3 ? placeOfShortWord(word, inCapitals) : (findCity(word) ?? busyAirportNamed(word));
+  if (!place) return undefined;
+  const isPlainName = word.length > 3 ? !AMBIGUOUS_NAMES.has(word) : inCapitals || word === 'nyc';
+  return { start, end: start + 1, place, isSure: isWellKnown(place) && isPlainName && !isEveryday };
+}
+
+function nameAt(sentence: Sentence, start: number): PlaceMention | undefined {
+  if (isJoiningWord(sentence.word(start))) return oneWordAt(sentence, start);
+  for (const { words, end } of runsFrom(sentence, start, LONGEST_NAME)) {
+    if (end === start + 1) break;
+    const place = findCity(words) ?? busyAirportNamed(words);
+    // Look-ups ignore spaces, so "a man" or "can a" could spell some town.
+    const isByChance = () => words.split(' ').every(isEverydayWord) && foldText(place?.name ?? '') !== words;
+    if (place && !isByChance()) return { start, end, place, isSure: true };
+  }
+  return oneWordAt(sentence, start);
+}
+
+/** "London Gatwick", "New York JFK", and the other way round. */
+function withAirport(sentence: Sentence, mention: PlaceMention, place: NamedPlace): PlaceMention {
+  const isHyphenated = sentence.word(mention.end) === '-' && sentence.tokens[mention.end]?.attached;
+  const start = mention.end + Number(isHyphenated || sentence.word(mention.end) === ',');
+  for (const { words, end } of runsFrom(sentence, start, LONGEST_QUALIFIER)) {
+    const isCityBreak = words === 'city' && !isJoiningWord(sentence.word(end));
+    if (isCityBreak || (words !== 'city' && isEverydayWord(words))) continue;
+    const airport = airportOfCity(place, words);
+    if (airport) return { ...mention, end, place: airport, isSure: true };
+    const isOwnCity = place.codes.length === 1 && findCity(words)?.codes.includes(place.codes[0]!);
+    if (isOwnCity) return { ...mention, end, isSure: true };
+  }
+  return mention;
+}
+
+/** "Valencia, Venezuela" and "Portland Maine". "Paris, Texas" is no known place, and must not be France's. */
+function withArea(sentence: Sentence, mention: PlaceMention, place: NamedPlace): PlaceMention {
+  const link = sentence.word(mention.end);
+  const start = mention.end + Number(link === ',' || link === 'in');
+  const mayBeState = standsOut(sentence, start) || (link === ',' && isJoiningWord(sentence.word(start + 1)));
+  if (isJoiningWord(sentence.word(start)) && !standsOut(sentence, start)) return mention;
+  for (const { words, end } of runsFrom(sentence, start, LONGEST_QUALIFIER)) {
+    if ((isEverydayWord(words) && !mayBeState) || !isArea(words)) continue;
+    const there = placeInArea(place, words);
+    if (there) return { ...mention, end, place: there, isSure: true };
+    const isOneName =
+      link === ',' || /^(?:to|from)$/.test(sentence.word(mention.start - 1)) || sentence.word(end) === 'to';
+    if (isOneName && words.length > 2 && !findCity(words))
+      return { start: mention.start, end, isSure: false };
+  }
+  return mention;
+}
+
+function knownPlaceAt(sentence: Sentence, start: number): PlaceMention | undefined {
+  const named = nameAt(sentence, start);
+  if (!named?.place) return undefined;
+  const exact = withAirport(sentence, named, named.place);
+  const mention = withArea(sentence, exact, exact.place ?? named.place);
+  let { end } = mention;
+  while (AIRPORT_WORDS.has(sentence.word(end))) end++;
+  return { ...mention, end };
+}
+
+/** A run of words that are not everyday ones, up to the next sure place. */
+function unknownNameAt(sentence: Sentence, start: number): PlaceMention | undefined {
+  const hasPrefix = NAME_PREFIXES.has(sentence.word(start)) && !isEverydayWord(sentence.word(start + 1));
+  if (isEverydayWord(sentence.word(start)) && !hasPrefix) return undefined;
+  let end = start + (hasPrefix ? 2 : 1);
+  while (end < start + LONGEST_UNKNOWN_NAME) {
+    const next = end + Number(NAME_PARTICLES.has(sentence.word(end)));
+    if (isEverydayWord(sentence.word(next)) || nameAt(sentence, next)?.isSure) break;
+    end = next + 1;
+  }
+  return { start, end, isSure: false };
+}
+
+/** Everything that could be a place, known or not, from left to right. */
+export function findPlaces(sentence: Sentence): PlaceMention[] {
+  const mentions: PlaceMention[] = [];
+  for (let at = 0; at < sentence.length;) {
+    const known = knownPlaceAt(sentence, at);
+    const next = known && !known.isSure ? sentence.word(known.end) : '';
+    // The "San" of "San Narnia" is not San Diego's code.
+    const startsLongerName = !isEverydayWord(next) && !nameAt(sentence, known!.end);
+    const mention = known && !startsLongerName ? known : unknownNameAt(sentence, at);
+    if (mention) mentions.push(mention);
+    at = mention?.end ?? at + 1;
+  }
+  return mentions;
+}

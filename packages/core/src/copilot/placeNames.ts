@@ -1,0 +1,94 @@
+import { allAirports, findAirport, findCity, foldText, type Airport } from '../airports';
+import { scheduledAirports } from '../airports/catalog';
+import { cityOf } from '../airports/cities';
+import { lazy } from '../airports/lazy';
+import { RANK } from '../airports/packed';
+import { COUNTRY_ALIASES, regionOf } from '../airports/regions';
+
+export interface NamedPlace {
+  name: string;
+  codes: string[];
+  rank: number;
+}
+
+const MORE_COUNTRY_NAMES: Readonly<Record<string, string>> = {
+  GB: 'England, Scotland, Wales, Northern Ireland',
+  US: 'America',
+};
+
+export const airportPlace = ({ name, code, rank }: Airport): NamedPlace => ({ name, codes: [code], rank });
+
+export const isWellKnown = ({ rank }: NamedPlace): boolean => rank >= RANK.busy;
+
+/** The words of an airport's name that are not its city's: "heathrow", "charles de gaulle". */
+function ownName({ name, city }: Airport): string {
+  return name === city ? '' : foldText(name.replace(city, ''));
+}
+
+const busyAirportsByOwnName = lazy(() => {
+  const byName = new Map<string, Airport>();
+  for (const airport of allAirports()) {
+    if (airport.rank < RANK.busy) break;
+    const name = ownName(airport);
+    if (name && !byName.has(name)) byName.set(name, airport);
+  }
+  return byName;
+});
+
+export function busyAirportNamed(words: string): NamedPlace | undefined {
+  const airport = busyAirportsByOwnName().get(words);
+  return airport && airportPlace(airport);
+}
+
+/** One of the city's airports, by its code or by words of its name: "Gatwick" after "London". */
+export function airportOfCity(city: NamedPlace, words: string): NamedPlace | undefined {
+  const airport = city.codes
+    .flatMap((code) => findAirport(code) ?? [])
+    .find((one) => one.code.toLowerCase() === words || ` ${ownName(one)} `.includes(` ${words} `));
+  return airport && airportPlace(airport);
+}
+
+/** The scheduled airports of each country and state, under each of its folded names. */
+const airportsByArea = lazy(() => {
+  const byLabel = new Map<string, Airport[]>();
+  const file = (label: string, airport: Airport) => {
+    const known = byLabel.get(label);
+    if (known) known.push(airport);
+    else byLabel.set(label, [airport]);
+  };
+  for (const airport of scheduledAirports()) {
+    file(airport.country, airport);
+    const region = regionOf(airport.code);
+    if (region) file(`${region.name}, ${region.abbreviation}`, airport);
+  }
+  const byName = new Map<string, Airport[]>();
+  for (const [label, airports] of byLabel) {
+    const { country, country_code } = airports[0]!;
+    const aliases =
+      label === country ? [COUNTRY_ALIASES[country_code], MORE_COUNTRY_NAMES[country_code]] : [];
+    for (const name of [label, ...aliases].flatMap((names) => names?.split(', ') ?? []).map(foldText)) {
+      byName.set(name, airports.concat(byName.get(name) ?? []));
+    }
+  }
+  return byName;
+});
+
+export const isArea = (words: string): boolean => airportsByArea().has(words);
+
+/** The place itself if it lies in that country or state, else its namesake there. */
+export function placeInArea(place: NamedPlace, area: string): NamedPlace | undefined {
+  const airports = airportsByArea().get(area) ?? [];
+  if (airports.some(({ code }) => place.codes.includes(code))) return place;
+  const name = foldText(place.name);
+  const namesake = airports.find(({ city }) => city.length === place.name.length && foldText(city) === name);
+  return namesake && cityOf(namesake);
+}
+
+/** A three-letter word is a city's name ("Goa") before it is a code, unless it stands out in capitals. */
+export function placeOfShortWord(word: string, standsOut: boolean): NamedPlace | undefined {
+  const city = findCity(word);
+  const airport = findAirport(word.toUpperCase());
+  const isCityName = city && foldText(city.name) === word;
+  if (airport?.scheduled && (standsOut || !isCityName)) return airportPlace(airport);
+  return city ?? (airport && standsOut ? airportPlace(airport) : undefined);
+}

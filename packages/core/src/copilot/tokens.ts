@@ -1,0 +1,62 @@
+import { foldText } from '../airports';
+
+export interface Token {
+  /** Folded, and never empty or with a space. Arrows read "to", dashes "-" and other punctuation ",". */
+  word: string;
+  typed: string;
+  /** Whether it follows the token before with no space between. */
+  attached: boolean;
+}
+
+// Spelled as ranges, since older Hermes has no \p{L}.
+const LETTER = '[a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff]';
+const ARROW = '<?[-=]+>|[→⇒➔➜➡⟶↔⇄>]';
+const DASH = '[-\\u2010-\\u2015\\u2212]+';
+const TOKEN = new RegExp(
+  [
+    '\\d{4}-\\d\\d?-\\d\\d?(?!\\d)',
+    '\\d\\d?-\\d\\d?-20\\d\\d(?!\\d)',
+    `\\d\\d?(?:st|nd|rd|th)(?!${LETTER})`,
+    "\\d+(?:(?:[./:'’]|,(?!\\d{4}))\\d+)*",
+    // "L.A." and "D.C."
+    `[a-z](?:\\.[a-z])+(?!${LETTER})\\.?`,
+    `${LETTER}+(?:['’]${LETTER}+)*`,
+    '\\+/?-',
+    ARROW,
+    DASH,
+    '[€£$¥₹₩₺฿₽₪₱₫<≤±/&,;!?]',
+    // A full stop after a short word is an abbreviation's: "St. Louis", "Sept. 3".
+    '\\.(?= )',
+  ].join('|'),
+  'gi',
+);
+const IS_ARROW = new RegExp(`^(?:${ARROW})$`);
+const IS_DASH = new RegExp(`^${DASH}$`);
+const HAS_LETTER = new RegExp(LETTER, 'i');
+const ABBREVIATION =
+  /^(?:ste?|ft|mt|rs|kr|max|approx|jan|feb|mar|apr|ju[nl]|aug|sept?|oct|nov|dec|fri|sat|[a-z])$/;
+const SYMBOL_WORDS = new Map([
+  ['&', 'and'],
+  ['≤', '<'],
+  ['+-', '±'],
+  ['+/-', '±'],
+  ...[...'.;!?'].map((mark) => [mark, ','] as const),
+]);
+
+function wordOf(typed: string): string {
+  if (HAS_LETTER.test(typed)) return foldText(typed).replace(/ /g, '');
+  if (IS_ARROW.test(typed)) return 'to';
+  return IS_DASH.test(typed) ? '-' : (SYMBOL_WORDS.get(typed) ?? typed);
+}
+
+export function tokenise(text: string): Token[] {
+  const tokens: Token[] = [];
+  let lastEnd = -1;
+  for (const { 0: typed, index } of text.normalize('NFKC').matchAll(TOKEN)) {
+    const word = wordOf(typed);
+    if (!word || (typed === '.' && ABBREVIATION.test(tokens[tokens.length - 1]?.word ?? ''))) continue;
+    tokens.push({ word, typed, attached: index === lastEnd });
+    lastEnd = index + typed.length;
+  }
+  return tokens;
+}
