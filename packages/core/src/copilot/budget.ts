@@ -1,7 +1,9 @@
 import { parseAmount, type Currency } from '../money';
+import { MONTH } from './calendarDates';
 import { CURRENCY_BY_NAME } from './currencyNames';
 import type { CopilotDraft } from './draft';
 import { leadIn, phrase, wordSet, type Sentence, type Stretch } from './sentence';
+import { isEverydayWord } from './vocabulary';
 
 interface Amount extends Stretch {
   value: number;
@@ -13,7 +15,7 @@ interface CurrencyMark extends Stretch {
 
 interface Price extends Amount, CurrencyMark {}
 
-const NUMBER = phrase("(\\d{1,3}(?: \\d00)?(?: 000)*|\\d[\\d.,'’]*)(?: (k|grand|thousand|hundred|lakhs?))?");
+const NUMBER = phrase("(\\d{1,3}(?: \\d{3})*|\\d[\\d.,'’]*)(?: (k|grand|thousand|hundred|lakhs?))?");
 const SPELLED_NUMBER = phrase(
   '(?:(a|one|two|three|four|five|six|seven|eight|nine) (hundred|thousand|grand)(?: and)? ?)?' +
     '(twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)?',
@@ -33,11 +35,18 @@ const TRAILING_CEILING = phrase(
 );
 const ROUGHLY = leadIn('for|around|about|approx|roughly');
 const FLOOR = leadIn('over|above|more than|at least|min|minimum|from|paid|usually|normally|currently');
+const BEFORE_DAY_OR_PARTY = leadIn(
+  `${MONTH}|(?:\\d+|${MONTH}) (?:-|to|and|until)|for|the|back|returning|return`,
+);
+const PAUSE_BEFORE = leadIn('#|,|-');
+const PAUSE_AFTER = phrase('#|,|-|$');
 const RANGE_LINK = wordSet('- to and');
 /** Also everyday words, or a letter, unless they come straight after an amount. */
-const ONLY_AFTER_AMOUNT = wordSet('try won e eu canadian australian sterling rand crown');
+const ONLY_AFTER_AMOUNT = wordSet('try won ft e eu canadian australian sterling rand crown');
 const LONGEST_CURRENCY_NAME = 3;
 const LAST_DAY_OF_MONTH = 31;
+
+const couldBeDate = (value: number) => value <= LAST_DAY_OF_MONTH || (value >= 2020 && value < 2050);
 
 function spelledAmountAt(sentence: Sentence, start: number): Amount | undefined {
   const match = sentence.match(start, SPELLED_NUMBER);
@@ -53,10 +62,8 @@ function amountAt(sentence: Sentence, start: number): Amount | undefined {
   const match = sentence.match(start, NUMBER);
   if (!match) return spelledAmountAt(sentence, start);
   const [digits = '', multiplier] = match.groups;
-  // In "July 15 300 euros" the space parts two numbers; in "under 1 200" it groups one.
-  const isTwoNumbers =
-    /^\d+ [1-9]/.test(digits) && !sentence.follows(start, CEILING) && !markBefore(sentence, start);
-  if (isTwoNumbers) return undefined;
+  // In "July 15 300 euros" the space parts two numbers; in "1 300 euros" it groups one.
+  if (/^\d+ [1-9]/.test(digits) && sentence.follows(start, BEFORE_DAY_OR_PARTY)) return undefined;
   // No currency has three decimals, so "1.200" is read as it would be in yen.
   const parsed = parseAmount(digits, 'JPY');
   if (!('amount' in parsed)) return undefined;
@@ -69,7 +76,8 @@ function markOf(sentence: Sentence, start: number, end: number): CurrencyMark | 
   const name = sentence.wordsOf({ start, end }).join(' ');
   // "A$300" is Australian, "a $300 fare" is not.
   const isApart = /^[a-z]+ [$¥]$/.test(name) && !sentence.tokens[end - 1]?.attached;
-  return CURRENCY_BY_NAME.has(name) && !isApart
+  const isFort = name === 'ft' && !isEverydayWord(sentence.word(end));
+  return CURRENCY_BY_NAME.has(name) && !isApart && !isFort
     ? { start, end, currency: CURRENCY_BY_NAME.get(name) }
     : undefined;
 }
@@ -83,9 +91,10 @@ function markAt(sentence: Sentence, start: number): CurrencyMark | undefined {
 }
 
 function markBefore(sentence: Sentence, at: number): CurrencyMark | undefined {
-  const isEverydayWord =
-    ONLY_AFTER_AMOUNT.has(sentence.word(at - 1)) && sentence.tokens[at - 1]?.typed !== 'TRY';
-  return isEverydayWord ? undefined : (markOf(sentence, at - 2, at) ?? markOf(sentence, at - 1, at));
+  const isLira =
+    sentence.word(at - 1) === 'try' && (sentence.standsOut(at - 1) || sentence.follows(at - 1, CEILING));
+  const isOtherWord = ONLY_AFTER_AMOUNT.has(sentence.word(at - 1)) && !isLira;
+  return isOtherWord ? undefined : (markOf(sentence, at - 2, at) ?? markOf(sentence, at - 1, at));
 }
 
 function allAmounts(sentence: Sentence): Amount[] {
@@ -102,14 +111,18 @@ function allAmounts(sentence: Sentence): Amount[] {
 function certainty(sentence: Sentence, price: Price): number {
   const isOneWord = sentence.tokens.slice(price.start + 1, price.end).every(({ attached }) => attached);
   const isCeiling = sentence.follows(price.start, CEILING) || sentence.match(price.end, TRAILING_CEILING);
-  const couldBeDate = price.value <= LAST_DAY_OF_MONTH || /^20[2-4]\d$/.test(String(price.value));
-  return (isCeiling ? 4 : 0) + (isOneWord ? 2 : 0) + (couldBeDate ? 0 : 1);
+  return (isCeiling ? 4 : 0) + (isOneWord ? 2 : 0) + (couldBeDate(price.value) ? 0 : 1);
 }
 
 function priceOf(sentence: Sentence, amount: Amount): Price | undefined {
   const before = markBefore(sentence, amount.start);
   const after = markAt(sentence, amount.end);
   if (!before && !after) return undefined;
+  // "To MYR 5 July" is a flight to Myrtle Beach.
+  const isAirport =
+    before && /^[a-z]{3}$/.test(sentence.word(before.start)) && sentence.isBesideRouteWord(before.start);
+  if (isAirport && !after && couldBeDate(amount.value) && !sentence.follows(before.start, CEILING))
+    return undefined;
   // The later mark is the more exact: "$500 CAD".
   const currency = after?.currency ?? before?.currency;
   return {
@@ -132,6 +145,8 @@ function currencyNamedAlone(sentence: Sentence): Currency | undefined {
   for (let at = 0; at < sentence.length; at++) {
     const mark = markAt(sentence, at);
     if (!mark?.currency || (mark.end === at + 1 && ONLY_AFTER_AMOUNT.has(sentence.word(at)))) continue;
+    // Some currency codes are airports too.
+    if (sentence.standsOut(at) && sentence.isBesideRouteWord(at)) continue;
     sentence.take(mark);
     return mark.currency;
   }
@@ -153,16 +168,18 @@ export function readPrice(sentence: Sentence): Pick<CopilotDraft, 'budget' | 'cu
   return { budget: best?.value, currency: best?.currency ?? currencyNamedAlone(sentence) };
 }
 
-/** An amount with no currency, which only the words around it make a budget: "under 80", "300 max". */
+/** With no currency, only the words around an amount make it a budget: "under 80", "300 max", "July, 100". */
+function isBareBudget(sentence: Sentence, { start, end, value }: Amount): boolean {
+  if (sentence.follows(start, CEILING) || sentence.match(end, TRAILING_CEILING)) return true;
+  if (couldBeDate(value) || sentence.follows(start, FLOOR)) return false;
+  const isSetApart = sentence.follows(start, PAUSE_BEFORE) && !!sentence.match(end, PAUSE_AFTER);
+  return isSetApart || sentence.follows(start, ROUGHLY) || sentence.word(end - 1) === 'k';
+}
+
 export function readBareBudget(sentence: Sentence): number | undefined {
   for (const amount of allAmounts(sentence)) {
     const top = withRangeTop(sentence, amount);
-    const isBudget =
-      sentence.follows(amount.start, CEILING) ||
-      (sentence.word(top.end - 1) === 'k' && !sentence.follows(amount.start, FLOOR)) ||
-      (top.value > LAST_DAY_OF_MONTH && sentence.follows(amount.start, ROUGHLY)) ||
-      sentence.match(top.end, TRAILING_CEILING);
-    if (!isBudget) continue;
+    if (!isBareBudget(sentence, top)) continue;
     sentence.take(top);
     return top.value;
   }

@@ -40,7 +40,7 @@ export const daysOf =
   (month) => {
     const from = addDays(month.from, first - 1);
     const to = last === undefined ? month.to : addDays(month.from, last - 1);
-    return first >= 1 && to <= month.to ? { from, to } : undefined;
+    return first >= 1 && from <= to && to <= month.to ? { from, to } : undefined;
   };
 
 /** Days named by the calendar, perhaps without their month or year. */

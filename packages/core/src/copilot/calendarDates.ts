@@ -10,7 +10,7 @@ import {
   type CalendarDate,
   type DayPicker,
 } from './calendar';
-import { COUNT, countOf } from './counts';
+import { COUNT, numberOf } from './counts';
 import { leadIn, phrase, type Sentence } from './sentence';
 
 export interface CalendarTerm extends CalendarDate {
@@ -20,8 +20,10 @@ export interface CalendarTerm extends CalendarDate {
 }
 
 const MONTH_STARTS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH =
-  '(jan(?:uary)?|feb(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+/** The long names are loose in the middle, where they are mistyped: "Febuary", "Septmber". */
+export const MONTH =
+  '(jan(?:[uar]{2,4}y)?|feb(?:[uar]{2,5}y)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:[ust]{2,4})?|' +
+  'sep(?:t|[temb]{3,6}r)?|oct(?:[obe]{2,4}r)?|nov(?:[emb]{3,5}r)?|dec(?:[emb]{3,5}r)?)';
 export const WEEKDAY =
   'mon(?:day)?|tue(?:s|sday)?|wed(?:s|nesday)?|thu(?:r|rs|rsday)?|fri(?:day)?|sat(?:urday)?|sun(?:day)?';
 const DAY = '(\\d\\d?)(?:st|nd|rd|th)?';
@@ -30,6 +32,11 @@ const LEAD = `(?:(?:${WEEKDAY}) (?:, )?)?(?:the )?`;
 
 const DAY_MONTH = phrase(`${LEAD}${DAY} (?:of )?${MONTH}${YEAR}`);
 const MONTH_DAY = phrase(`${LEAD}${MONTH} (?:the )?${DAY}${YEAR}`);
+const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth
+  fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`.split(/\s+/);
+const SPELLED_DAY = phrase(
+  `${LEAD}(?:(twenty|thirty) (?:- )?)?(${ORDINALS.join('|')}|thirtieth) of ${MONTH}${YEAR}`,
+);
 const DAY_ALONE = phrase(`${LEAD}${DAY}${YEAR}`);
 const MONTH_ALONE = phrase(`(?:(this|next) )?${MONTH}${YEAR}`);
 const MONTH_FROM_NOW = phrase('(this|next|the) month');
@@ -39,7 +46,7 @@ const PART = phrase(
 );
 const PART_LINK = phrase('(?:to|or|-|/) (?:mid|middle|late|end|second|2nd|third|3rd|last)');
 const ISO_DATE = phrase('(20\\d\\d)[-/.](\\d\\d?)[-/.](\\d\\d?)');
-const NUMERIC_DATE = phrase(`${LEAD}(\\d\\d?)([-/.])(\\d\\d?)(?:\\2(?:20)?(\\d\\d))?`);
+const NUMERIC_DATE = phrase(`${LEAD}(\\d\\d?)([-/.])(\\d\\d?)(?:\\2(?:20)?(\\d\\d)|(\\.))?`);
 const HOLIDAYS: [RegExp, month: number, day: number][] = [
   [phrase('(?:christmas|xmas) eve'), 12, 24],
   [phrase('(?:christmas|xmas) day'), 12, 25],
@@ -54,7 +61,7 @@ const NOT_BEFORE_A_MONTH = leadIn(
   'i|we|you|he|she|they|it|that|which|who|prices?|fares?|dates|with|aunt|auntie|cape|to|is|visit|see',
 );
 const NOT_AFTER_A_MONTH = phrase('i|we|you|be|have|not|need|want|go|fly|as|also|change|vary|take|the|del');
-const AMOUNT_CUE = leadIn('under|below|max|budget|than|<');
+const BEFORE_A_QUANTITY = leadIn('under|below|max|budget|than|<|for');
 
 const monthNumber = (name = '') => MONTH_STARTS.indexOf(name.slice(0, 3)) + 1;
 
@@ -90,8 +97,10 @@ function monthAt(sentence: Sentence, at: number, today: string): CalendarTerm | 
   };
 }
 
-/** "May I", "we may" and "Mar del Plata" hold no month. */
+/** "May I", "we may", "Mar del Plata" and "JAN to ATL" hold no month. */
 function isUsedAsMonth(sentence: Sentence, at: number): boolean {
+  if (sentence.standsOut(at) && sentence.isBesideRouteWord(at) && !sentence.follows(at, DATE_PREPOSITION))
+    return false;
   if (!/^(?:may|mar|march|jan)$/.test(sentence.word(at))) return true;
   if (sentence.word(at + 1) === 'del') return false;
   if (sentence.follows(at, DATE_PREPOSITION)) return true;
@@ -110,7 +119,7 @@ function pickerOfPart([third, nth = '', count, unit]: (string | undefined)[]): D
     return ({ from, to }) =>
       twoDays(weekdayOnOrAfter(nth === 'last' ? addDays(to, -6) : addDays(from, index * 7), SATURDAY));
   }
-  const length = countOf(count ?? '1') * (unit === 'days' ? 1 : 7);
+  const length = numberOf(count ?? '1') * (unit === 'days' ? 1 : 7);
   if (nth === 'last') return ({ to }) => (length > 0 ? { from: addDays(to, 1 - length), to } : undefined);
   return daysOf(index * length + 1, (index + 1) * length);
 }
@@ -130,7 +139,7 @@ function partOfMonthAt(sentence: Sentence, at: number, today: string): CalendarT
 function isDayFirst(sentence: Sentence): boolean | undefined {
   for (const { groups } of sentence.findAll(NUMERIC_DATE)) {
     const [first, second] = [Number(groups[0]), Number(groups[2])];
-    const isDecimal = groups[1] === '.' && groups[3] === undefined;
+    const isDecimal = groups[1] === '.' && !groups[3] && !groups[4];
     if (!isDecimal && first > 12 !== second > 12) return first > 12;
   }
   return undefined;
@@ -141,9 +150,14 @@ function numericDateAt(sentence: Sentence, at: number): CalendarTerm | undefined
   if (iso) return dayTerm(iso.end, Number(iso.groups[2]), Number(iso.groups[1]), Number(iso.groups[0]));
   const match = sentence.match(at, NUMERIC_DATE);
   if (!match) return undefined;
-  const [first, mark, second = '', year] = match.groups;
+  const [first, mark, second = '', year, closingDot] = match.groups;
   const [a, b] = [Number(first), Number(second)];
-  if (mark === '.' && !year && (second.length < 2 || b > 12 || sentence.follows(at, AMOUNT_CUE)))
+  if (
+    mark === '.' &&
+    !year &&
+    !closingDot &&
+    (second.length < 2 || b > 12 || sentence.follows(at, BEFORE_A_QUANTITY))
+  )
     return undefined;
   const dayFirst = a > 12 || b > 12 || a === b ? a >= b : isDayFirst(sentence);
   if (dayFirst === undefined) return undefined;
@@ -155,7 +169,7 @@ function namedDayAt(sentence: Sentence, at: number, today: string): CalendarTerm
   if (dayMonth) {
     const [day, month, year] = dayMonth.groups;
     // "Under 30 July 5" and "for 2 July 5": the month has its own day.
-    const hasOwnDay = sentence.match(dayMonth.end - 1, MONTH_DAY) && !sentence.match(dayMonth.end, DAY_MONTH);
+    const hasOwnDay = sentence.follows(at, BEFORE_A_QUANTITY) && sentence.match(dayMonth.end - 1, MONTH_DAY);
     if (Number(day) <= 31 && !hasOwnDay)
       return dayTerm(dayMonth.end, Number(day), monthNumber(month), yearNumber(year, today));
   }
@@ -164,6 +178,12 @@ function namedDayAt(sentence: Sentence, at: number, today: string): CalendarTerm
     const [month, day, year] = monthDay.groups;
     if (Number(day) <= 31)
       return dayTerm(monthDay.end, Number(day), monthNumber(month), yearNumber(year, today));
+  }
+  const spelled = sentence.match(at, SPELLED_DAY);
+  if (spelled) {
+    const [tens, ordinal = '', month, year] = spelled.groups;
+    const day = (ORDINALS.indexOf(ordinal) + 1 || 30) + (tens === 'twenty' ? 20 : tens ? 30 : 0);
+    return dayTerm(spelled.end, day, monthNumber(month), yearNumber(year, today));
   }
   for (const [pattern, month, day] of HOLIDAYS) {
     const holiday = sentence.match(at, pattern);

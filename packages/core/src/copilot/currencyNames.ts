@@ -23,10 +23,10 @@ const NICKNAMES: Partial<Record<Currency, string>> = {
   DKK: 'danish kroner, danish crown, danish kr',
   PLN: 'zloty, zl',
   CZK: 'koruna, kc, czech crown',
-  HUF: 'forint',
+  HUF: 'forint, ft',
   TRY: 'lira, tl, ₺',
   BRL: 'reais',
-  ZAR: 'rand',
+  ZAR: 'rand, r',
 };
 
 /** These mark an amount as money, but several currencies share them or the app has no such currency. */

@@ -13,13 +13,22 @@ export interface DateMention extends Stretch {
 }
 
 const LINK = phrase('-|/|to|until|untill|till|til|through(?: to)?|thru|or|and');
+const RUNS_ON = phrase('early|mid');
 const RETURN_WORD = leadIn('(?:back|returning|return|home)(?: (?:on|between))?');
 
 const isCalendar = (term: Term): term is CalendarTerm => 'pick' in term;
 const lacksMonth = (term: Term): term is CalendarTerm => isCalendar(term) && term.month === undefined;
 
-const termAt = (sentence: Sentence, at: number, today: string): Term | undefined =>
-  calendarTermAt(sentence, at, today) ?? relativeTermAt(sentence, at, today);
+function termAt(sentence: Sentence, at: number, today: string): Term | undefined {
+  const term = calendarTermAt(sentence, at, today);
+  return term && !term.needsPartner ? term : (relativeTermAt(sentence, at, today) ?? term);
+}
+
+/** "Late June early July" needs no link. */
+function linkedTermAt(sentence: Sentence, at: number, today: string): Term | undefined {
+  const start = sentence.match(at, RUNS_ON) ? at : sentence.match(at, LINK)?.end;
+  return start === undefined ? undefined : termAt(sentence, start, today);
+}
 
 /** Gives the start of "1-15 July 2027" its month and year, and the start of "July 1-15, 2027" its year. */
 function completed(first: Term, last: Term): Term {
@@ -45,8 +54,8 @@ function mentionAt(sentence: Sentence, start: number, today: string): DateMentio
   const isReturn = lacksMonth(first) && sentence.follows(start, RETURN_WORD);
   let last: Term | undefined;
   // A list, such as "June, July or August", runs to its last item.
-  for (let link = sentence.match(first.end, LINK); link; link = sentence.match(last.end, LINK)) {
-    const next = termAt(sentence, link.end, today);
+  for (;;) {
+    const next = linkedTermAt(sentence, (last ?? first).end, today);
     if (!next || !isRange(first, next, isReturn) || (last && next.needsPartner)) break;
     last = next;
   }

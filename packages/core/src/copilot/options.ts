@@ -13,11 +13,11 @@ const STOP_PHRASES: [StopLimit | undefined, RegExp][] = [
   [
     'one',
     phrase(
-      `(?:(?:${DIRECT}|0) (?:or|-|/|to) (?:with )?)?(?:${AT_MOST} )?(?:1|one|single) (?:- )?(?:short )?${STOP}(?: max)?`,
+      `(?:(?:${DIRECT}|0) (?:or|-|/|to) (?:with )?)?(?:${AT_MOST} )?(?:1|one|single) (?:- )?(?:short )?${STOP}`,
     ),
   ],
   // The form has no such limit, and neither of its others would be true to it.
-  [undefined, phrase(`(?:${AT_MOST} )?(?:[2-4]|two|three) (?:- )?${STOP}(?: max)?`)],
+  [undefined, phrase(`(?:${AT_MOST} )?(?:[2-4]|two|three) (?:- )?${STOP}`)],
   ['any', phrase(`any (?:number of |amount of )?${STOP}`)],
   ['any', phrase(`(?:(?:dont|do not) (?:mind|care about)|(?:ok|okay|fine|happy) with) (?:a |the )?${STOP}`)],
   ['any', phrase(`(?:(?:doesnt|does not|dont|no) (?:have|need)(?: to be| for)?|not necessarily) ${DIRECT}`)],

@@ -22,6 +22,10 @@ const LONGEST_NAME = 6;
 const LONGEST_QUALIFIER = 4;
 const LONGEST_UNKNOWN_NAME = 4;
 const AIRPORT_WORDS = wordSet('airport airports international intl');
+const INITIALS = wordSet('nyc ny sf dc kl');
+/** Everyday words that do tell a city's airports apart. */
+const AIRPORT_QUALIFIERS = wordSet('city north south national');
+const NAME_ENDINGS = wordSet('city town beach coast island islands');
 const NAME_PARTICLES = wordSet('of the');
 
 const isName = (word: string) => /^[^\d#,/<]/.test(word);
@@ -41,19 +45,15 @@ function runsFrom(sentence: Sentence, start: number, longest: number): { words: 
   return runs;
 }
 
-function standsOut(sentence: Sentence, at: number): boolean {
-  return sentence.hasLowerCase && /^[A-Z]{2,3}$/.test(sentence.tokens[at]?.typed ?? '');
-}
-
 function oneWordAt(sentence: Sentence, start: number): PlaceMention | undefined {
   const word = sentence.word(start);
-  const inCapitals = standsOut(sentence, start);
+  const inCapitals = sentence.standsOut(start);
   const isEveryday = isEverydayWord(word);
   if (isEveryday && !(inCapitals && word.length === 3)) return undefined;
   const place =
     word.length === 3 ? placeOfShortWord(word, inCapitals) : (findCity(word) ?? busyAirportNamed(word));
   if (!place) return undefined;
-  const isPlainName = word.length > 3 ? !AMBIGUOUS_NAMES.has(word) : inCapitals || word === 'nyc';
+  const isPlainName = word.length > 3 ? !AMBIGUOUS_NAMES.has(word) : inCapitals || INITIALS.has(word);
   return { start, end: start + 1, place, isSure: isWellKnown(place) && isPlainName && !isEveryday };
 }
 
@@ -62,8 +62,10 @@ function nameAt(sentence: Sentence, start: number): PlaceMention | undefined {
   for (const { words, end } of runsFrom(sentence, start, LONGEST_NAME)) {
     if (end === start + 1) break;
     const place = findCity(words) ?? busyAirportNamed(words);
-    // Look-ups ignore spaces, so "a man" or "can a" could spell some town.
-    const isByChance = () => words.split(' ').every(isEverydayWord) && foldText(place?.name ?? '') !== words;
+    // Look-ups ignore spaces, so "YUL in" spells Yulin and "POR to" Porto.
+    const isByChance = () =>
+      (isJoiningWord(sentence.word(end - 1)) || words.split(' ').every(isEverydayWord)) &&
+      foldText(place?.name ?? '') !== words;
     if (place && !isByChance()) return { start, end, place, isSure: true };
   }
   return oneWordAt(sentence, start);
@@ -75,7 +77,7 @@ function withAirport(sentence: Sentence, mention: PlaceMention, place: NamedPlac
   const start = mention.end + Number(isHyphenated || sentence.word(mention.end) === ',');
   for (const { words, end } of runsFrom(sentence, start, LONGEST_QUALIFIER)) {
     const isCityBreak = words === 'city' && !isJoiningWord(sentence.word(end));
-    if (isCityBreak || (words !== 'city' && isEverydayWord(words))) continue;
+    if (isCityBreak || (isEverydayWord(words) && !AIRPORT_QUALIFIERS.has(words))) continue;
     const airport = airportOfCity(place, words);
     if (airport) return { ...mention, end, place: airport, isSure: true };
     const isOwnCity = place.codes.length === 1 && findCity(words)?.codes.includes(place.codes[0]!);
@@ -88,8 +90,8 @@ function withAirport(sentence: Sentence, mention: PlaceMention, place: NamedPlac
 function withArea(sentence: Sentence, mention: PlaceMention, place: NamedPlace): PlaceMention {
   const link = sentence.word(mention.end);
   const start = mention.end + Number(link === ',' || link === 'in');
-  const mayBeState = standsOut(sentence, start) || (link === ',' && isJoiningWord(sentence.word(start + 1)));
-  if (isJoiningWord(sentence.word(start)) && !standsOut(sentence, start)) return mention;
+  const mayBeState = sentence.standsOut(start) || (link === ',' && isJoiningWord(sentence.word(start + 1)));
+  if (isJoiningWord(sentence.word(start)) && !sentence.standsOut(start)) return mention;
   for (const { words, end } of runsFrom(sentence, start, LONGEST_QUALIFIER)) {
     if ((isEverydayWord(words) && !mayBeState) || !isArea(words)) continue;
     const there = placeInArea(place, words);
@@ -122,7 +124,7 @@ function unknownNameAt(sentence: Sentence, start: number): PlaceMention | undefi
     if (isEverydayWord(sentence.word(next)) || nameAt(sentence, next)?.isSure) break;
     end = next + 1;
   }
-  return { start, end, isSure: false };
+  return { start, end: end + Number(NAME_ENDINGS.has(sentence.word(end))), isSure: false };
 }
 
 /** Everything that could be a place, known or not, from left to right. */

@@ -75,6 +75,26 @@ const airportsByArea = lazy(() => {
 
 export const isArea = (words: string): boolean => airportsByArea().has(words);
 
+const paddedNames = lazy(() =>
+  scheduledAirports()
+    .filter(({ rank }) => rank >= RANK.medium)
+    .map((airport) => ({ airport, words: ` ${foldText(airport.name)} ` })),
+);
+
+/**
+ * "Beauvais", "Salt Lake", or a country with one airport. Whole words only, where airport search would also
+ * take their beginnings. It is loose enough to be kept for words that must be a place.
+ */
+export function placeByPartOfName(words: string): NamedPlace | undefined {
+  const inArea = airportsByArea().get(words);
+  if (inArea) return inArea.length === 1 ? airportPlace(inArea[0]!) : undefined;
+  const padded = ` ${words} `;
+  const airport =
+    words.length > 3 ? paddedNames().find((name) => name.words.includes(padded))?.airport : undefined;
+  if (!airport) return undefined;
+  return ` ${foldText(airport.city)} `.includes(padded) ? cityOf(airport) : airportPlace(airport);
+}
+
 /** The place itself if it lies in that country or state, else its namesake there. */
 export function placeInArea(place: NamedPlace, area: string): NamedPlace | undefined {
   const airports = airportsByArea().get(area) ?? [];

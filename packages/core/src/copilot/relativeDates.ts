@@ -1,7 +1,7 @@
 import { addDays } from '../dates';
 import { oneDay, SATURDAY, twoDays, weekdayOf, weekdayOnOrAfter, type Span } from './calendar';
 import { WEEKDAY } from './calendarDates';
-import { COUNT, countOf } from './counts';
+import { COUNT, numberOf } from './counts';
 import { leadIn, phrase, type Sentence } from './sentence';
 
 export interface RelativeTerm {
@@ -19,14 +19,14 @@ const mondayOf = (today: string, weeksAhead: number) => addDays(today, weeksAhea
 
 export function daysIn(count: string | undefined, unit = ''): number {
   const length = { f: 14, w: 7, m: 30 }[unit.charAt(0)] ?? 1;
-  return countOf(count ?? '1') * length;
+  return numberOf(count ?? '1') * length;
 }
 
 /** Weeks start on Monday, and "next" always means the week after this one. */
 const RULES: Rule[] = [
   [phrase('(?:the )?day after tomorrow'), (today) => oneDay(addDays(today, 2))],
   [phrase('today|tonight'), oneDay],
-  [phrase('tomm?orr?ow|tmrw?'), (today) => oneDay(addDays(today, 1))],
+  [phrase('tomm?orr?ow|tmrw|2 (?:moro|morrow)'), (today) => oneDay(addDays(today, 1))],
   [phrase('(?:the )?weekend after next'), (today) => twoDays(addDays(mondayOf(today, 2), SATURDAY))],
   [phrase('next (?:weekend|wknd)'), (today) => twoDays(addDays(mondayOf(today, 1), SATURDAY))],
   [phrase('this (?:coming )?(?:weekend|wknd)'), (today) => twoDays(addDays(mondayOf(today, 0), SATURDAY))],

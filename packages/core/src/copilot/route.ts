@@ -1,6 +1,6 @@
 import type { CopilotDraft } from './draft';
 import { findPlaces, type PlaceMention } from './placeMentions';
-import { isWellKnown } from './placeNames';
+import { isWellKnown, placeByPartOfName, type NamedPlace } from './placeNames';
 import { leadIn, phrase, type Sentence } from './sentence';
 import { isJoiningWord } from './vocabulary';
 
@@ -13,12 +13,10 @@ interface Candidate extends PlaceMention {
   side?: Side;
 }
 
-/** The limit of `trips`, whose import would load zod. */
-const MAX_PICKED_AIRPORTS = 10;
-
-const FILLER = '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around))*';
+const FILLER =
+  '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around|north|south|east|west|central|of))*';
 const FROM = leadIn(
-  `(?:from|frm|form|out of|ex|origin|leaving|departing|leave|depart|(?:live|living|based|im|am|were) in)${FILLER}`,
+  `(?:from|frm|form|out of|ex|origin|leaving|departing|leave|depart|(?:live|living|based|im|am|were|from (?:my )?home) in)${FILLER}`,
 );
 const TO = leadIn(`(?:to|into|2|towards|destination|visit|visiting|(?:arriving|landing) (?:in|at))${FILLER}`);
 /** Here "to" leads a verb, so an unknown word after it is no place. */
@@ -29,7 +27,9 @@ const OFF_ROUTE = leadIn(
   '(?:via|through|thru|not|except|avoid|avoiding|with|air|(?:stop|stopover|layover|stopping|connecting) (?:in|at))(?: from| to)?',
 );
 const AIRLINE = phrase('air|airlines?|airways');
-const OPEN_ENDED = phrase('to (?:anywhere|somewhere|wherever|#|$)');
+const OPEN_ENDED = phrase('to (?:anywhere|somewhere|wherever|the|a|#|$)');
+/** Stricter than a joining word: "nice flights" and "nice and cheap" go on. */
+const PHRASE_END = phrase('#|,|-|$|in|on|for|from|under|below|max|between');
 const NOT_A_PLACE_BEFORE = leadIn('a|an|the|be|is|its|very|really|so|somewhere|something|anywhere|my|our');
 
 const gap = (sentence: Sentence, left: PlaceMention, right: PlaceMention) =>
@@ -39,7 +39,8 @@ function joinChoices(sentence: Sentence, mentions: PlaceMention[]): Candidate[] 
   const candidates: Candidate[] = [];
   for (const mention of mentions) {
     const last = candidates[candidates.length - 1];
-    const link = last?.place && mention.place ? gap(sentence, last, mention) : '';
+    const isName = mention.place || /^[A-Z]/.test(sentence.typed(mention));
+    const link = last?.place && isName ? gap(sentence, last, mention) : '';
     // With only two places, "LHR/BCN" is the route.
     if (last && (link === 'or' || (link === '/' && mentions.length > 2))) {
       last.choices.push(mention);
@@ -66,25 +67,20 @@ function isPair(sentence: Sentence, left: Candidate, right: Candidate): boolean 
   if (!left.isSure && !left.side && sentence.follows(left.start, NOT_A_PLACE_BEFORE)) return false;
   const link = gap(sentence, left, right);
   if (link === 'and') return sentence.word(left.start - 1) === 'between';
-  if (link === '-')
-    return (
-      !!(left.place && right.place) ||
-      (!!sentence.tokens[right.start]?.attached && !!(left.isSure || right.isSure))
-    );
-  if (link === '' || link === '/')
-    return [left, right].every(({ place }) => place && (isWellKnown(place) || left.isSure || right.isSure));
+  const isAnchored = left.isSure || right.isSure;
+  const areKnown = !!left.place && !!right.place;
+  if (link === '-') return areKnown || (isAnchored && !!sentence.tokens[right.start]?.attached);
+  if (link === '' || link === '/') {
+    const areLikely = isAnchored || [left, right].every(({ place }) => place && isWellKnown(place));
+    return areKnown && areLikely && (left.isSure || !!sentence.match(right.end, PHRASE_END));
+  }
   return /^(?:to|2)(?: the| sunny)?$/.test(link);
 }
 
 /** "Nice in July": a doubtful name that is the whole subject of a request. */
 function standsAlone(sentence: Sentence, { place, start, end }: Candidate): boolean {
-  if (!place || !sentence.hasTakenWords) return false;
-  const next = sentence.word(end);
-  const isAdjective =
-    !isWellKnown(place) || sentence.typed({ start, end }).length > 3
-      ? /^(?:flight|fare|ticket|cheap|and|to|one|if|i)/.test(next)
-      : false;
-  return isJoiningWord(sentence.word(start - 1)) && isJoiningWord(next) && !isAdjective;
+  const isSetApart = isJoiningWord(sentence.word(start - 1)) && !!sentence.match(end, PHRASE_END);
+  return !!place && isWellKnown(place) && sentence.hasTakenWords && isSetApart;
 }
 
 function assignSides(sentence: Sentence, candidates: Candidate[]): Partial<Record<Side, Candidate>> {
@@ -110,12 +106,24 @@ function assignSides(sentence: Sentence, candidates: Candidate[]): Partial<Recor
   return { origin, destination };
 }
 
-function placeOf(candidate: Candidate | undefined): { name?: string; codes?: string[] } {
-  const places = candidate?.choices.flatMap(({ place }) => place ?? []) ?? [];
-  if (places.length === 0) return {};
-  const codes = [...new Set(places.flatMap((place) => place.codes))].slice(0, MAX_PICKED_AIRPORTS);
-  const kept = places.filter((place) => codes.includes(place.codes[0]!));
-  return { name: [...new Set(kept.map(({ name }) => name))].join(' or '), codes };
+function placeOf(
+  sentence: Sentence,
+  candidate?: Candidate,
+): { name?: string; codes?: string[]; unknown: string[] } {
+  const places: NamedPlace[] = [];
+  const unknown: string[] = [];
+  for (const choice of candidate?.choices ?? []) {
+    const place = choice.place ?? placeByPartOfName(sentence.wordsOf(choice).join(' '));
+    if (place) places.push(place);
+    else unknown.push(sentence.typed(choice));
+  }
+  if (places.length === 0) return { unknown };
+  const names = new Set(places.map(({ name }) => name));
+  return {
+    name: [...names].join(' or '),
+    codes: [...new Set(places.flatMap(({ codes }) => codes))],
+    unknown,
+  };
 }
 
 export function readRoute(sentence: Sentence): RouteFields {
@@ -123,10 +131,9 @@ export function readRoute(sentence: Sentence): RouteFields {
     ({ start, end }) => !sentence.follows(start, OFF_ROUTE) && !sentence.match(end, AIRLINE),
   );
   const sides = assignSides(sentence, joinChoices(sentence, mentions));
-  const [origin, destination] = [placeOf(sides.origin), placeOf(sides.destination)];
-  const unknown = [sides.origin, sides.destination].flatMap((candidate) =>
-    candidate && !candidate.place ? [sentence.typed(candidate)] : [],
-  );
+  const origin = placeOf(sentence, sides.origin);
+  const destination = placeOf(sentence, sides.destination);
+  const unknown = [...origin.unknown, ...destination.unknown];
   return {
     origin: origin.name,
     origin_codes: origin.codes,

@@ -1,7 +1,7 @@
 import { tokenise, type Token } from './tokens';
 
 /** Stands for a word that a reader has taken. */
-export const TAKEN = '#';
+const TAKEN = '#';
 
 /** Tokens from `start` up to, and not including, `end`. */
 export interface Stretch {
@@ -14,7 +14,7 @@ export interface Match extends Stretch {
 }
 
 /** A pattern over whole folded words, which are written with one space between them. */
-export const phrase = (source: string): RegExp => new RegExp(`(?:${source}) `, 'y');
+export const phrase = (source: string): RegExp => new RegExp(`(?:${source})(?: |$)`, 'y');
 
 /** A pattern for the words that lead up to a position. */
 export const leadIn = (source: string): RegExp => new RegExp(` (?:${source}) $`);
@@ -27,8 +27,7 @@ const LEAD_IN_CHARACTERS = 60;
 /** A sentence's words, from which each reader takes those that it has understood. */
 export class Sentence {
   readonly tokens: readonly Token[];
-  /** Capitals mean something only where the rest is not in capitals. */
-  readonly hasLowerCase: boolean;
+  private readonly hasLowerCase: boolean;
   private readonly words: string[];
   private line = '';
   private offsets: number[] = [];
@@ -51,6 +50,16 @@ export class Sentence {
   /** Empty beyond either end. */
   word(at: number): string {
     return this.words[at] ?? '';
+  }
+
+  /** Whether the word looks like a code: short and in capitals, where the rest of the sentence is not. */
+  standsOut(at: number): boolean {
+    return this.hasLowerCase && /^[A-Z]{2,3}$/.test(this.tokens[at]?.typed ?? '');
+  }
+
+  /** Whether the word is where a route's end would be: "to MYR", "JAN to". */
+  isBesideRouteWord(at: number): boolean {
+    return this.word(at + 1) === 'to' || this.word(at - 1) === 'to' || this.word(at - 1) === 'from';
   }
 
   wordsOf({ start, end }: Stretch): string[] {

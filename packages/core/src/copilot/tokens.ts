@@ -16,6 +16,8 @@ const TOKEN = new RegExp(
   [
     '\\d{4}-\\d\\d?-\\d\\d?(?!\\d)',
     '\\d\\d?-\\d\\d?-20\\d\\d(?!\\d)',
+    // "14.6." is a day, where "14.6" is an amount.
+    '\\d\\d?\\.(?:0?[1-9]|1[0-2])\\.(?!\\d)',
     `\\d\\d?(?:st|nd|rd|th)(?!${LETTER})`,
     "\\d+(?:(?:[./:'’]|,(?!\\d{4}))\\d+)*",
     // "L.A." and "D.C."
@@ -25,7 +27,7 @@ const TOKEN = new RegExp(
     ARROW,
     DASH,
     '[€£$¥₹₩₺฿₽₪₱₫<≤±/&,;!?]',
-    // A full stop after a short word is an abbreviation's: "St. Louis", "Sept. 3".
+
     '\\.(?= )',
   ].join('|'),
   'gi',
@@ -33,6 +35,7 @@ const TOKEN = new RegExp(
 const IS_ARROW = new RegExp(`^(?:${ARROW})$`);
 const IS_DASH = new RegExp(`^${DASH}$`);
 const HAS_LETTER = new RegExp(LETTER, 'i');
+/** The full stop of "St. Louis" or "Sept. 3" ends nothing. */
 const ABBREVIATION =
   /^(?:ste?|ft|mt|rs|kr|max|approx|jan|feb|mar|apr|ju[nl]|aug|sept?|oct|nov|dec|fri|sat|[a-z])$/;
 const SYMBOL_WORDS = new Map([

@@ -1,5 +1,6 @@
 import { addDays, dayFromNumber, dayNumber, laterDay } from '../dates';
-import type { Span } from './calendar';
+import { SATURDAY, weekdayOnOrAfter, type Span } from './calendar';
+import { MONTH } from './calendarDates';
 import { COUNT } from './counts';
 import { findDates, isWeekdayOrRelative, spanOfMention, type DateMention } from './dateRanges';
 import type { CopilotDraft } from './draft';
@@ -9,10 +10,12 @@ import { leadIn, phrase, type Sentence } from './sentence';
 type TravelDates = Pick<CopilotDraft, 'date_from' | 'date_to' | 'return_from' | 'return_to'>;
 
 const STAY = phrase(
-  `(?:(${COUNT}) (?:-|to|or) )?(${COUNT}) (?:- )?(days?|nights?|weeks?|wks?|fortnight|months?)(?! from (?:now|today) )`,
+  `(?:(${COUNT}) (?:-|to|or) )?(${COUNT}) (?:- )?(days?|nights?|weeks?|wks?|fortnight|months?)(?! (?:from now|from today|ago) )`,
 );
 /** These make a length of time a date instead: "in 2 weeks", "the first two weeks of May". */
 const NOT_A_STAY = leadIn('in|within|next|first|last');
+const DAY_TRIP = phrase('(?:a|one|1) day');
+const MONTH_NAME = leadIn(MONTH);
 const BACK_IN = leadIn('(?:back|returning|return|home) (?:in|within)');
 const LEEWAY = phrase(
   `(?:±|plus or minus|give or take) (${COUNT}) (days?|weeks?)|(${COUNT}) (days?) either (?:side|way)`,
@@ -21,8 +24,10 @@ const COMING_BACK = leadIn(
   '(?:back|returning|inbound)(?: (?:home|on|in|between|from|around|by|before|after|sometime|anytime))*',
 );
 const RETURN_WORD = /\b(?:back|return|returning|ret|rtn|home|inbound|until|till)\b/;
-const UP_TO = leadIn('(?:before|by|until|till|no later than)(?: the)?');
+const UP_TO = leadIn('(?:before|by|until|till|through|thru|no later than)(?: the)?');
 const AFTER = leadIn('after(?: the)?');
+const WEEK_OF = leadIn('week (?:of|commencing|beginning|starting)');
+const WEEKEND_OF = leadIn('weekend of');
 const ONWARDS = phrase('onwards?|or later');
 const EXCLUDED = leadIn('(?:not|except|excluding|avoid|avoiding)(?: (?:in|on|a))*');
 
@@ -35,13 +40,18 @@ function readLeeway(sentence: Sentence): number {
   return match ? daysIn(count, unit) : 0;
 }
 
+/** The 3 of "July 3 - 7 nights", but not the 5 of "in July 5-7 nights". */
+const isDayOfMonth = (sentence: Sentence, at: number) =>
+  sentence.follows(at, MONTH_NAME) && sentence.word(at + 1) === '-' && !sentence.tokens[at + 1]?.attached;
+
 function readStay(sentence: Sentence): { fewest: number; most: number } | undefined {
   for (const match of sentence.findAll(STAY)) {
     if (sentence.follows(match.start, NOT_A_STAY) && !sentence.follows(match.start, BACK_IN)) continue;
+    if (sentence.match(match.start, DAY_TRIP)) continue;
     const [low, high, unit] = match.groups;
     const most = daysIn(high, unit);
-    // In "July 10 - 7 nights" the first number is the day.
-    const isRange = low !== undefined && daysIn(low, unit) < most;
+
+    const isRange = low !== undefined && daysIn(low, unit) < most && !isDayOfMonth(sentence, match.start);
     const start = isRange || low === undefined ? match.start : match.start + 2;
     sentence.take({ start, end: match.end });
     return { fewest: isRange ? daysIn(low, unit) : most, most };
@@ -50,9 +60,19 @@ function readStay(sentence: Sentence): { fewest: number; most: number } | undefi
 }
 
 /** "After 5 May" has no last day, and "before 5 May" starts as soon as it can. */
-function daysOf(sentence: Sentence, mention: DateMention, notBefore: string, leeway: number): Partial<Span> {
+function daysMeant(
+  sentence: Sentence,
+  mention: DateMention,
+  notBefore: string,
+  leeway: number,
+): Partial<Span> {
   const span = spanOfMention(mention, notBefore);
   if (!span) return {};
+  if (span.from === span.to && sentence.follows(mention.start, WEEK_OF))
+    return { ...span, to: addDays(span.from, 6) };
+  if (span.from === span.to && sentence.follows(mention.start, WEEKEND_OF)) {
+    return { ...span, to: weekdayOnOrAfter(span.from, SATURDAY + 1) };
+  }
   if (sentence.follows(mention.start, AFTER)) return { from: addDays(span.to, 1) };
   if (sentence.match(mention.end, ONWARDS)) return { from: span.from };
   if (sentence.follows(mention.start, UP_TO) && span.to >= notBefore) {
@@ -85,10 +105,10 @@ export function readTravelDates(sentence: Sentence, today: string): TravelDates 
   // In "a Friday in May" the month is the firmer fact.
   const out = outbound.find((mention) => !isWeekdayOrRelative(mention)) ?? outbound[0];
 
-  const { from, to } = out ? daysOf(sentence, out, today, leeway) : ({} as Partial<Span>);
+  const { from, to } = out ? daysMeant(sentence, out, today, leeway) : ({} as Partial<Span>);
   let wayBack: Partial<Span> = {};
   if (back && sentence.word(back.start - 1) === 'until') wayBack = spanOfMention(back, from ?? today) ?? {};
-  else if (back) wayBack = daysOf(sentence, back, from ?? today, leeway);
+  else if (back) wayBack = daysMeant(sentence, back, from ?? today, leeway);
   else if (stay && from && to) wayBack = { from: addDays(from, stay.fewest), to: addDays(to, stay.most) };
   sentence.take(...all);
   return { date_from: from, date_to: to, return_from: wayBack.from, return_to: wayBack.to };

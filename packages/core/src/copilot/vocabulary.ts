@@ -1,8 +1,8 @@
-import { TAKEN, wordSet } from './sentence';
+import { wordSet } from './sentence';
 
 /** Words that can come straight after a place's name, and so show where it ends. */
 const JOINING_WORDS = wordSet(`
-  ${TAKEN} , - / < to from in on at for by with without and or but under below over about around between
+  to from in on at for by with without and or but under below over about around between
   during before after until till via if when whenever while as so then than into out of off up less no not
   only just any anytime sometime some this next early mid late max maximum budget cheap cheapest please pls
   plz thanks asap return returning back round roundtrip rt oneway leaving departing flying flight flights
@@ -22,7 +22,7 @@ const OTHER_WORDS = wordSet(`
   heading leave depart arrive arriving land landing take taking book booking buy pay spend save stay staying
   see visit visiting meet attend catch use help give send remind escape explore relax ski surf eat run drop
   fall start starting end live living based work move moving celebrate join able trip trips holiday holidays
-  vacation vacay getaway break honeymoon weekend weekends journey route tour tours airfare airfares plane air
+  vacation vacay getaway break honeymoon weekend weekends journey route tour airfare airfares plane air
   airline airlines airways seat seats class deal deals offer offers price prices cost costs sale bargain option
   options connection way ways haul good best great low lowest cheaper affordable decent quick short long last
   minute first second new warm hot cold sunny beautiful lovely fun flexible urgent possible available
@@ -30,17 +30,21 @@ const OTHER_WORDS = wordSet(`
   weeks day days night nights morning evening afternoon overnight time date dates business family friend
   friends wife husband partner kids mum mom dad parents myself solo two three four person people wedding
   conference birthday bag bags luggage hotel total tops per pp near nearby close due thank ryanair easyjet
-  wizz wizzair jet ba klm lufthansa emirates delta united southwest jetblue qantas`);
+  wizz wizzair jet ba klm lufthansa emirates delta united southwest jetblue qantas north south east west
+  central coast island islands mountains capital national international domestic`);
 
 /** Well-known places that are also everyday words, or people's names. */
 export const AMBIGUOUS_NAMES = wordSet(
-  'nice split male cork la was buffalo phoenix charlotte sofia austin victoria canton',
+  'nice split male cork la was buffalo phoenix charlotte sofia austin victoria canton logan liberty midway hobby metro tours douglas hollywood bradley mitchell lambert hopkins',
 );
 
 /** Words that begin longer names: "New London" is not London. */
 export const NAME_PREFIXES = wordSet('new san santa saint st port fort lake');
 
-export const isJoiningWord = (word: string): boolean => word === '' || JOINING_WORDS.has(word);
+const STARTS_WITH_LETTER = /^[a-z\u00df-\u0e3e\u0e40-\u1fff\u3040-\ud7ff]/;
 
-export const isEverydayWord = (word: string): boolean =>
-  isJoiningWord(word) || OTHER_WORDS.has(word) || !/^[a-z\u00df-\u1fff\u3040-\ud7ff]/.test(word);
+/** Numbers, punctuation, taken words and either end of the sentence count too. */
+export const isJoiningWord = (word: string): boolean =>
+  JOINING_WORDS.has(word) || !STARTS_WITH_LETTER.test(word);
+
+export const isEverydayWord = (word: string): boolean => isJoiningWord(word) || OTHER_WORDS.has(word);
