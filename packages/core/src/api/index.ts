@@ -139,8 +139,8 @@ export type Confirmation = z.output<typeof confirmationSchema>;
 
 export const searchResultSchema = z.object({
   offers: z.array(offerSchema),
-  /** How many offers fit, of which `offers` holds the cheapest. */
-  total: z.int(),
+  /** True when dearer offers were left out. */
+  has_more: z.boolean(),
   complete: z.boolean(),
 });
 export type SearchResult = z.output<typeof searchResultSchema>;

@@ -11,7 +11,8 @@ export function itineraryName({ segments }: Itinerary): string {
   return `${placeName([first.from_code])} to ${placeName([last.to_code])}`;
 }
 
-export const priceEach = (offer: Offer): number => perPerson(offer.price, offer.passengers, offer.currency);
+export const priceEach = (offer: Pick<Offer, 'price' | 'passengers' | 'currency'>): number =>
+  perPerson(offer.price, offer.passengers, offer.currency);
 
 export const offerPrice = (offer: Offer): string => formatMoney(offer.price, offer.currency, offer.approx);
 

@@ -28,7 +28,7 @@ export interface DaySpan {
   to: number;
 }
 
-const MAX_STOPS: Record<StopLimit, number> = { direct: 0, one: 1, any: Infinity };
+export const MAX_STOPS: Record<StopLimit, number> = { direct: 0, one: 1, any: Infinity };
 
 export const daySpan = (from: string, to: string): DaySpan => ({ from: dayNumber(from), to: dayNumber(to) });
 

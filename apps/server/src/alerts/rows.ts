@@ -1,0 +1,63 @@
+import { expiryOf, type AlertFields, type AlertStatus } from '@fpt/core/alerts';
+import type { Alert } from '@fpt/core/api';
+import { toInstant } from '@fpt/core/dates';
+import { toMajor, toMinor } from '@fpt/core/money';
+import { pickTrip, type Trip } from '@fpt/core/trips';
+import type { AlertRow } from '../db/schema';
+
+export const splitList = (list: string): string[] => (list ? list.split(',') : []);
+
+export const NO_PRICE = {
+  last_price: null,
+  last_price_approx: 0,
+  last_checked_at: null,
+  asked_at: null,
+  offer_ids: '',
+  offers_kept_until: null,
+} satisfies Partial<AlertRow>;
+
+/** Dropping the claim tells a send under way that it no longer speaks for this alert. */
+export const REARMED = {
+  last_notified_price: null,
+  claim_id: null,
+  claimed_until: null,
+} satisfies Partial<AlertRow>;
+
+export const tripOf = (row: Pick<AlertRow, keyof Trip>): Trip =>
+  pickTrip({ ...row, origin_codes: splitList(row.origin_codes), dest_codes: splitList(row.dest_codes) });
+
+export const fieldsOf = (row: AlertRow): AlertFields => ({
+  ...tripOf(row),
+  max_price: toMajor(row.max_price, row.currency),
+});
+
+export const columnsOf = (fields: AlertFields) => ({
+  ...pickTrip(fields),
+  origin_codes: fields.origin_codes.join(),
+  dest_codes: fields.dest_codes.join(),
+  max_price: toMinor(fields.max_price, fields.currency),
+  expires_at: expiryOf(fields),
+});
+
+/** An alert is expired from the moment its last day ends, before any cycle has stored that. */
+export const statusOf = (row: Pick<AlertRow, 'status' | 'expires_at'>, now: number): AlertStatus =>
+  row.expires_at <= now ? 'expired' : row.status;
+
+export function alertOf(row: AlertRow, now: number): Alert {
+  const status = statusOf(row, now);
+  const major = (minor: number | null) => (minor === null ? null : toMajor(minor, row.currency));
+  return {
+    id: row.id,
+    user_id: row.user_id,
+    ...fieldsOf(row),
+    status,
+    paused_reason: status === 'paused' ? row.paused_reason : null,
+    last_price: major(row.last_price),
+    last_price_approx: row.last_price_approx === 1,
+    last_checked_at: row.last_checked_at === null ? null : toInstant(row.last_checked_at),
+    last_notified_price: major(row.last_notified_price),
+    created_via: row.created_via,
+    created_at: toInstant(row.created_at),
+    watching_since: toInstant(row.watching_since),
+  };
+}

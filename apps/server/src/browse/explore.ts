@@ -1,0 +1,29 @@
+import { findAirport } from '@fpt/core/airports';
+import type { DestinationCard } from '@fpt/core/api';
+import { todayAt } from '@fpt/core/trips';
+import type { ExploreQuery } from '../fares/provider';
+import type { Services } from '../services';
+
+const MAX_CARDS = 50;
+
+/** The cheapest card for each destination, cheapest first. */
+export async function destinationsFrom(
+  { fares, now }: Services,
+  query: ExploreQuery,
+): Promise<DestinationCard[]> {
+  const today = todayAt(query.origin, now());
+  const cards = new Map<string, DestinationCard>();
+  for (const entry of (await fares.explore(query)).sort((a, b) => a.min_price - b.min_price)) {
+    const airport = findAirport(entry.dest_code);
+    const datesHold =
+      entry.depart_date >= today && (entry.return_date ?? entry.depart_date) >= entry.depart_date;
+    if (!airport || airport.code === query.origin || !datesHold || cards.has(airport.code)) continue;
+    cards.set(airport.code, {
+      ...entry,
+      city: airport.city,
+      country: airport.country,
+      return_date: entry.return_date ?? null,
+    });
+  }
+  return [...cards.values()].slice(0, MAX_CARDS);
+}

@@ -1,0 +1,49 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { FREE_SEARCH_WAIT_MS } from '@fpt/core/accounts';
+import { isFailure } from '@fpt/core/alerts';
+import type { LowestPrice, SearchResult } from '@fpt/core/api';
+import { tripProblems, type SearchRequest, type Trip } from '@fpt/core/trips';
+import { pricesUnavailable, refuseProblems } from '../errors';
+import { searchTrip } from '../fares/searchTrip';
+import { distinctFares, offerOf, storeFares } from '../offers/store';
+import type { Services } from '../services';
+
+const MAX_RESULTS = 200;
+// A timer may fire a little early.
+const TIMER_SLACK_MS = 5;
+
+export async function searchOffers(
+  services: Services,
+  request: SearchRequest,
+  isPremium: boolean,
+): Promise<SearchResult> {
+  refuseProblems(tripProblems(request, services.now()));
+  const [result] = await Promise.all([
+    searchTrip(services, request, {
+      purpose: 'browse',
+      passengers: request.passengers,
+      limit: MAX_RESULTS + 1,
+    }),
+    !isPremium &&
+      sleep(FREE_SEARCH_WAIT_MS + TIMER_SLACK_MS, undefined, { signal: services.stopping }).catch(() => {
+        throw pricesUnavailable();
+      }),
+  ]);
+  if (isFailure(result)) throw pricesUnavailable();
+  const fares = distinctFares(result.offers.slice(0, MAX_RESULTS));
+  await storeFares(services.db, fares);
+  return {
+    offers: fares.map(offerOf),
+    has_more: result.offers.length > MAX_RESULTS,
+    complete: result.complete,
+  };
+}
+
+export async function lowestPrice(services: Services, trip: Trip): Promise<LowestPrice> {
+  // Days already past are left out, not refused.
+  refuseProblems(tripProblems(trip, services.now(), trip));
+  const result = await searchTrip(services, trip, { purpose: 'watch', limit: 1 });
+  if (isFailure(result)) throw pricesUnavailable();
+  const best = result.offers[0]?.facts;
+  return { min_price: best?.price ?? null, currency: trip.currency, approx: best?.approx ?? false };
+}

@@ -1,0 +1,20 @@
+import type { CycleReport } from '@fpt/core/api';
+import { lapseAllDue } from '../billing/premium';
+import { writeState } from '../db/serverState';
+import { pruneOffers } from '../offers/prune';
+import type { Services } from '../services';
+import { checkDemand } from './checkDemand';
+import { gatherDemand } from './demand';
+
+/** One full cycle: lapse, expire, check, send, prune. */
+export async function runCycle(services: Services): Promise<CycleReport> {
+  const { db, now, stopping } = services;
+  await lapseAllDue(db, now());
+  const { demand, expired } = await gatherDemand(db, now());
+  const report = { ...(await checkDemand(services, demand)), expired };
+  // A cycle that was cut short is not recorded, so the next start runs it again.
+  if (stopping.aborted) return report;
+  await pruneOffers(db, now());
+  await writeState(db, 'last_cycle', { ended_at: now(), report });
+  return report;
+}

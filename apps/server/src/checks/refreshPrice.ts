@@ -1,0 +1,17 @@
+import { OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
+import { tripOf } from '../alerts/rows';
+import type { AlertRow } from '../db/schema';
+import { searchTrip } from '../fares/searchTrip';
+import type { Services } from '../services';
+import { storeResultFor } from './storeResults';
+
+/** Fetches an alert's price in the background, so that its card need not wait for the next cycle. */
+export function refreshPrice(services: Services, alert: AlertRow): void {
+  services.inBackground(async () => {
+    const result = await searchTrip(services, tripOf(alert), {
+      purpose: 'watch',
+      limit: OFFERS_KEPT_PER_ALERT,
+    });
+    await storeResultFor(services, alert, result);
+  });
+}

@@ -1,0 +1,18 @@
+import { countOf } from '@fpt/core/trips';
+import { runCycle } from '../checks/cycle';
+import { OperatorError } from '../errors';
+import { bindToFareSource } from '../fares/fareSource';
+import type { Services } from '../services';
+
+export async function check(services: Services, asJson: boolean): Promise<void> {
+  await bindToFareSource(services);
+  const report = await runCycle(services);
+  console.log(
+    asJson
+      ? JSON.stringify(report)
+      : `Checked ${countOf(report.checked, 'alert')} with ${countOf(report.provider_calls, 'fare call')}: ` +
+          `${report.failed} failed, ${report.expired} expired. ` +
+          `Pushes: ${report.pushes_sent} sent, ${report.pushes_failed} failed.`,
+  );
+  if (services.stopping.aborted) throw new OperatorError('The cycle was stopped before its end.');
+}

@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { OperatorError } from '../errors';
+import { openServices, type Services } from '../services';
+import { loadSettings } from '../settings';
+
+/** Runs a command with the services open. SIGTERM and Ctrl-C ask it to wind down. */
+export async function withServices(
+  run: (services: Services) => Promise<void>,
+  { createsDatabase } = { createsDatabase: true },
+): Promise<void> {
+  const settings = loadSettings();
+  if (!createsDatabase && !existsSync(settings.DATABASE_URL)) {
+    throw new OperatorError(`There is no database at ${settings.DATABASE_URL} (DATABASE_URL).`);
+  }
+  const services = await openServices(settings);
+  // A launcher such as npm passes on the signal that the terminal also sends, so a repeat means nothing.
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, services.stop);
+  try {
+    await run(services);
+  } finally {
+    await services.close();
+  }
+}

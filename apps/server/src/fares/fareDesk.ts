@@ -1,0 +1,94 @@
+import { toMajor, type Currency } from '@fpt/core/money';
+import type { Logger } from 'pino';
+import type * as z from 'zod';
+import { messageOf, pricesUnavailable } from '../errors';
+import { failedAnswer, readAnswer, type Answer } from './answer';
+import type { CallQueue, Urgency } from './callQueue';
+import type { CalendarQuery, ExploreQuery, FareProvider, FareQuery } from './provider';
+import { createRateBook, priceIn } from './rates';
+import {
+  calendarReplySchema,
+  exploreReplySchema,
+  readReply,
+  sourceDaySchema,
+  sourceDestinationSchema,
+} from './replies';
+
+const WARNING_INTERVAL_MS = 1000;
+
+/** The one way to the fare source: it queues the calls, and reads and converts the replies. */
+export function createFareDesk(provider: FareProvider, enqueue: CallQueue, now: () => number, log: Logger) {
+  let quietUntil = 0;
+  function warn(call: string, error: unknown) {
+    // An outage fails every call of a cycle alike, and the cycle's report counts them.
+    if (performance.now() < quietUntil) return;
+    quietUntil = performance.now() + WARNING_INTERVAL_MS;
+    log.warn({ call, reason: messageOf(error) }, 'The fare source failed');
+  }
+
+  const rateBook = createRateBook(() => enqueue('urgent', (signal) => provider.rates(signal)), now);
+  const getRates = () => rateBook((error) => warn('rates', error));
+
+  /** Never rejects: a failed call is an incomplete answer with no fares. */
+  async function search(query: FareQuery, urgency: Urgency, onCall?: () => void): Promise<Answer> {
+    let askedAt = now();
+    try {
+      const reply = await enqueue(urgency, (signal) => {
+        askedAt = now();
+        onCall?.();
+        return provider.search(query, signal);
+      });
+      return await readAnswer(
+        reply,
+        askedAt,
+        { query, fetchedAt: now(), isSample: provider.isSample },
+        getRates,
+      );
+    } catch (error) {
+      warn(`search ${query.origins.join()} to ${query.dests.join()}`, error);
+      return failedAnswer(askedAt);
+    }
+  }
+
+  /** The readable entries of a price list, in `currency`. A list with entries but none usable is a failure. */
+  async function priceList<Entry extends { min_price: number; currency: string }>(
+    call: string,
+    currency: Currency,
+    entrySchema: z.ZodType<Entry>,
+    fetchEntries: (signal: AbortSignal) => Promise<unknown[]>,
+  ) {
+    const raw = await enqueue('urgent', fetchEntries).catch((error: unknown) => {
+      warn(call, error);
+      throw pricesUnavailable();
+    });
+    const entries = raw.flatMap((entry) => entrySchema.safeParse(entry).data ?? []);
+    const rates = entries.some((entry) => entry.currency !== currency) ? await getRates() : undefined;
+    const priced = entries.flatMap((entry) => {
+      const price = priceIn(currency, entry.min_price, entry.currency, rates);
+      return price
+        ? { ...entry, min_price: toMajor(price, currency), currency, approx: entry.currency !== currency }
+        : [];
+    });
+    if (entries.length > 0 && priced.length === 0) throw pricesUnavailable();
+    return priced;
+  }
+
+  return {
+    search,
+    calendar: (query: CalendarQuery) =>
+      priceList(
+        'calendar',
+        query.currency,
+        sourceDaySchema,
+        async (signal) => readReply(calendarReplySchema, await provider.calendar(query, signal)).days,
+      ),
+    explore: (query: ExploreQuery) =>
+      priceList(
+        'explore',
+        query.currency,
+        sourceDestinationSchema,
+        async (signal) => readReply(exploreReplySchema, await provider.explore(query, signal)).destinations,
+      ),
+  };
+}
+export type FareDesk = ReturnType<typeof createFareDesk>;

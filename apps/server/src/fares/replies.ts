@@ -1,0 +1,102 @@
+/** The gateway's replies. Lists hold `unknown`, so one unreadable entry does not sink the others. */
+import { cabinSchema } from '@fpt/core/trips';
+import * as z from 'zod';
+
+const MAX_SOURCE_PRICE = 1e12;
+const MAX_SEGMENTS = 12;
+
+const code = z
+  .string()
+  .regex(/^[A-Za-z]{3}$/, 'must be a three-letter code')
+  .toUpperCase();
+const day = z.iso.date();
+
+const price = z
+  .union(
+    [
+      z.number(),
+      z
+        .string()
+        .regex(/^\d+(\.\d+)?$/)
+        .transform(Number),
+    ],
+    'must be a number or a decimal string',
+  )
+  .pipe(z.number().positive('must be above 0').max(MAX_SOURCE_PRICE));
+
+// A detail that cannot be read is merely unknown: it is no reason to miss a fare.
+const detail = <Schema extends z.ZodType>(schema: Schema) => schema.nullish().catch(undefined);
+const label = detail(z.string().trim().max(200));
+const bagCount = detail(z.union([z.int().min(0).max(20), z.boolean().transform(Number)]));
+
+const segmentSchema = z.object({
+  airline_code: z.string().trim().min(1).max(10).toUpperCase(),
+  flight_no: z.union([z.string().trim().min(1).max(20), z.int().transform(String)]),
+  from_code: code,
+  to_code: code,
+  depart_at: z.string(),
+  arrive_at: z.string().nullish(),
+  aircraft: label,
+  airline_name: label,
+  operated_by: label,
+});
+export type SourceSegment = z.output<typeof segmentSchema>;
+
+const statedMinutes = detail(z.int().positive().max(100_000));
+
+export const sourceOfferSchema = z.object({
+  price,
+  currency: code,
+  booking_url: z.unknown().optional(),
+  total_minutes: statedMinutes,
+  return_total_minutes: statedMinutes,
+  segments: z.array(segmentSchema).min(1).max(MAX_SEGMENTS),
+  return_segments: z.array(segmentSchema).max(MAX_SEGMENTS).nullish(),
+  cabin: z.union([z.literal('').transform(() => null), cabinSchema]).nullish(),
+  seller: label,
+  self_transfer: detail(z.boolean()),
+  bags: detail(z.object({ cabin: bagCount, checked: bagCount })),
+});
+export type SourceOffer = z.output<typeof sourceOfferSchema>;
+
+/** As much of a malformed offer as tells whose it may have been. */
+export const offerTraceSchema = z
+  .object({ segments: z.array(z.object({ from_code: code, to_code: code, depart_at: z.string() })).min(1) })
+  .optional()
+  .catch(undefined);
+
+export const searchReplySchema = z.object({
+  offers: z.array(z.unknown()),
+  complete: z.boolean().nullish(),
+  error: z.unknown().optional(),
+});
+
+export const calendarReplySchema = z.object({ days: z.array(z.unknown()) });
+export const sourceDaySchema = z.object({ date: day, min_price: price, currency: code });
+
+export const exploreReplySchema = z.object({ destinations: z.array(z.unknown()) });
+export const sourceDestinationSchema = z.object({
+  dest_code: code,
+  min_price: price,
+  currency: code,
+  depart_date: day,
+  return_date: day.nullish(),
+});
+
+export const ratesReplySchema = z.object({
+  date: day,
+  base: code,
+  rates: z.record(z.string(), detail(price)),
+});
+
+export const describeIssues = (error: z.ZodError): string =>
+  error.issues
+    .slice(0, 3)
+    .map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`)
+    .join('; ');
+
+export function readReply<Schema extends z.ZodType>(schema: Schema, reply: unknown): z.output<Schema> {
+  const result = schema.safeParse(reply);
+  if (result.success) return result.data;
+  throw new Error(`the reply is not the contract's (${describeIssues(result.error)})`);
+}

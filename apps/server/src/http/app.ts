@@ -1,0 +1,94 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { version } from '../../../../package.json';
+import { accountRoutes, signInRoutes } from '../accounts/routes';
+import { alertRoutes } from '../alerts/routes';
+import { analyticsRoutes } from '../analytics/routes';
+import { billingRoutes } from '../billing/routes';
+import { browseRoutes } from '../browse/routes';
+import { healthRoutes } from '../checks/routes';
+import { demoRoutes, sampleSellerRoutes } from '../demo/routes';
+import { ApiError } from '../errors';
+import { offerRoutes } from '../offers/routes';
+import { notificationRoutes } from '../push/routes';
+import type { Services } from '../services';
+import { authenticate } from './authenticate';
+import { MAX_BODY_BYTES, replyWithError } from './errorReplies';
+import { createRateLimits } from './rateLimits';
+import type { Routes } from './routes';
+import { serveWebApp } from './webApp';
+
+const OPEN_ROUTES = [healthRoutes, signInRoutes, analyticsRoutes];
+const USER_ROUTES = [
+  accountRoutes,
+  alertRoutes,
+  notificationRoutes,
+  offerRoutes,
+  browseRoutes,
+  billingRoutes,
+];
+
+/** Every body is JSON, whatever its label, and an empty one is no body. */
+function parseBodiesAsJson(app: FastifyInstance) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+export async function buildApp(services: Services, webRoot: string): Promise<FastifyInstance> {
+  const { settings, standIn } = services;
+  const app = Fastify({
+    loggerInstance: services.log.child(
+      {},
+      { level: services.log.level === 'info' ? 'warn' : services.log.level },
+    ) as FastifyBaseLogger,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'There is nothing at this address.');
+  });
+  parseBodiesAsJson(app);
+
+  // TLS is a proxy's job, and a phone on the local network reaches us over plain HTTP.
+  await app.register(helmet, {
+    hsts: false,
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  // Tokens travel in a header, never a cookie, so another origin gains nothing by calling.
+  await app.register(cors, { methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
+  await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Flight Price Tracker', version },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }],
+    },
+  });
+  const limits = await createRateLimits(app, settings.RATE_LIMIT_PER_MINUTE);
+
+  const behind = (guard: typeof limits.address, routes: Routes[]) =>
+    app.register(async (scope) => {
+      scope.addHook('onRequest', guard);
+      for (const addRoutes of routes) addRoutes(scope.withTypeProvider(), services, limits);
+    });
+  const openApiRoutes: Routes = (scope) =>
+    void scope.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  await behind(limits.address, [...OPEN_ROUTES, openApiRoutes, ...(standIn ? [sampleSellerRoutes] : [])]);
+  await behind(authenticate(services, limits), [...USER_ROUTES, ...(standIn ? [demoRoutes] : [])]);
+  await serveWebApp(app, webRoot);
+  return app;
+}
