@@ -1,7 +1,6 @@
-import { Agent, request } from 'undici';
+import { createJsonClient } from '../jsonClient';
 import { SlowDownError, type FareProvider } from './provider';
 
-const MAX_REPLY_BYTES = 32 * 1024 * 1024;
 const DEFAULT_RETRY_AFTER_MS = 1000;
 
 /** `Retry-After` is a number of seconds or an HTTP date. */
@@ -10,33 +9,22 @@ function waitAskedFor(header: string, now: number): number {
   return Number.isNaN(waitMs) ? DEFAULT_RETRY_AFTER_MS : waitMs;
 }
 
-export const jsonHeaders = (token: string | undefined) => ({
-  'content-type': 'application/json',
-  ...(token && { authorization: `Bearer ${token}` }),
-});
-
 export function createHttpProvider(
   baseUrl: string,
   token: string | undefined,
   now: () => number,
 ): FareProvider {
-  const dispatcher = new Agent({ maxResponseSize: MAX_REPLY_BYTES });
-  const headers = jsonHeaders(token);
+  const send = createJsonClient(token);
 
   async function call(path: string, signal: AbortSignal, query?: object): Promise<unknown> {
     const url = new URL(baseUrl);
     url.pathname = url.pathname.replace(/\/*$/, path);
-    const reply = await request(url, {
-      dispatcher,
-      signal,
-      headers,
-      ...(query && { method: 'POST', body: JSON.stringify(query) }),
-    });
-    if (reply.statusCode === 200) return reply.body.json();
-    void reply.body.dump();
-    if (reply.statusCode === 429)
+    const reply = await send(url, signal, query);
+    if (reply.status === 200) return reply.json();
+    reply.discard();
+    if (reply.status === 429)
       throw new SlowDownError(waitAskedFor(String(reply.headers['retry-after']), now()));
-    throw new Error(`it answered ${reply.statusCode}`);
+    throw new Error(`it answered ${reply.status}`);
   }
 
   return {

@@ -1,6 +1,5 @@
-import { request } from 'undici';
 import { messageOf } from '../errors';
-import { jsonHeaders } from '../fares/httpProvider';
+import { createJsonClient } from '../jsonClient';
 import { SEND_TIMEOUT_MS, type PushSender } from './sender';
 
 export function createWebhookSender(
@@ -8,23 +7,17 @@ export function createWebhookSender(
   token: string | undefined,
   timeoutMs = SEND_TIMEOUT_MS,
 ): PushSender {
-  const headers = jsonHeaders(token);
+  const post = createJsonClient(token);
   return {
     kind: 'webhook',
     async send(push) {
       try {
-        const signal = AbortSignal.timeout(timeoutMs);
-        const { statusCode, body } = await request(url, {
-          method: 'POST',
-          headers,
-          signal,
-          body: JSON.stringify(push),
-        });
-        void body.dump().catch(() => {});
-        if (statusCode >= 200 && statusCode < 300) return { status: 'delivered' };
-        return statusCode === 410
+        const { status, discard } = await post(url, AbortSignal.timeout(timeoutMs), push);
+        discard();
+        if (status >= 200 && status < 300) return { status: 'delivered' };
+        return status === 410
           ? { status: 'dead_token' }
-          : { status: 'failed', reason: `it answered ${statusCode}` };
+          : { status: 'failed', reason: `it answered ${status}` };
       } catch (error) {
         return { status: 'failed', reason: messageOf(error) };
       }

@@ -1,0 +1,54 @@
+import { addAbortListener } from 'node:events';
+import { Agent, errors, request } from 'undici';
+
+const MAX_REPLY_MB = 32;
+const DISCARD_WAIT_MS = 1000;
+
+/** Says what went wrong in an operator's words, and without quoting a reply, which may echo a token. */
+function explain(error: unknown): never {
+  if (error instanceof SyntaxError) throw new Error('the reply is not JSON');
+  if (error instanceof errors.ResponseExceededMaxSizeError)
+    throw new Error(`the reply is over ${MAX_REPLY_MB} MB`);
+  if (error instanceof errors.SocketError || error instanceof errors.ResponseContentLengthMismatchError)
+    throw new Error('it closed the connection before the reply was whole');
+  // A name with several addresses fails with one error for each, and no message of its own.
+  throw error instanceof AggregateError ? error.errors[0] : error;
+}
+
+/** undici heeds a signal only once it is connected. */
+const untilAborted = <Result>(work: Promise<Result>, signal: AbortSignal) =>
+  new Promise<Result>((resolve, reject) => {
+    const listener = addAbortListener(signal, () => reject(signal.reason));
+    void work.then(resolve, reject).finally(() => listener[Symbol.dispose]());
+  });
+
+/** Calls one of the operator's services: a POST when there is a payload, else a GET. */
+export function createJsonClient(token: string | undefined) {
+  // The caller's signal is the one time limit on a reply.
+  const dispatcher = new Agent({
+    maxResponseSize: MAX_REPLY_MB * 2 ** 20,
+    headersTimeout: 0,
+    bodyTimeout: 0,
+  });
+  const headers = { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) };
+
+  return async (url: string | URL, signal: AbortSignal, payload?: object) => {
+    const sending = request(url, {
+      dispatcher,
+      signal,
+      headers,
+      ...(payload && { method: 'POST', body: JSON.stringify(payload) }),
+    });
+    const reply = await untilAborted(sending, signal).catch(explain);
+    return {
+      status: reply.statusCode,
+      headers: reply.headers,
+      json: (): Promise<unknown> => reply.body.json().catch(explain),
+      /** Reads the body away to keep the connection, but soon hangs up on one that would hold the process. */
+      discard() {
+        const limits = { limit: 128 * 1024, signal: AbortSignal.timeout(DISCARD_WAIT_MS) };
+        reply.body.dump(limits).catch(() => {});
+      },
+    };
+  };
+}
