@@ -1,4 +1,4 @@
-import { pino, destination, type Logger } from 'pino';
+import { pino, destination, stdTimeFunctions, type Logger } from 'pino';
 import { openDatabase } from './db/open';
 import type { Database } from './db/schema';
 import { createCallQueue } from './fares/callQueue';
@@ -30,9 +30,18 @@ export interface Services {
   close(): Promise<void>;
 }
 
-export async function openServices(settings: Settings, now: () => number = Date.now): Promise<Services> {
+const MAX_UNWRITTEN_LOG_BYTES = 1024 * 1024;
+
+function openLog(level: Settings['LOG_LEVEL']): Logger {
   // Standard output is kept for a command's own answer.
-  const log = pino({ level: settings.LOG_LEVEL, base: null }, destination({ dest: 2, sync: true }));
+  const stream = destination({ dest: 2, sync: true, maxLength: MAX_UNWRITTEN_LOG_BYTES });
+  // A log that cannot be written, as on a full disk, is no reason to stop checking.
+  stream.on('error', () => {});
+  return pino({ level, base: null, timestamp: stdTimeFunctions.isoTime }, stream);
+}
+
+export async function openServices(settings: Settings, now: () => number = Date.now): Promise<Services> {
+  const log = openLog(settings.LOG_LEVEL);
   const db = await openDatabase(settings.DATABASE_URL);
   const stopper = new AbortController();
   const background = new Set<Promise<void>>();

@@ -2,8 +2,9 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Logger } from 'pino';
 import { version } from '../../../../package.json';
 import { accountRoutes, signInRoutes } from '../accounts/routes';
 import { alertRoutes } from '../alerts/routes';
@@ -41,13 +42,22 @@ function parseBodiesAsJson(app: FastifyInstance) {
   );
 }
 
+/** Requests are logged at `debug` only, and by their route: an address may hold whatever a caller put there. */
+const requestLog = (log: Logger): FastifyBaseLogger =>
+  log.child(
+    {},
+    {
+      level: log.level === 'info' ? 'warn' : log.level,
+      serializers: {
+        req: ({ method, routeOptions, ip }: FastifyRequest) => ({ method, route: routeOptions.url, ip }),
+      },
+    },
+  );
+
 export async function buildApp(services: Services, webRoot: string): Promise<FastifyInstance> {
   const { settings, standIn } = services;
   const app = Fastify({
-    loggerInstance: services.log.child(
-      {},
-      { level: services.log.level === 'info' ? 'warn' : services.log.level },
-    ) as FastifyBaseLogger,
+    loggerInstance: requestLog(services.log),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     trustProxy: settings.TRUSTED_PROXIES ?? false,

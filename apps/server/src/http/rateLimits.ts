@@ -1,21 +1,23 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE_MS } from '@fpt/core/dates';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../errors';
 
 const COUNTERS_KEPT = 100_000;
 
+/** Some proxies add the client's port, which changes with each connection. An IPv6 network counts as one. */
+function byAddress({ ip = '' }: FastifyRequest): string {
+  const [, ipv4, ipv6] = /^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/.exec(ip) ?? [];
+  return normalizeIP(ipv4 ?? ipv6 ?? ip);
+}
+
+const byUser = (request: FastifyRequest) => request.user.id;
+
 export async function createRateLimits(app: FastifyInstance, perMinute: number) {
   await app.register(rateLimit, { global: false, cache: COUNTERS_KEPT });
 
-  // With no key given the plugin counts by address, and an IPv6 network as one.
-  const counter = (max: number, keyGenerator?: (request: FastifyRequest) => string) =>
-    app.createRateLimit({
-      max,
-      timeWindow: MINUTE_MS,
-      ...(keyGenerator && { keyGenerator }),
-    });
-  const byUser = (request: FastifyRequest) => request.user.id;
+  const counter = (max: number, keyGenerator: (request: FastifyRequest) => string) =>
+    app.createRateLimit({ max, timeWindow: MINUTE_MS, keyGenerator });
   const aFifth = Math.ceil(perMinute / 5);
   const lookups = counter(aFifth, byUser);
 
@@ -28,9 +30,9 @@ export async function createRateLimits(app: FastifyInstance, perMinute: number) 
     };
 
   return {
-    address: guard(counter(perMinute), 'requests'),
+    address: guard(counter(perMinute, byAddress), 'requests'),
     user: guard(counter(perMinute, byUser), 'requests'),
-    signIn: guard(counter(aFifth), 'sign-ins'),
+    signIn: guard(counter(aFifth, byAddress), 'sign-ins'),
     fareLookup: guard(lookups, 'fare look-ups'),
     async allowsFareLookup(request: FastifyRequest) {
       const usage = await lookups(request);
