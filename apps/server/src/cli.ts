@@ -5,8 +5,10 @@ import { version } from '../../../package.json';
 import { backup } from './commands/backup';
 import { check } from './commands/check';
 import { grantPremium, lapsePremium } from './commands/premium';
+import { testProvider } from './commands/providerTest/testProvider';
 import { withServices } from './commands/withServices';
 import { OperatorError } from './errors';
+import { loadSettings } from './settings';
 
 // The bundle sits as deep as this file, so one path serves the checkout and the installed package.
 const WEB_ROOT = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
@@ -43,6 +45,15 @@ premium
   .command('lapse <USER_ID>')
   .description("end a user's premium now")
   .action((userId: string) => withServices((services) => lapsePremium(services, userId), onExistingDatabase));
+
+program
+  .command('provider')
+  .description('work with the fare gateway')
+  .command('test')
+  .description('ask the fare gateway a few questions and name each breach of its contract')
+  .option('--origins <CODES>', 'airports that it has fares from, with commas between', 'LHR,LGW')
+  .option('--dests <CODES>', 'airports that it has fares to', 'BCN,MAD')
+  .action((airports: { origins: string; dests: string }) => testProvider(loadSettings(), airports));
 
 program
   .command('backup <FILE>')
