@@ -1,13 +1,17 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseEnv } from 'node:util';
 import envPaths from 'env-paths';
 import * as z from 'zod';
-import { messageOf, OperatorError } from './errors';
+import { parseEnvFile, readEnvText } from './envFile';
+import { OperatorError } from './errors';
 
 function wholeNumber(min: number, max: number) {
   const problem = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number(problem).int(problem).min(min, problem).max(max, problem);
+  // Digits only, since "20.000" would otherwise be read as 20.
+  return z
+    .string()
+    .regex(/^\d+$/, `${problem}, in digits only`)
+    .transform(Number)
+    .pipe(z.number().min(min, problem).max(max, problem));
 }
 
 const webAddress = z
@@ -29,6 +33,7 @@ const settingsSchema = z
     DATABASE_URL: z
       .string()
       .refine((path) => !/^([a-z]{2,}:|:memory:)/i.test(path), 'must be the path of a SQLite file')
+      .refine((path) => !/^[~$%]/.test(path), 'must be written out: ~ and variables are not expanded')
       .default(join(envPaths('flight-price-tracker', { suffix: '' }).data, 'fares.db')),
     FARE_PROVIDER_URL: webAddress.optional(),
     FARE_PROVIDER_TOKEN: bearerToken.optional(),
@@ -48,7 +53,11 @@ const settingsSchema = z
       .pipe(z.array(proxyAddress))
       .optional(),
     LOG_LEVEL: z
-      .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
+      .string()
+      .toLowerCase()
+      .pipe(
+        z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug'),
+      )
       .default('info'),
   })
   .readonly();
@@ -67,13 +76,21 @@ export function parseSettings(environment: Environment): Settings {
   );
 }
 
-function readEnvFile(): Environment {
-  if (!existsSync('.env')) return {};
-  try {
-    return parseEnv(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync('.env'))) as Environment;
-  } catch (error) {
-    throw new OperatorError(`Cannot read .env, which must be UTF-8 text: ${messageOf(error)}`);
-  }
-}
+export const SETTING_NAMES: readonly string[] = Object.keys(settingsSchema.unwrap().shape);
 
-export const loadSettings = (): Settings => parseSettings({ ...readEnvFile(), ...process.env });
+/** The environment over the `.env` file. A line of the file that has no effect is pointed out. */
+export function loadSettings(
+  envText = readEnvText(),
+  environment: Environment = process.env,
+  warn: (line: string) => void = console.error,
+): Settings {
+  const fromFile: Environment = {};
+  for (const { number, name, value } of parseEnvFile(envText)) {
+    // The app's build reads the same file.
+    if (name.startsWith('EXPO_')) continue;
+    if (!SETTING_NAMES.includes(name)) warn(`.env line ${number}: ${name} is not a setting, and is ignored.`);
+    else if (fromFile[name]) warn(`.env line ${number}: ${name} is set again, and this value wins.`);
+    fromFile[name] = value;
+  }
+  return parseSettings({ ...fromFile, ...environment });
+}
