@@ -2,6 +2,8 @@ import { addAbortListener } from 'node:events';
 import { Agent, errors, request } from 'undici';
 
 const MAX_REPLY_MB = 32;
+/** Twice what a full reply of real offers has. Ten million empty ones would take seconds and gigabytes. */
+const MAX_OBJECTS = 1_000_000;
 const DISCARD_WAIT_MS = 1000;
 
 /** Says what went wrong in an operator's words, and without quoting a reply, which may echo a token. */
@@ -13,6 +15,14 @@ function explain(error: unknown): never {
     throw new Error('it closed the connection before the reply was whole');
   // A name with several addresses fails with one error for each, and no message of its own.
   throw error instanceof AggregateError ? error.errors[0] : error;
+}
+
+function parse(text: string): unknown {
+  let objects = 0;
+  for (const opener of '{[')
+    for (let at = text.indexOf(opener); at !== -1; at = text.indexOf(opener, at + 1))
+      if (++objects > MAX_OBJECTS) throw new Error(`the reply holds over ${MAX_OBJECTS} objects and lists`);
+  return JSON.parse(text);
 }
 
 /** undici heeds a signal only once it is connected. */
@@ -43,7 +53,7 @@ export function createJsonClient(token: string | undefined) {
     return {
       status: reply.statusCode,
       headers: reply.headers,
-      json: (): Promise<unknown> => reply.body.json().catch(explain),
+      json: (): Promise<unknown> => reply.body.text().then(parse).catch(explain),
       /** Reads the body away to keep the connection, but soon hangs up on one that would hold the process. */
       discard() {
         const limits = { limit: 128 * 1024, signal: AbortSignal.timeout(DISCARD_WAIT_MS) };
