@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
 import { OperatorError } from '../errors';
 import { openServices, type Services } from '../services';
 import { loadSettings } from '../settings';
@@ -17,6 +18,10 @@ export async function withServices(
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, services.stop);
   try {
     await run(services);
+  } catch (error) {
+    // A full disk or a lock that is never freed.
+    if (!(error instanceof Sqlite.SqliteError)) throw error;
+    throw new OperatorError(`The database at ${settings.DATABASE_URL} failed: ${error.message}`);
   } finally {
     await services.close();
   }
