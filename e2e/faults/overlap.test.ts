@@ -12,7 +12,7 @@ test('two check commands and a server at once send one push a drop', async () =>
   world.gateway.respond = gate.before(sellingAt(() => UNDER_BUDGET));
 
   const checks = ['first', 'second'].map((name) => world.check({ FARE_PROVIDER_TOKEN: name }));
-  const { url } = await world.serve({ FARE_PROVIDER_TOKEN: 'server' });
+  const server = await world.serve({ FARE_PROVIDER_TOKEN: 'server' });
   // All three learn of the drops in the same instant.
   const askers = () => new Set(world.gateway.calls.map(({ headers }) => headers.authorization));
   await expect.poll(() => askers().size).toBe(3);
@@ -20,7 +20,8 @@ test('two check commands and a server at once send one push a drop', async () =>
 
   for (const report of await Promise.all(checks))
     expect(report).toMatchObject({ checked: 100, failed: 0, pushes_failed: 0 });
-  await expect.poll(() => world.notificationsAt(url)).toHaveLength(100);
+  await expect.poll(() => world.notificationsAt(server.url)).toHaveLength(100);
+  await server.kill('SIGTERM');
   expect(world.pushedAlertIds()).toEqual(world.alertIds.toSorted());
 });
 
