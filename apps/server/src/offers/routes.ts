@@ -9,7 +9,9 @@ import { offerOf, requireFare } from './store';
 
 const confirmRequestSchema = z
   .strictObject({ alert_id: z.string().nullish(), passengers: passengersSchema.optional() })
-  .nullish();
+  .nullish()
+  // The OpenAPI generator marks every body as required.
+  .describe('The body may be left out.');
 
 export const offerRoutes: Routes = (app, services, limits) => {
   const { db } = services;

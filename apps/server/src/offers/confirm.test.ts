@@ -1,0 +1,185 @@
+import { DAY_MS, HOUR_MS } from '@fpt/core/dates';
+import { describe, expect, it } from 'vitest';
+import { flight, flightBack, offer, otherOffer } from '../testing/offers';
+import { selling, status, type Responder } from '../testing/peer';
+import { holdFirstCall, pricesOf, refusal, startConfirming } from '../testing/watch';
+
+const FRESH_LINK = 'https://seller.example/fresh';
+
+describe('confirming an offer', () => {
+  it.each([
+    [74, 'same'],
+    [73.99, 'cheaper'],
+    [110, 'dearer'],
+  ])('at %d is %s, with the fresh link', async (price, expected) => {
+    const { user, old, confirm } = await startConfirming();
+    const answer = await confirm(selling(offer(price, { id: 'another', booking_url: FRESH_LINK })));
+    expect(answer).toMatchObject({
+      status: expected,
+      offer: { price, booking_url: FRESH_LINK },
+      previous_price: 74,
+      schedule_changed: false,
+      alternatives: [],
+    });
+    expect(answer.offer.id === old.id).toBe(expected === 'same');
+    expect(await user.get(`/offers/${answer.offer.id}`)).toEqual(answer.offer);
+    expect(await user.get(`/offers/${old.id}`)).toMatchObject({ price: 74 });
+  });
+
+  it("asks for all that the source has on the offer's airports, days, cabin and party", async () => {
+    const trip = {
+      cabin: 'business',
+      return_from: '2027-07-18',
+      return_to: '2027-07-22',
+      origin_nearby_km: 50,
+    };
+    const { confirm, searches } = await startConfirming(
+      [offer(74, { return_segments: [flightBack()] })],
+      trip,
+    );
+    expect(await confirm(selling(offer(74, { return_segments: [flightBack()] })))).toMatchObject({
+      status: 'same',
+    });
+    expect(searches().at(-1)).toMatchObject({
+      origins: ['LHR'],
+      dests: ['BCN'],
+      depart_from: '2027-07-09',
+      depart_to: '2027-07-09',
+      return_from: '2027-07-20',
+      return_to: '2027-07-20',
+      cabin: 'business',
+      passengers: 1,
+      purpose: 'browse',
+    });
+  });
+
+  it('says when the times moved', async () => {
+    const { old, confirm } = await startConfirming();
+    const answer = await confirm(
+      selling(offer(74, { segments: [flight({ depart_at: '2027-07-09T06:10+01:00' })] })),
+    );
+    expect(answer).toMatchObject({ status: 'same', schedule_changed: true, offer: { total_minutes: 155 } });
+    expect(answer.offer.id).not.toBe(old.id);
+  });
+
+  it('takes the cheapest seller of the same flights, never a cheaper flight', async () => {
+    const { confirm } = await startConfirming();
+    const sellers = selling(offer(90, { seller: 'A' }), offer(78, { seller: 'B' }), otherOffer(50, 'XY2'));
+    expect(await confirm(sellers)).toMatchObject({ status: 'dearer', offer: { price: 78, seller: 'B' } });
+  });
+
+  it.each([
+    [222, 'same'],
+    [240, 'dearer'],
+    [210, 'cheaper'],
+  ])('for three at %d in all is %s a person', async (price, expected) => {
+    const { confirm, searches } = await startConfirming();
+    expect(await confirm(selling(offer(price)), { passengers: 3 })).toMatchObject({
+      status: expected,
+      previous_price: 74,
+      offer: { price, passengers: 3 },
+    });
+    expect(searches().at(-1)).toMatchObject({ passengers: 3 });
+  });
+
+  it('is gone with up to 3 different alternatives that have no more stops', async () => {
+    const { user, old, confirm } = await startConfirming();
+    const withStop = offer(20, {
+      segments: [
+        flight({ to_code: 'CDG' }),
+        flight({
+          from_code: 'CDG',
+          depart_at: '2027-07-09T11:00+02:00',
+          arrive_at: '2027-07-09T13:00+02:00',
+        }),
+      ],
+    });
+    const others = [99, 85, 85, 120, 91].map((price) => otherOffer(price, `XY${price}`));
+    const answer = await confirm(selling(withStop, otherOffer(30, 'XY412', '2027-07-10'), ...others));
+    expect(answer).toMatchObject({ status: 'gone', offer: old, previous_price: 74 });
+    expect(pricesOf(answer.alternatives)).toEqual([85, 91, 99]);
+    for (const each of answer.alternatives) expect(await user.get(`/offers/${each.id}`)).toEqual(each);
+  });
+
+  it('is gone once the flight has left', async () => {
+    const { server, confirm } = await startConfirming();
+    server.advanceClock(Date.parse('2027-07-09T06:40+01:00') + HOUR_MS - server.now());
+    expect(await confirm(selling(offer(74)))).toMatchObject({ status: 'gone' });
+    server.advanceClock(DAY_MS);
+    expect(await confirm(status(500))).toMatchObject({ status: 'gone', alternatives: [] });
+  });
+
+  it.each<[string, Responder]>([
+    ['the source fails', status(500)],
+    ['the body is an error', () => ({ error: 'quota' })],
+    ['an incomplete reply lacks the flight', () => ({ offers: [otherOffer(90, 'XY2')], complete: false })],
+    ['the only offer is malformed', selling(offer(0))],
+    ['its currency has no rate', selling(offer(60, { currency: 'GBP' }), otherOffer(90, 'XY2'))],
+  ])('is unknown when %s, and the alert is left alone', async (_name, respond) => {
+    const { alert, old, confirm } = await startConfirming();
+    const before = await alert.read();
+    const answer = await confirm(respond, { alert_id: alert.id });
+    expect(answer).toMatchObject({ status: 'unknown', offer: old, alternatives: [] });
+    expect(await alert.read()).toEqual(before);
+  });
+
+  it('trusts an incomplete reply that has the flight', async () => {
+    const { confirm } = await startConfirming();
+    expect(await confirm(() => ({ offers: [offer(74)], complete: false }))).toMatchObject({ status: 'same' });
+  });
+
+  it('shares one call among travellers who ask at the same moment', async () => {
+    const { server, gateway, old, searches } = await startConfirming();
+    const users = await Promise.all([1, 2, 3].map(server.signUp));
+    const call = holdFirstCall(selling(offer(74)));
+    gateway.respond = call.respond;
+    const before = searches().length;
+    const answers = Promise.all(users.map((user) => user.post(`/offers/${old.id}/confirm`)));
+    await call.arrived;
+    // A whole round trip for each, so that every confirm has reached the server.
+    for (const user of users) await user.get('/me');
+    call.release();
+    expect(await answers).toMatchObject([{ status: 'same' }, { status: 'same' }, { status: 'same' }]);
+    expect(searches()).toHaveLength(before + 1);
+  });
+
+  it('is not found for an offer that is not stored', async () => {
+    const { user } = await startConfirming();
+    expect(await user.send('GET', '/offers/of_81')).toMatchObject(refusal(404, 'not_found'));
+    expect(await user.send('POST', '/offers/of_81/confirm')).toMatchObject(refusal(404, 'not_found'));
+  });
+});
+
+describe('links', () => {
+  it('stay with their own offers when the source repeats an id', async () => {
+    const { user, alert, checkSelling } = await startConfirming([
+      otherOffer(74, 'XY1'),
+      otherOffer(76, 'XY2'),
+    ]);
+    const { offers } = await alert.read();
+    await checkSelling(otherOffer(74, 'XY3'));
+    const stored = await Promise.all(offers.map(({ id }: { id: string }) => user.get(`/offers/${id}`)));
+    expect(stored).toMatchObject([
+      { price: 74, booking_url: 'https://seller.example/book/XY1' },
+      { price: 76, booking_url: 'https://seller.example/book/XY2' },
+    ]);
+  });
+
+  it('become null when they are unsafe, and the fare stands', async () => {
+    const { confirm } = await startConfirming();
+    for (const booking_url of [
+      'javascript:alert(1)',
+      'intent://book#Intent;end',
+      'http://seller.example/',
+      'https://user@seller.example/',
+      '//seller.example/',
+      '/sample-seller',
+      '/sample-seller/abc',
+      42,
+      undefined,
+    ]) {
+      const answer = await confirm(selling(offer(74, { booking_url })));
+      expect(answer, String(booking_url)).toMatchObject({ status: 'same', offer: { booking_url: null } });
+    }
+  });
+});
