@@ -39,9 +39,13 @@ export async function searchOffers(
   };
 }
 
+/** What the query of /lowest calls the trip's fields. */
+const QUERY_NAMES: Record<string, string> = { dest_codes: 'dest', depart_from: 'from', depart_to: 'to' };
+
 export async function lowestPrice(services: Services, trip: Trip): Promise<LowestPrice> {
   // Days already past are left out, not refused.
-  refuseProblems(tripProblems(trip, services.now(), trip));
+  const problems = tripProblems(trip, services.now(), trip);
+  refuseProblems(problems.map(({ field, message }) => ({ field: QUERY_NAMES[field] ?? field, message })));
   const result = await searchTrip(services, trip, { purpose: 'watch', limit: 1 });
   if (isFailure(result)) throw pricesUnavailable();
   const best = result.offers[0]?.facts;

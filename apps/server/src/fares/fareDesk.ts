@@ -1,6 +1,6 @@
 import { toMajor, type Currency } from '@fpt/core/money';
 import type { Logger } from 'pino';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { messageOf, pricesUnavailable } from '../errors';
 import { failedAnswer, readAnswer, type Answer } from './answer';
 import type { CallQueue, Urgency } from './callQueue';
@@ -15,6 +15,9 @@ import {
 } from './replies';
 
 const WARNING_INTERVAL_MS = 1000;
+
+const noFareSchema = z.object({ min_price: z.null() });
+const saysNoFare = (entry: unknown) => noFareSchema.safeParse(entry).success;
 
 /** The one way to the fare source: it queues the calls, and reads and converts the replies. */
 export function createFareDesk(provider: FareProvider, enqueue: CallQueue, now: () => number, log: Logger) {
@@ -50,15 +53,15 @@ export function createFareDesk(provider: FareProvider, enqueue: CallQueue, now: 
     }
   }
 
-  /** The readable entries of a price list, in `currency`. A list with entries but none usable is a failure. */
+  /** The readable entries of a price list, in `currency`. None at all is news only when nothing was amiss. */
   async function priceList<Entry extends { min_price: number; currency: string }>(
     call: string,
     currency: Currency,
     entrySchema: z.ZodType<Entry>,
-    fetchEntries: (signal: AbortSignal) => Promise<unknown[]>,
+    fetchList: (signal: AbortSignal) => Promise<{ raw: unknown[]; error?: unknown }>,
   ) {
-    const raw = await enqueue('urgent', fetchEntries).catch((error: unknown) => {
-      warn(call, error);
+    const { raw, error } = await enqueue('urgent', fetchList).catch((failure: unknown) => {
+      warn(call, failure);
       throw pricesUnavailable();
     });
     const entries = raw.flatMap((entry) => entrySchema.safeParse(entry).data ?? []);
@@ -69,26 +72,28 @@ export function createFareDesk(provider: FareProvider, enqueue: CallQueue, now: 
         ? { ...entry, min_price: toMajor(price, currency), currency, approx: entry.currency !== currency }
         : [];
     });
-    if (entries.length > 0 && priced.length === 0) throw pricesUnavailable();
+    if (priced.length === 0 && (error || !raw.every(saysNoFare))) throw pricesUnavailable();
     return priced;
   }
 
   return {
     search,
     calendar: (query: CalendarQuery) =>
-      priceList(
-        'calendar',
-        query.currency,
-        sourceDaySchema,
-        async (signal) => readReply(calendarReplySchema, await provider.calendar(query, signal)).days,
-      ),
+      priceList('calendar', query.currency, sourceDaySchema, async (signal) => {
+        const { days, error } = readReply(
+          calendarReplySchema.loose(),
+          await provider.calendar(query, signal),
+        );
+        return { raw: days, error };
+      }),
     explore: (query: ExploreQuery) =>
-      priceList(
-        'explore',
-        query.currency,
-        sourceDestinationSchema,
-        async (signal) => readReply(exploreReplySchema, await provider.explore(query, signal)).destinations,
-      ),
+      priceList('explore', query.currency, sourceDestinationSchema, async (signal) => {
+        const { destinations, error } = readReply(
+          exploreReplySchema.loose(),
+          await provider.explore(query, signal),
+        );
+        return { raw: destinations, error };
+      }),
   };
 }
 export type FareDesk = ReturnType<typeof createFareDesk>;
