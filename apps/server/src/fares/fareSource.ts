@@ -23,6 +23,8 @@ export async function bindToFareSource({ db, standIn, log }: Services): Promise<
         .execute();
       for (const table of ['price_points', 'offers', 'sample_changes'] as const)
         await trx.deleteFrom(table).execute();
+      // With no cycle on record the next is due at once, so the cleared prices do not wait for hours.
+      await trx.deleteFrom('server_state').where('name', '=', 'last_cycle').execute();
       log.info('Real fares are connected: alerts are kept, and their sample prices are cleared');
     }
     await writeState(trx, 'fare_source', source);

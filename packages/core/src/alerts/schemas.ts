@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CURRENCIES, fitsDecimals, formatAmount, MAX_BUDGET } from '../money';
+import { CURRENCIES, fitsDecimals, formatAmount, MAX_BUDGET, type Currency } from '../money';
 import { tripProblems, tripRequestSchema, tripSchema, type DepartureRange, type Problem } from '../trips';
 
 export const budgetSchema = z
@@ -27,9 +27,12 @@ export const alertChangeSchema = alertFieldsSchema
   .partial();
 export type AlertChange = z.output<typeof alertChangeSchema>;
 
-export function alertProblems(fields: AlertFields, now: number, saved?: DepartureRange): Problem[] {
-  const problems = tripProblems(fields, now, saved);
-  if (fitsDecimals(fields.max_price, fields.currency)) return problems;
-  const message = `${fields.currency} has ${CURRENCIES[fields.currency].decimals || 'no'} decimals.`;
-  return [...problems, { field: 'max_price', message }];
-}
+export const decimalsProblems = (field: string, amount: number, currency: Currency): Problem[] =>
+  fitsDecimals(amount, currency)
+    ? []
+    : [{ field, message: `${currency} has ${CURRENCIES[currency].decimals || 'no'} decimals.` }];
+
+export const alertProblems = (fields: AlertFields, now: number, saved?: DepartureRange): Problem[] => [
+  ...tripProblems(fields, now, saved),
+  ...decimalsProblems('max_price', fields.max_price, fields.currency),
+];

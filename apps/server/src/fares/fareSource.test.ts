@@ -1,0 +1,48 @@
+import { expect, it } from 'vitest';
+import { openServices } from '../services';
+import { offer } from '../testing/offers';
+import { selling, startPeer } from '../testing/peer';
+import { clientOf, startServer } from '../testing/server';
+import { refusal, saveAlert, startWatching } from '../testing/watch';
+import { bindToFareSource } from './fareSource';
+
+it('keeps alerts but no sample price when real fares are connected', async () => {
+  const demo = await startServer();
+  const user = await demo.signUp();
+  const alert = await saveAlert(demo, user);
+  await user.post('/demo/drop', { alert_id: alert.id });
+  const [sample] = (await alert.read()).offers;
+  await demo.close();
+
+  const gateway = await startPeer(selling(offer(79)));
+  const { DATABASE_URL } = demo.services.settings;
+  const real = await startServer({ env: { DATABASE_URL, FARE_PROVIDER_URL: gateway.url } });
+  const client = clientOf(real.url, user.token);
+  expect(await client.get(alert.path)).toMatchObject({
+    status: 'active',
+    last_price: null,
+    last_notified_price: null,
+    history: [],
+    offers: [],
+  });
+  expect(await client.send('GET', `/offers/${sample.id}`)).toMatchObject(refusal(404, 'not_found'));
+  expect(await real.check()).toMatchObject({ pushes_sent: 1 });
+});
+
+it('checks real fares at once, however recently samples were checked', async () => {
+  const demo = await startServer();
+  await demo.check();
+  await demo.close();
+  const { DATABASE_URL } = demo.services.settings;
+  const real = await startServer({ env: { DATABASE_URL, FARE_PROVIDER_URL: (await startPeer()).url } });
+  expect(await clientOf(real.url).get('/health')).toMatchObject({ demo: false, last_check_at: null });
+});
+
+it('refuses to run the demo on a database of real fares, and leaves it as it was', async () => {
+  const { server, alert } = await startWatching();
+  const before = await alert.read();
+  const demo = await openServices({ ...server.services.settings, FARE_PROVIDER_URL: undefined });
+  await expect(bindToFareSource(demo)).rejects.toThrow('Set FARE_PROVIDER_URL');
+  await demo.close();
+  expect(await alert.read()).toEqual(before);
+});
