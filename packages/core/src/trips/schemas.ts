@@ -32,13 +32,15 @@ export const airportCodesSchema = z
   .max(MAX_PICKED_AIRPORTS, `Pick at most ${MAX_PICKED_AIRPORTS} airports.`)
   .overwrite((codes) => [...new Set(codes)]);
 
+// OpenAPI sees only the text that goes into a pipe, so `meta` says what it must be.
 export const daySchema = z
   .string('Pick a date.')
   .trim()
-  .pipe(z.iso.date('Give a date that exists, as YYYY-MM-DD.'));
-export const currencySchema = upperCased.pipe(z.enum(CURRENCY_CODES));
-export const cabinSchema = snakeCased.pipe(z.enum(CABINS));
-export const stopLimitSchema = snakeCased.pipe(z.enum(STOP_LIMITS));
+  .pipe(z.iso.date('Give a date that exists, as YYYY-MM-DD.'))
+  .meta({ format: 'date' });
+export const currencySchema = upperCased.pipe(z.enum(CURRENCY_CODES)).meta({ enum: CURRENCY_CODES });
+export const cabinSchema = snakeCased.pipe(z.enum(CABINS)).meta({ enum: CABINS });
+export const stopLimitSchema = snakeCased.pipe(z.enum(STOP_LIMITS)).meta({ enum: STOP_LIMITS });
 
 const partyProblem = `A party is 1 to ${MAX_PASSENGERS} passengers.`;
 export const passengersSchema = z.int(partyProblem).min(1, partyProblem).max(MAX_PASSENGERS, partyProblem);
