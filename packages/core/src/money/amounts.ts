@@ -2,10 +2,14 @@ import { CURRENCIES, isCurrency, type Currency } from './currencies';
 
 export const MAX_BUDGET = 1_000_000_000;
 
-/** Whole minor units, rounded half up. Moves the decimal point in the text, since 1.005 * 100 is not 100.5. */
+/** Whole minor units, rounded half up. */
 export function toMinor(amount: number, currency: Currency): number {
+  const { decimals } = CURRENCIES[currency];
+  const whole = Math.round(amount * 10 ** decimals);
+  if (whole < 1e15 && whole / 10 ** decimals === amount) return whole;
+  // It needs rounding, so the decimal point is moved in the text: 1.005 * 100 is not 100.5.
   const [digits, exponent] = amount.toExponential().split('e');
-  return Math.round(Number(`${digits}e${Number(exponent) + CURRENCIES[currency].decimals}`));
+  return Math.round(Number(`${digits}e${Number(exponent) + decimals}`));
 }
 
 export const toMajor = (minor: number, currency: Currency): number =>
