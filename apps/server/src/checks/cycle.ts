@@ -10,11 +10,11 @@ import { gatherDemand } from './demand';
 export async function runCycle(services: Services): Promise<CycleReport> {
   const { db, now, stopping } = services;
   await lapseAllDue(db, now());
-  const { demand, expired } = await gatherDemand(db, now());
+  const { demand, expired } = await gatherDemand(services, now());
   const report = { ...(await checkDemand(services, demand)), expired };
   // A cycle that was cut short is not recorded, so the next start runs it again.
   if (stopping.aborted) return report;
-  await pruneOffers(db, now());
+  await pruneOffers(db, now(), stopping);
   await writeState(db, 'last_cycle', { ended_at: now(), report });
   return report;
 }

@@ -4,7 +4,7 @@ import { updateAlerts } from '../db/bulk';
 import type { AlertRow, Database, PricePointRow } from '../db/schema';
 import type { TripResult } from '../fares/answer';
 import type { Fare } from '../fares/fare';
-import { distinctFares, rowOf, storeFares } from '../offers/store';
+import { rowOf, storeFares } from '../offers/store';
 import type { Services } from '../services';
 
 /** An alert as it was when its fares were asked for. */
@@ -56,7 +56,7 @@ export function storeResults(db: Database, outcomes: readonly Outcome[], now: nu
       changed.push(row);
       if (verdict.kind === 'kept') return false;
 
-      const fares = distinctFares(result.offers);
+      const fares = result.offers;
       const offers = fares.map(rowOf);
       for (const fare of fares) named.add(fare);
       if (verdict.addsHistory) {

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -8,7 +8,7 @@ interface Waiting<Item, Result> {
 
 /**
  * Gathers single writes into few transactions, one at a time, with a turn of the event loop between.
- * `write` returns a result for each item, in order. A batch that is not full waits `lingerMs` for more.
+ * `write` returns a result for each item, in order. A batch waits up to `lingerMs` to fill.
  */
 export function createBatcher<Item, Result>(
   write: (items: Item[]) => Promise<Result[]>,
@@ -16,12 +16,19 @@ export function createBatcher<Item, Result>(
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
   let isDraining = false;
+  let onFull: (() => void) | undefined;
+
+  async function linger() {
+    let timer: NodeJS.Timeout | undefined;
+    await new Promise<void>((resolve) => (timer = setTimeout((onFull = resolve), lingerMs)));
+    clearTimeout(timer);
+  }
 
   async function drain() {
     isDraining = true;
     while (queue.length > 0) {
+      if (queue.length < size && lingerMs > 0) await linger();
       await nextTurn();
-      if (queue.length < size && lingerMs > 0) await sleep(lingerMs);
       const batch = queue.splice(0, size);
       await write(batch.map(({ item }) => item)).then(
         (results) => batch.forEach(({ resolve }, index) => resolve(results[index]!)),
@@ -33,7 +40,7 @@ export function createBatcher<Item, Result>(
 
   return (item) =>
     new Promise((resolve, reject) => {
-      queue.push({ item, resolve, reject });
+      if (queue.push({ item, resolve, reject }) === size) onFull?.();
       if (!isDraining) void drain();
     });
 }

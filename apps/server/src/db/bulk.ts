@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { PrimitiveValueListNode, sql, ValuesNode } from 'kysely';
 import type { AlertRow, Database } from './schema';
 
 /** Sets the same columns on many alerts, each to its own values, in one statement. */
@@ -10,10 +10,13 @@ export async function updateAlerts<Column extends keyof AlertRow>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const names = ['seq' as const, ...columns];
-  const values = rows.map((row) => sql`(${sql.join(names.map((name) => row[name]))})`);
+  // The nodes of Kysely's own bulk insert, since a template for each value takes longer to compile than to run.
+  const values = ValuesNode.create(
+    rows.map((row) => PrimitiveValueListNode.create(names.map((name) => row[name]))),
+  );
   const assignments = columns.map((column) => sql`${sql.ref(column)} = ${sql.ref(`v.${column}`)}`);
   await sql`
-    with v(${sql.join(names.map((name) => sql.ref(name)))}) as (values ${sql.join(values)})
+    with v(${sql.join(names.map((name) => sql.ref(name)))}) as (${{ toOperationNode: () => values }})
     update alerts set ${sql.join(assignments)} from v where alerts.seq = v.seq`.execute(db);
 }
 

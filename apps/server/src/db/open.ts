@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
@@ -31,13 +31,26 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+/** Node's recursive mkdir never returns where a folder exists but answers ENOENT, as /proc does. */
+function makeFolder(path: string) {
+  if (existsSync(path)) return;
+  if (dirname(path) !== path) makeFolder(dirname(path));
+  try {
+    mkdirSync(path);
+  } catch (error) {
+    if (!existsSync(path)) throw error;
+  }
+}
+
 function connect(path: string): Database {
-  mkdirSync(dirname(path), { recursive: true });
+  makeFolder(dirname(path));
   // It holds push tokens, so only its owner may read it.
   closeSync(openSync(path, 'a', 0o600));
   const database = new Sqlite(path, { timeout: LOCK_WAIT_MS });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // Or each statement that changes many rows copies their pages to a temporary file first.
+  database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new LockingDriver({ database });

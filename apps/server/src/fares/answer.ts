@@ -1,19 +1,20 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CheckResult } from '@fpt/core/alerts';
 import { journeyFits, mayBeOnRoute, type DaySpan, type Journey, type Route } from '@fpt/core/trips';
+import { rowOf } from '../offers/store';
 import type { Fare } from './fare';
 import type { Rates } from './rates';
 import { priceOffer, readOffer, type Malformed, type ReplyContext } from './readOffer';
 import { readReply, searchReplySchema } from './replies';
 
-const OFFERS_PER_TURN = 500;
+const OFFERS_PER_TURN = 200;
 
 /** One search call's reply, read. It may serve many alerts. */
 export interface Answer {
   askedAt: number;
   /** False when the call failed or the source said so. */
   complete: boolean;
-  /** Cheapest first. */
+  /** Cheapest first, each once. */
   fares: Fare[];
   unpriced: Journey[];
   malformed: Malformed[];
@@ -34,6 +35,16 @@ export const cheapestFirst = (a: Fare, b: Fare): number =>
   a.departsAt - b.departsAt ||
   a.facts.total_minutes - b.facts.total_minutes ||
   (a.origin + a.dest < b.origin + b.dest ? -1 : 1);
+
+/** Cheapest first, each once: a source may list an offer twice. */
+function ranked(fares: Fare[]): Fare[] {
+  const seen = new Set<string>();
+  return fares.sort(cheapestFirst).filter((fare, index) => {
+    // An id is costly, and only fares at the same price can share one.
+    const isTied = fares[index - 1]?.price === fare.price || fares[index + 1]?.price === fare.price;
+    return !isTied || (!seen.has(rowOf(fare).id) && seen.add(rowOf(fare).id));
+  });
+}
 
 export async function readAnswer(
   reply: unknown,
@@ -58,7 +69,7 @@ export async function readAnswer(
     else if (fare.price > 0 && Number.isSafeInteger(fare.price)) answer.fares.push(fare);
     else answer.malformed.push({ ...fare, problem: 'price: rounds to 0, or is too large' });
   }
-  answer.fares.sort(cheapestFirst);
+  answer.fares = ranked(answer.fares);
   return answer;
 }
 
@@ -87,7 +98,7 @@ export function resultFor(
     askedAt = Math.min(askedAt, answer.askedAt);
   }
   return {
-    offers: answers.length > 1 ? offers.sort(cheapestFirst).slice(0, limit) : offers,
+    offers: answers.length > 1 ? ranked(offers).slice(0, limit) : offers,
     complete,
     askedAt,
   };

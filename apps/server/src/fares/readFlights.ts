@@ -1,5 +1,5 @@
 import { findAirport } from '@fpt/core/airports';
-import { localTimeText, MINUTE_MS, timeOfClock, zoneOffset } from '@fpt/core/dates';
+import { DAY_MS, dayNumber, dayOf, localTimeText, MINUTE_MS, timeOfClock, zoneOffset } from '@fpt/core/dates';
 import type { Segment } from '@fpt/core/itineraries';
 import * as z from 'zod';
 import type { SourceOffer, SourceSegment } from './replies';
@@ -7,7 +7,7 @@ import type { SourceOffer, SourceSegment } from './replies';
 export class MalformedOffer extends Error {}
 
 const TIME =
-  /^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::\d\d(?:\.\d+)?)?(?:(Z)|([+-])([01]\d):?([0-5]\d)?)?$/;
+  /^\d{4}-\d\d-\d\d[T ]([01]\d|2[0-3]):([0-5]\d)(?::\d\d(?:\.\d+)?)?(?:(Z)|([+-])([01]\d):?([0-5]\d)?)?$/;
 const IN_UTC = /(Z|[+-]00:?00)$/;
 
 interface Moment {
@@ -15,27 +15,44 @@ interface Moment {
   text: string;
 }
 
+const toMinutes = (hours?: string, minutes?: string) => Number(hours) * 60 + Number(minutes);
+
 function momentAt(time: number, airportCode: string, fallbackOffset: number): Moment {
   const zone = findAirport(airportCode)?.time_zone;
   return { time, text: localTimeText(time, zone ? zoneOffset(zone, time) : fallbackOffset) };
 }
 
+const MAX_REMEMBERED_DAYS = 2000;
+const dayNumbers = new Map<string, number>();
+
+/** The number of a `YYYY-MM-DD` day that exists. A cycle meets the same few hundred days millions of times. */
+export function readDay(text: string): number | undefined {
+  let day = dayNumbers.get(text);
+  if (day === undefined && z.regexes.date.test(text)) {
+    if (dayNumbers.size >= MAX_REMEMBERED_DAYS) dayNumbers.clear();
+    dayNumbers.set(text, (day = dayNumber(text)));
+  }
+  return day;
+}
+
 /** A source's time as the clock at that airport, with its offset. */
 function readMoment(text: string, airportCode: string, sourceUsesUtc: boolean): Moment {
-  const [, day, clockText, zulu, sign, hours, minutes = '00'] = TIME.exec(text) ?? [];
-  if (!day || !z.regexes.date.test(day)) throw new MalformedOffer(`"${text.slice(0, 40)}" is not a time`);
-  const clock = Date.parse(`${day}T${clockText}Z`);
+  const parts = TIME.exec(text);
+  const day = parts ? readDay(dayOf(text)) : undefined;
+  if (!parts || day === undefined) throw new MalformedOffer(`"${text.slice(0, 40)}" is not a time`);
+  const [, hour, minute, zulu, sign, offsetHours, offsetMinutes = '00'] = parts;
+  const clock = day * DAY_MS + toMinutes(hour, minute) * MINUTE_MS;
   const zone = findAirport(airportCode)?.time_zone;
   if (!zulu && !sign) {
     if (!zone) throw new MalformedOffer(`a time at ${airportCode} needs an offset: its time zone is unknown`);
     return momentAt(timeOfClock(zone, clock), airportCode, 0);
   }
-  const offset = zulu ? 0 : (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  const offset = zulu ? 0 : (sign === '-' ? -1 : 1) * toMinutes(offsetHours, offsetMinutes);
   const time = clock - offset * MINUTE_MS;
   // Within an hour the source's own offset wins, as its summer-time rules may be newer than ours.
   const isLocal = !zulu && !sourceUsesUtc && (!zone || Math.abs(zoneOffset(zone, time) - offset) <= 60);
   return isLocal
-    ? { time, text: `${day}T${clockText}${sign}${hours}:${minutes}` }
+    ? { time, text: `${dayOf(text)}T${hour}:${minute}${sign}${offsetHours}:${offsetMinutes}` }
     : momentAt(time, airportCode, offset);
 }
 

@@ -1,11 +1,11 @@
-import { dayNumber, dayOf, MINUTE_MS } from '@fpt/core/dates';
+import { dayOf, MINUTE_MS } from '@fpt/core/dates';
 import { journeyOf, safeSellerLink, SAMPLE_SELLER_PATH } from '@fpt/core/itineraries';
 import { toMajor } from '@fpt/core/money';
 import type { Journey } from '@fpt/core/trips';
 import type { Fare, OfferFacts } from './fare';
 import type { FareQuery } from './provider';
 import { priceIn, type Rates } from './rates';
-import { MalformedOffer, readFlights, type Flights } from './readFlights';
+import { MalformedOffer, readDay, readFlights, type Flights } from './readFlights';
 import { describeIssues, offerTraceSchema, sourceOfferSchema, type SourceOffer } from './replies';
 
 export interface ReadOffer {
@@ -21,8 +21,8 @@ export interface Malformed extends Partial<Journey> {
 function malformed(raw: unknown, problem: string): Malformed {
   const segments = offerTraceSchema.parse(raw)?.segments;
   if (!segments) return { problem };
-  const day = dayNumber(dayOf(segments[0]!.depart_at));
-  return { problem, origin: segments[0]!.from_code, dest: segments.at(-1)!.to_code, day: day || undefined };
+  const day = readDay(dayOf(segments[0]!.depart_at));
+  return { problem, origin: segments[0]!.from_code, dest: segments.at(-1)!.to_code, day };
 }
 
 export function readOffer(raw: unknown): ReadOffer | Malformed {

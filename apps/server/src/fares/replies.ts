@@ -44,19 +44,22 @@ export type SourceSegment = z.output<typeof segmentSchema>;
 
 const statedMinutes = detail(z.int().positive().max(100_000));
 
-export const sourceOfferSchema = z.object({
-  price,
-  currency: code,
-  booking_url: z.unknown().optional(),
-  total_minutes: statedMinutes,
-  return_total_minutes: statedMinutes,
-  segments: z.array(segmentSchema).min(1).max(MAX_SEGMENTS),
-  return_segments: z.array(segmentSchema).max(MAX_SEGMENTS).nullish(),
-  cabin: z.union([z.literal('').transform(() => null), cabinSchema]).nullish(),
-  seller: label,
-  self_transfer: detail(z.boolean()),
-  bags: detail(z.object({ cabin: bagCount, checked: bagCount })),
-});
+// Compiled, since a cycle reads a million of them. An offer that fails is read again for its issues.
+export const sourceOfferSchema = z.compile(
+  z.object({
+    price,
+    currency: code,
+    booking_url: z.unknown().optional(),
+    total_minutes: statedMinutes,
+    return_total_minutes: statedMinutes,
+    segments: z.array(segmentSchema).min(1).max(MAX_SEGMENTS),
+    return_segments: z.array(segmentSchema).max(MAX_SEGMENTS).nullish(),
+    cabin: z.union([z.literal('').transform(() => null), cabinSchema]).nullish(),
+    seller: label,
+    self_transfer: detail(z.boolean()),
+    bags: detail(z.object({ cabin: bagCount, checked: bagCount })),
+  }),
+);
 export type SourceOffer = z.output<typeof sourceOfferSchema>;
 
 /** As much of a malformed offer as tells whose it may have been. */

@@ -72,7 +72,8 @@ export function claimDrops(
       if (!fare) return 'stale';
       const offer = offerOf(fare);
       const notification = {
-        id: hash('sha256', `${row.id} ${row.drop_serial} ${fare.price}`).slice(0, 32),
+        // With seq, since a deleted alert may be made again under the same id.
+        id: hash('sha256', `${row.id} ${row.seq} ${row.drop_serial} ${fare.price}`).slice(0, 32),
         user_id: row.user_id,
         alert_id: row.id,
         offer_id: offer.id,

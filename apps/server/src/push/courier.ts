@@ -6,6 +6,8 @@ import type { Services } from '../services';
 import { CLAIM_MS, claimDrops, settleDrops, wasDelivered, type Attempt, type Claim } from './claims';
 
 const SENDS_AT_ONCE = 100;
+/** Replies trickle in, and each record is a flush to disk. */
+const RECORD_LINGER_MS = 20;
 const BUSY_RETRY_MS = 500;
 
 type Delivery = 'delivered' | 'failed' | 'skipped';
@@ -13,12 +15,17 @@ type Delivery = 'delivered' | 'failed' | 'skipped';
 /** Delivers an alert's drop: claim, send, record. Many at once share their transactions. */
 export function createCourier(services: Services): (alert: AlertRef) => Promise<Delivery> {
   const { push, log, stopping } = services;
-  const batching = { size: SENDS_AT_ONCE, lingerMs: 0 };
-  const claim = createBatcher((alerts: AlertRef[]) => claimDrops(services, alerts), batching);
-  const settle = createBatcher(async (attempts: Attempt[]) => {
-    await settleDrops(services, attempts);
-    return attempts.map(wasDelivered);
-  }, batching);
+  const claim = createBatcher((alerts: AlertRef[]) => claimDrops(services, alerts), {
+    size: SENDS_AT_ONCE,
+    lingerMs: 0,
+  });
+  const settle = createBatcher(
+    async (attempts: Attempt[]) => {
+      await settleDrops(services, attempts);
+      return attempts.map(wasDelivered);
+    },
+    { size: SENDS_AT_ONCE, lingerMs: RECORD_LINGER_MS },
+  );
   // The claim is taken inside the limit, so that it cannot run out while its drop waits for a turn.
   const limit = pLimit(SENDS_AT_ONCE);
 
