@@ -1,0 +1,34 @@
+import { Button } from '@/components/ui/Button';
+import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
+import type { usePaywall } from '@/hooks/usePaywall';
+import { useIsPremium } from '@/lib/stores/account';
+import { RestoreOutcome } from './RestoreOutcome';
+
+/** The two buttons, under whatever came of pressing them, so that it is never scrolled out of sight. */
+export function PaywallFooter({ paywall }: { paywall: ReturnType<typeof usePaywall> }) {
+  const { purchase, restoration } = paywall;
+  const isPremium = useIsPremium();
+  return (
+    <>
+      <OfflineNotice text="Reconnect to get or restore premium." />
+      <FailureNotice error={purchase.error} />
+      <RestoreOutcome user={restoration.data} error={restoration.error} />
+      {!paywall.isOperatorOnly && (
+        <Button
+          label={isPremium ? 'Extend premium' : 'Get premium'}
+          caption="Demo: nothing is charged"
+          isBusy={purchase.isPending}
+          disabled={!paywall.canBuy}
+          onPress={paywall.buy}
+        />
+      )}
+      <Button
+        kind={paywall.isOperatorOnly ? 'primary' : 'quiet'}
+        label="Restore purchases"
+        isBusy={restoration.isPending}
+        disabled={!paywall.canRestore}
+        onPress={paywall.restore}
+      />
+    </>
+  );
+}

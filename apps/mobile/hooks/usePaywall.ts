@@ -1,0 +1,44 @@
+import type { PlanId } from '@fpt/core/accounts';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { buyPlan, getPlans, restorePremium } from '@/lib/billing/premium';
+import { feelSuccess } from '@/lib/device/haptics';
+import { useAccount } from '@/lib/stores/account';
+import { useIsOnline } from '@/lib/stores/device';
+import { useNavigate } from './useNavigate';
+
+export function usePaywall() {
+  const { back } = useNavigate();
+  const isOnline = useIsOnline();
+  const isOperatorOnly = useAccount((state) => state.server?.demo === false);
+  const [planId, setPlanId] = useState<PlanId>('month');
+  const plans = useQuery({ queryKey: ['plans'], queryFn: getPlans });
+  const purchase = useMutation({ mutationFn: buyPlan });
+  const restoration = useMutation({ mutationFn: restorePremium });
+  const isIdle = isOnline && !purchase.isPending && !restoration.isPending;
+
+  // Passed to mutate, which drops it if the user has left meanwhile.
+  function finish() {
+    feelSuccess();
+    back();
+  }
+
+  return {
+    plans,
+    planId,
+    setPlanId,
+    isOperatorOnly,
+    purchase,
+    restoration,
+    canBuy: isIdle && !isOperatorOnly && plans.isSuccess,
+    canRestore: isIdle,
+    buy() {
+      restoration.reset();
+      purchase.mutate(planId, { onSuccess: finish });
+    },
+    restore() {
+      purchase.reset();
+      restoration.mutate(undefined, { onSuccess: ({ is_premium }) => is_premium && finish() });
+    },
+  };
+}
