@@ -1,0 +1,63 @@
+import { BlurTargetView, BlurView } from 'expo-blur';
+import Star from 'lucide-react-native/icons/star';
+import { useRef, type ComponentRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { radius, size, space } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+const BLUR_INTENSITY = 18;
+
+export function CheapestMark({ width }: { width: number }) {
+  const { accent } = useTheme();
+  return (
+    <View aria-hidden testID="cheapest-mark">
+      <Star size={width} color={accent} fill={accent} />
+    </View>
+  );
+}
+
+export function DayPrice({ price, isCheapest }: { price: string; isCheapest?: boolean }) {
+  return (
+    <>
+      <AppText
+        variant="cellPrice"
+        tone={isCheapest ? 'accent' : 'muted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {price}
+      </AppText>
+      {isCheapest && (
+        <View style={styles.corner}>
+          <CheapestMark width={size.dot} />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Blurs a shape that is no price: the real one never leaves the server. */
+export function LockedPrice() {
+  const target = useRef<ComponentRef<typeof View>>(null);
+  return (
+    <View aria-hidden testID="locked-price" style={styles.locked}>
+      <BlurTargetView ref={target} style={styles.shape}>
+        <DayPrice price="###" />
+      </BlurTargetView>
+      <BlurView
+        tint="dark"
+        intensity={BLUR_INTENSITY}
+        blurMethod="dimezisBlurView"
+        blurTarget={target}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: space.xs, right: space.xs },
+  locked: { borderRadius: radius.pill, overflow: 'hidden' },
+  shape: { paddingHorizontal: space.xs },
+});

@@ -1,0 +1,122 @@
+import type { DestinationCard } from '@fpt/core/api';
+import { useRouter } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { AppText } from '@/components/ui/AppText';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
+import { timing } from '@/constants/motion';
+import { size, space } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLivePrice } from '@/hooks/useExplore';
+import { backOf } from '@/lib/browse/explore';
+import { calendarHref } from '@/lib/browse/links';
+import { useIsOnline } from '@/lib/stores/device';
+import { DestinationTile } from './DestinationTile';
+
+const CARD_HEIGHT = { least: 320, most: 460 };
+const CARDS_RENDERED = 5;
+/** Full-size cards, with an edge of each neighbour showing in the gutter. */
+const PEEKING = { type: 'parallax', scale: 1, adjacentScale: 1, offset: space.xl } as const;
+const SLIDE = { type: 'timing', ...timing.settle } as const;
+
+function leaveVerticalDragsToThePage(gesture: CarouselPanGesture) {
+  gesture.activeOffsetX([-space.md, space.md]);
+  gesture.config.touchAction = 'pan-y';
+}
+
+export function DestinationDeck({ origin, cards }: { origin: string; cards: DestinationCard[] }) {
+  const [router, isOnline, { width, fontScale }] = [useRouter(), useIsOnline(), useWindowDimensions()];
+  const carousel = useRef<CarouselRef>(null);
+  const [index, setIndex] = useState(0);
+  const [isFlipped, setIsFlipped] = useState(false);
+  const [isSliding, setIsSliding] = useState(false);
+  const current = cards[index]!;
+  const live = useLivePrice(origin, isFlipped ? current : undefined);
+  const back = isFlipped ? backOf(current, live.data, live.error) : undefined;
+  const position = `${current.city}, ${index + 1} of ${cards.length}`;
+  useAnnouncement(back ? [back.label, back.price, back.note].filter(Boolean).join(', ') : position);
+
+  function settleOn(next: number) {
+    setIsSliding(false);
+    setIndex(next);
+    if (next !== index) setIsFlipped(false);
+  }
+
+  function openCalendar({ dest_code, depart_date }: DestinationCard) {
+    // A mouse drag ends in a click.
+    if (!isSliding)
+      router.push(calendarHref({ origin_codes: [origin], dest_codes: [dest_code] }, depart_date));
+  }
+
+  const flip = live.error
+    ? { label: 'Retry', onPress: () => void live.refetch() }
+    : { label: isFlipped ? 'Flip back' : 'Flip for live price', onPress: () => setIsFlipped(!isFlipped) };
+
+  return (
+    <Column gap="md" style={styles.deck}>
+      <View
+        style={[
+          styles.stage,
+          { minHeight: CARD_HEIGHT.least * fontScale, maxHeight: CARD_HEIGHT.most * fontScale },
+        ]}
+      >
+        <Carousel
+          ref={carousel}
+          data={cards}
+          keyExtractor={({ dest_code }) => dest_code}
+          loop={false}
+          layout={PEEKING}
+          animation={SLIDE}
+          // Measuring would give 0 while another screen is in front.
+          itemSize={Math.min(width, size.column)}
+          renderWindowSize={CARDS_RENDERED}
+          scrollEnabled={isOnline}
+          onConfigurePanGesture={leaveVerticalDragsToThePage}
+          onScrollStart={() => setIsSliding(true)}
+          onSnapToItem={settleOn}
+          style={StyleSheet.absoluteFill}
+          renderItem={({ item }) => (
+            <View style={styles.fill}>
+              <DestinationTile
+                origin={origin}
+                card={item}
+                back={item.dest_code === current.dest_code ? back : undefined}
+                isCurrent={item.dest_code === current.dest_code}
+                disabled={!isOnline}
+                onPress={() => openCalendar(item)}
+              />
+            </View>
+          )}
+        />
+      </View>
+      <Row>
+        <IconButton
+          glyph={ChevronLeft}
+          label="Previous destination"
+          disabled={!isOnline || index === 0}
+          onPress={() => carousel.current?.prev()}
+        />
+        <Button {...flip} disabled={!isOnline} style={styles.fill} />
+        <IconButton
+          glyph={ChevronRight}
+          label="Next destination"
+          disabled={!isOnline || index === cards.length - 1}
+          onPress={() => carousel.current?.next()}
+        />
+      </Row>
+      <AppText variant="secondary" role="status" aria-live="polite" centered>
+        {position}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  deck: { flexGrow: 1 },
+  stage: { flexGrow: 1, marginHorizontal: -space.lg },
+});

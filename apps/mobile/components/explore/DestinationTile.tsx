@@ -1,0 +1,108 @@
+import type { DestinationCard } from '@fpt/core/api';
+import { LinearGradient } from 'expo-linear-gradient';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { AppText } from '@/components/ui/AppText';
+import { TouchableCard } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { GLOW_OPACITY, withOpacity } from '@/constants/colors';
+import { timing } from '@/constants/motion';
+import { radius, space } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+import { describeCardDates, frontOf, type CardFace } from '@/lib/browse/explore';
+
+const PERSPECTIVE = 1200;
+const LONGEST_HEADLINE_PRICE = 8;
+
+interface Props {
+  origin: string;
+  card: DestinationCard;
+  /** Set while the card is flipped. */
+  back?: CardFace;
+  isCurrent: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+function Fare({ label, price, note, noteTone }: CardFace) {
+  return (
+    <View aria-live="polite">
+      <AppText variant="label">{label}</AppText>
+      {price && (
+        <AppText variant={price.length > LONGEST_HEADLINE_PRICE ? 'detailPrice' : 'headlinePrice'}>
+          {price}
+        </AppText>
+      )}
+      {note && (
+        <AppText variant="cardTitle" tone={noteTone}>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function DestinationTile({ origin, card, back, isCurrent, disabled, onPress }: Props) {
+  const { accent, glow } = useTheme();
+  const isFlipped = back !== undefined;
+  const [top, bottom] = isFlipped ? [glow, accent] : [accent, glow];
+  const turn = useDerivedValue(() => withTiming(isFlipped ? 1 : 0, timing.settle));
+  // The card comes back from the far side once it is edge on, so its text is never mirrored.
+  const flip = useAnimatedStyle(() => {
+    const degrees = interpolate(turn.get(), [0, 1], [0, 180]);
+    return {
+      transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees > 90 ? degrees - 180 : degrees}deg` }],
+    };
+  });
+
+  return (
+    <Animated.View style={[styles.slot, flip]}>
+      <TouchableCard tabIndex={isCurrent ? 0 : -1} disabled={disabled} onPress={onPress} style={styles.card}>
+        <LinearGradient
+          colors={[withOpacity(top, 2 * GLOW_OPACITY), withOpacity(bottom, GLOW_OPACITY / 2)]}
+          locations={[0, 0.7]}
+          style={styles.gradient}
+        />
+        <Column gap="xs">
+          <AppText variant="label" tone="text" numberOfLines={1}>
+            {card.country}
+          </AppText>
+          <AppText variant="tabTitle" numberOfLines={2} adjustsFontSizeToFit>
+            {card.city}
+          </AppText>
+          <AppText variant="rowPrice">
+            {origin} → {card.dest_code}
+          </AppText>
+        </Column>
+        <Column>
+          <Fare {...(back ?? frontOf(card))} />
+          <AppText tone="muted">{describeCardDates(card)}</AppText>
+          <Row gap="xs">
+            <AppText variant="row" tone="accent">
+              See the price calendar
+            </AppText>
+            <Icon glyph={ChevronRight} tone="accent" small />
+          </Row>
+        </Column>
+      </TouchableCard>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { flex: 1, marginHorizontal: space.lg },
+  card: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingVertical: space.card,
+    paddingHorizontal: space.card,
+  },
+  gradient: { position: 'absolute', inset: 0, borderRadius: radius.card },
+});

@@ -1,0 +1,39 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { FlatList, StyleSheet } from 'react-native';
+import { OfferRow } from '@/components/flight/OfferRow';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useContentStyle } from '@/components/ui/Screen';
+import { space } from '@/constants/spacing';
+import { useNavigate } from '@/hooks/useNavigate';
+import type { SearchResults } from '@/hooks/useSearchResults';
+import { ResultsHeader } from './ResultsHeader';
+
+const NO_FLIGHTS = {
+  title: 'No flights found',
+  text: 'Try other dates or nearby airports, or watch this trip to hear when a fare turns up.',
+};
+
+export function ResultsList(results: SearchResults) {
+  const { search, problem, query, offers, changeSearch } = results;
+  const [{ toFlight }, contentStyle] = [useNavigate(), useContentStyle('page')];
+  const deadEnd = problem ? { title: 'This search needs a change', text: problem } : query.data && NO_FLIGHTS;
+  return (
+    <FlatList
+      data={offers}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={[contentStyle, styles.rows]}
+      renderItem={({ item }) => <OfferRow offer={item} onPress={() => toFlight(item, { picked: search })} />}
+      ListHeaderComponent={problem ? undefined : <ResultsHeader {...results} />}
+      ListEmptyComponent={
+        deadEnd && (
+          <EmptyState glyph={SearchX} {...deadEnd}>
+            <Button kind="secondary" label="Change search" onPress={changeSearch} />
+          </EmptyState>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ rows: { gap: space.sm } });
