@@ -22,6 +22,7 @@ export default defineConfig({
       {
         test: {
           name: 'e2e',
+          globalSetup: 'e2e/support/webRoot.ts',
           include: ['e2e/**/*.test.ts'],
           exclude: ['e2e/faults/**'],
           testTimeout: 90_000,

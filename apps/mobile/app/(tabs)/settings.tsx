@@ -1,0 +1,18 @@
+import { AboutSection } from '@/components/settings/AboutSection';
+import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { PremiumSection } from '@/components/settings/PremiumSection';
+import { TravelSection } from '@/components/settings/TravelSection';
+import { OfflineNotice } from '@/components/ui/ProblemNotices';
+import { Screen } from '@/components/ui/Screen';
+
+export default function SettingsScreen() {
+  return (
+    <Screen name="settings" kind="tab" title="Settings">
+      <OfflineNotice text="Your choices are kept on this device. Premium needs a connection." />
+      <TravelSection />
+      <AppearanceSection />
+      <PremiumSection />
+      <AboutSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { laterDay } from '@fpt/core/dates';
+import { AirportPicker } from '@/components/trip/AirportPicker';
+import { BudgetField } from '@/components/trip/BudgetField';
+import { CabinAndStopsFields } from '@/components/trip/CabinAndStopsFields';
+import { CurrencySheet } from '@/components/trip/CurrencyField';
+import { DayRangeSheet } from '@/components/trip/DayRangeSheet';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import type { FieldChip } from '@/lib/copilot/chips';
+import { CHIP_FIELDS } from '@/lib/copilot/form';
+import type { AlertForm } from '@/lib/trips/form';
+
+interface Props {
+  chip: FieldChip;
+  form: AlertForm;
+  today: string;
+  onChange: (change: Partial<AlertForm>) => void;
+  onClose: () => void;
+}
+
+/** The sheet that a chip opens. */
+export function ChipEditor({ chip: { name, error }, form, today, onChange, onClose }: Props) {
+  const done = <Button kind="secondary" label="Done" onPress={onClose} />;
+  switch (name) {
+    case 'From':
+    case 'To':
+      return (
+        <AirportPicker
+          title={name}
+          onPick={(codes) => onChange({ [CHIP_FIELDS[name][0]]: codes })}
+          onClose={onClose}
+        />
+      );
+    case 'Depart':
+    case 'Return': {
+      const [first, last] = CHIP_FIELDS[name];
+      return (
+        <DayRangeSheet
+          title={name === 'Depart' ? 'Departure dates' : 'Return dates'}
+          range={{ from: form[first] ?? '', to: form[last] ?? '' }}
+          startWith="from"
+          firstDay={name === 'Depart' ? today : laterDay(form.depart_from, today)}
+          onChange={({ from, to }) => onChange({ [first]: from, [last]: to })}
+          onClose={onClose}
+        />
+      );
+    }
+    case 'Currency':
+      return (
+        <CurrencySheet
+          currency={form.currency}
+          onChange={(currency) => onChange({ currency })}
+          onClose={onClose}
+        />
+      );
+    case 'Budget':
+      return (
+        <Sheet title="Budget" onClose={onClose}>
+          <BudgetField
+            budget={form.budget}
+            currency={form.currency}
+            error={error}
+            onChange={(budget) => onChange({ budget })}
+          />
+          {done}
+        </Sheet>
+      );
+    case 'Cabin':
+    case 'Stops':
+      return (
+        <Sheet title="Cabin and stops" onClose={onClose}>
+          <CabinAndStopsFields trip={form} onChange={onChange} />
+          {done}
+        </Sheet>
+      );
+  }
+}

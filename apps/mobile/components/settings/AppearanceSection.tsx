@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Palette from 'lucide-react-native/icons/palette';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useReducedMotion } from 'react-native-reanimated';
+import { RowsCard, Section } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Toggle } from '@/components/ui/Toggle';
+import { useAppIcon } from '@/hooks/useAppIcon';
+import { useTheme } from '@/hooks/useTheme';
+import { paywallHref } from '@/lib/links';
+import { changePreferences } from '@/lib/preferences';
+import { useIsPremium, usePreferences } from '@/lib/stores/account';
+import { AppIconSheet } from './AppIconSheet';
+import { SheetRow } from './SheetRow';
+import { ThemeSheet } from './ThemeSheet';
+
+export function AppearanceSection() {
+  const [theme, icon] = [useTheme(), useAppIcon()];
+  return (
+    <Section title="Appearance">
+      <RowsCard>
+        <SheetRow glyph={Palette} title="Theme" value={theme.name} sheet={(close) => <ThemeSheet onClose={close} />} />
+        <SheetRow glyph={LayoutGrid} title="App icon" value={icon.name} sheet={(close) => <AppIconSheet onClose={close} />} />
+        <AnimatedBackgroundRow />
+      </RowsCard>
+    </Section>
+  );
+}
+
+function AnimatedBackgroundRow() {
+  const router = useRouter();
+  const [isPremium, isStill] = [useIsPremium(), useReducedMotion()];
+  const title = 'Animated background';
+  const toggle = (
+    <Toggle
+      label={title}
+      hidesLabel
+      isOn={usePreferences().animated_bg}
+      onChange={(animated_bg) => (isPremium ? changePreferences({ animated_bg }) : router.push(paywallHref('background')))}
+    />
+  );
+  const stillness = isStill ? 'Still while your device reduces motion' : undefined;
+  return <ListRow glyph={Sparkles} title={title} detail={isPremium ? stillness : 'With premium'} trailing={toggle} />;
+}

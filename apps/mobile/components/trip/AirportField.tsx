@@ -1,0 +1,44 @@
+import { placeName, placeTag } from '@fpt/core/airports';
+import { airportLabel } from '@fpt/core/itineraries';
+import { useState } from 'react';
+import { PickerField } from '@/components/ui/Field';
+import type { Glyph } from '@/components/ui/Icon';
+import { AirportPicker } from './AirportPicker';
+
+interface Props {
+  label: string;
+  codes: string[];
+  glyph: Glyph;
+  error?: string;
+  isSingleAirport?: boolean;
+  onChange: (codes: string[]) => void;
+}
+
+function describePlace(codes: string[]): string {
+  if (codes.length > 1) return `${placeName(codes)} (${placeTag(codes)}), ${codes.length} airports`;
+  return codes[0] ? airportLabel(codes[0]) : '';
+}
+
+export function AirportField({ label, codes, glyph, error, isSingleAirport, onChange }: Props) {
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <PickerField
+        label={label}
+        value={describePlace(codes)}
+        placeholder="Pick an airport"
+        glyph={glyph}
+        error={error}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <AirportPicker
+          title={label}
+          isSingleAirport={isSingleAirport}
+          onPick={onChange}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

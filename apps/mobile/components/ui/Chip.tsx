@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import { colors, tintOf } from '@/constants/colors';
+import { radius, size, space } from '@/constants/spacing';
+import { useToneColor } from '@/hooks/useTheme';
+import type { Tone } from '@/lib/tone';
+import { AppText } from './AppText';
+import { Row } from './Flex';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export function Chip({ label, tone, style, ...props }: TouchableProps & { label: string; tone?: Tone }) {
+  const color = useToneColor(tone ?? 'text');
+  return (
+    <Touchable
+      {...props}
+      style={[styles.chip, tone && { borderColor: color, backgroundColor: tintOf(color) }, style]}
+    >
+      <AppText variant="row" tone={tone}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export interface ChoiceProps<Value extends string> {
+  label: string;
+  /** Each value's label, in order. */
+  options: Record<Value, string>;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function ChipChoice<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {(Object.keys(options) as Value[]).map((option) => (
+        <Chip
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          label={options[option]}
+          tone={option === value ? 'accent' : undefined}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: size.touch,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+    borderRadius: radius.field,
+    borderWidth: size.chipOutline,
+    borderColor: colors.outline,
+    backgroundColor: colors.field,
+  },
+});

@@ -1,0 +1,51 @@
+import NativeSlider from '@react-native-community/slider';
+import { Platform, StyleSheet } from 'react-native';
+import { colors } from '@/constants/colors';
+import { size } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+interface Props {
+  label: string;
+  /** The value as it is said aloud. */
+  valueText: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
+
+export function Slider({ label, valueText, value, min, max, step = 1, onChange }: Props) {
+  const { accent } = useTheme();
+  // On the web the slider has no keyboard control of its own.
+  const keyboard = Platform.OS === 'web' && {
+    tabIndex: 0 as const,
+    onKeyDown: ({ nativeEvent: { key } }: { nativeEvent: { key: string } }) => {
+      if (KEY_STEPS[key]) onChange(Math.min(Math.max(value + KEY_STEPS[key] * step, min), max));
+    },
+  };
+  return (
+    <NativeSlider
+      {...keyboard}
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      // It also reports values that it was given, which would round a typed amount to a step.
+      onValueChange={(moved) => moved !== value && onChange(moved)}
+      minimumTrackTintColor={accent}
+      maximumTrackTintColor={colors.thumb}
+      thumbTintColor={colors.text}
+      style={styles.slider}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: size.touch } });

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DISABLED_OPACITY, press } from '@/constants/motion';
+import { feelTap } from '@/lib/device/haptics';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Everything that can be tapped. */
+export function Touchable({ onPress, style, role = 'button', ...props }: TouchableProps) {
+  const isStill = useReducedMotion();
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      onPress={() => {
+        onPress();
+        if (!isStill) feelTap();
+      }}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.dimmed,
+        pressed && !isStill && styles.shrunk,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: press.opacity },
+  shrunk: { transform: [{ scale: press.scale }] },
+  disabled: { opacity: DISABLED_OPACITY },
+});

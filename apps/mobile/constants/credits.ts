@@ -1,0 +1,22 @@
+import { AIRPORT_CREDITS } from '@fpt/core/airports';
+
+export const CREDITS = [
+  {
+    title: 'Airports',
+    note: 'Modified for this app: the sources were merged, names shortened and some entries corrected or left out.',
+    sources: AIRPORT_CREDITS,
+  },
+  {
+    title: 'Map',
+    sources: [
+      { name: 'Natural Earth, through world-atlas', licence: 'Public domain', url: 'https://www.naturalearthdata.com' },
+    ],
+  },
+  {
+    title: 'Fonts',
+    sources: [
+      { name: 'Plus Jakarta Sans by Tokotype', licence: 'SIL Open Font License 1.1', url: 'https://github.com/tokotype/PlusJakartaSans' },
+      { name: 'Inter by Rasmus Andersson', licence: 'SIL Open Font License 1.1', url: 'https://github.com/rsms/inter' },
+    ],
+  },
+];

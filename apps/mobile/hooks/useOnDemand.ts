@@ -1,0 +1,29 @@
+/** Code that is kept out of the app's start. A phone has it in its bundle; a browser has to download it. */
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { useIsOnline } from '@/lib/stores/device';
+
+const AFTER_FIRST_SCREEN_MS = 2000;
+
+export function useOnDemand<Code>(name: string, load: () => Promise<Code>) {
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['code', name],
+    queryFn: load,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+  return { code: data, hasFailed: isError, retry: () => void refetch() };
+}
+
+/** Has the browser fetch the code in the background, so that its first use works offline too. */
+export function useDownloadAhead(load: () => Promise<unknown>, delayMs = AFTER_FIRST_SCREEN_MS): void {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isOnline) return;
+    // Its first use tries again, and reports a failure.
+    const timer = setTimeout(() => load().catch(() => {}), delayMs);
+    return () => clearTimeout(timer);
+  }, [load, delayMs, isOnline]);
+}

@@ -1,0 +1,65 @@
+import { isSameTrip, type AlertChange, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
+import type { Alert } from '@fpt/core/api';
+import { api } from '@/lib/api/endpoints';
+import { receiveAlert, receiveDetail, useAlerts } from '@/lib/stores/alerts';
+import { sync } from '@/lib/sync/sync';
+import { sendDeletes } from '@/lib/sync/syncAlerts';
+
+export const UNDO_MS = 6000;
+const FIRST_PRICE_WAITS_MS = [200, 500, 1000, 2000, 4000];
+
+export async function refreshDetail(id: string): Promise<Alert> {
+  const cached = () => useAlerts.getState().alerts.find((alert) => alert.id === id);
+  const before = cached();
+  const detail = await api.alert(id);
+  // A change that ended meanwhile is newer than this answer.
+  if (JSON.stringify(cached()) !== JSON.stringify(before)) return refreshDetail(id);
+  receiveDetail(detail);
+  return detail;
+}
+
+/** The server fetches a new trip's first price in the background. This brings it to the card soon after. */
+async function awaitFirstPrice(saved: Alert) {
+  let alert = saved;
+  for (const wait of FIRST_PRICE_WAITS_MS) {
+    if (alert.last_checked_at !== null) return;
+    await new Promise((resolve) => setTimeout(resolve, wait));
+    alert = await refreshDetail(alert.id);
+  }
+}
+
+async function save(request: () => Promise<Alert>): Promise<Alert> {
+  // An alert that looks deleted must not take up room.
+  await sendDeletes(Infinity);
+  const alert = await request();
+  receiveAlert(alert);
+  // Any failure here is the next sync's to report.
+  awaitFirstPrice(alert).catch(() => {});
+  return alert;
+}
+
+export const changeAlert = (id: string, change: AlertChange): Promise<Alert> =>
+  save(() => api.changeAlert(id, change));
+
+/** Repeating it with the same `id` makes no second alert. */
+export async function createAlert(id: string, fields: AlertFields, created_via: CreatedVia): Promise<Alert> {
+  const alert = await save(() => api.createAlert({ ...fields, id, created_via }));
+  // An earlier try may have been stored though its answer was lost, and the form changed since.
+  return isSameTrip(alert, fields) && alert.max_price === fields.max_price ? alert : changeAlert(id, fields);
+}
+
+export function deleteAlert(id: string): void {
+  useAlerts.setState(({ deleting }) => ({
+    deleting: [...deleting, { id, undoUntil: Date.now() + UNDO_MS }],
+  }));
+  setTimeout(sync, UNDO_MS + 50);
+}
+
+export function undoDelete(id: string): void {
+  useAlerts.setState(({ deleting }) => ({ deleting: deleting.filter((entry) => entry.id !== id) }));
+}
+
+export async function simulateDrop(id: string): Promise<void> {
+  await api.simulateDrop(id);
+  await Promise.all([refreshDetail(id), sync()]);
+}

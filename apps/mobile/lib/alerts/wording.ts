@@ -1,0 +1,85 @@
+import { placeTag } from '@fpt/core/airports';
+import { isRunning, notifyThreshold, type AlertStatus } from '@fpt/core/alerts';
+import type { Alert } from '@fpt/core/api';
+import { formatAge, formatDayRange, MINUTE_MS } from '@fpt/core/dates';
+import { formatMoney, subtractAmounts, toMajor, toMinor, type Currency } from '@fpt/core/money';
+import { CABIN_NAMES, STOP_LIMIT_NAMES, todayAt, type Trip } from '@fpt/core/trips';
+import type { Tone } from '@/lib/tone';
+
+const MISSED_CYCLES_TO_WARN = 3;
+
+export const STATUS_TAGS: Record<AlertStatus, { label: string; tone: Tone }> = {
+  active: { label: 'Active', tone: 'text' },
+  triggered: { label: 'Triggered', tone: 'accent' },
+  paused: { label: 'Paused', tone: 'warning' },
+  expired: { label: 'Expired', tone: 'muted' },
+};
+
+/** "LHR → BCN", with "+100 km" where nearby airports count. */
+export function routeTags(trip: Trip): string {
+  const side = (codes: string[], km: number | null) => placeTag(codes) + (km ? ` +${km} km` : '');
+  return `${side(trip.origin_codes, trip.origin_nearby_km)} → ${side(trip.dest_codes, trip.dest_nearby_km)}`;
+}
+
+export function tripDates(trip: Trip, now: number): string {
+  const today = todayAt(trip.origin_codes[0], now);
+  const out = formatDayRange(trip.depart_from, trip.depart_to, today);
+  return trip.return_from && trip.return_to
+    ? `${out}, back ${formatDayRange(trip.return_from, trip.return_to, today)}`
+    : out;
+}
+
+export const tripOptions = (trip: Trip): string =>
+  `${CABIN_NAMES[trip.cabin]} · ${STOP_LIMIT_NAMES[trip.stops]}`;
+
+export const lastPrice = ({ last_price, currency, last_price_approx }: Alert): string | null =>
+  last_price === null ? null : formatMoney(last_price, currency, last_price_approx);
+
+/** What stands in place of a price. */
+export function whyNoPrice(alert: Alert, now: number): string {
+  if (alert.last_checked_at !== null) return 'No fares found';
+  return now - Date.parse(alert.watching_since) < MINUTE_MS && isRunning(alert.status)
+    ? 'Checking…'
+    : 'No price yet';
+}
+
+export function againstBudget(
+  price: number,
+  budget: number,
+  currency: Currency,
+): { text: string; tone: Tone } {
+  const gap = subtractAmounts(price, budget, currency);
+  const yours = `your ${formatMoney(budget, currency)} budget`;
+  if (gap === 0) return { text: `Exactly ${yours}`, tone: 'accent' };
+  const amount = formatMoney(Math.abs(gap), currency);
+  return gap < 0
+    ? { text: `${amount} under ${yours}`, tone: 'accent' }
+    : { text: `${amount} over ${yours}`, tone: 'warning' };
+}
+
+export function nextAlertAt({ max_price, last_notified_price, currency }: Alert): string {
+  const threshold = notifyThreshold({
+    max_price: toMinor(max_price, currency),
+    last_notified_price: last_notified_price === null ? null : toMinor(last_notified_price, currency),
+  });
+  return `Next alert at ${formatMoney(toMajor(threshold, currency), currency)} or less`;
+}
+
+/** What a card must explain: a pause the user did not choose, or checks that have stopped. */
+export function alertWarning(
+  alert: Alert,
+  checkIntervalMinutes: number | undefined,
+  asOf: number,
+  now: number,
+): string | null {
+  if (alert.paused_reason === 'premium_lapsed') return 'Paused because premium ended.';
+  if (!isRunning(alert.status) || checkIntervalMinutes === undefined) return null;
+  const quietSince = Math.max(
+    Date.parse(alert.last_checked_at ?? alert.watching_since),
+    Date.parse(alert.watching_since),
+  );
+  if (asOf - quietSince <= MISSED_CYCLES_TO_WARN * checkIntervalMinutes * MINUTE_MS) return null;
+  return alert.last_checked_at === null
+    ? 'Not checked yet: prices have been unavailable.'
+    : `Not checked lately: this price is from ${formatAge(alert.last_checked_at, now)}.`;
+}

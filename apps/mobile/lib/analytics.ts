@@ -1,0 +1,33 @@
+import { api } from '@/lib/api/endpoints';
+
+/** Fixed names only, so that no id, route or typed text can leave the device this way. */
+export type ScreenName =
+  | 'onboarding'
+  | 'alerts'
+  | 'create_alert'
+  | 'edit_alert'
+  | 'alert_detail'
+  | 'flight_detail'
+  | 'airport_picker'
+  | 'map'
+  | 'copilot'
+  | 'search'
+  | 'results'
+  | 'calendar'
+  | 'explore'
+  | 'settings'
+  | 'paywall';
+
+type EventName =
+  | 'screen_view'
+  | 'alert_saved'
+  | 'notification_opened'
+  | 'book_opened'
+  | 'booked'
+  | 'search_run'
+  | 'purchase_made';
+
+export function countEvent(name: EventName, screen?: ScreenName): void {
+  // A lost count matters to no traveller.
+  api.events([{ name, screen }]).catch(() => {});
+}

@@ -1,0 +1,28 @@
+import type { ErrorBody, ErrorCode } from '@fpt/core/api';
+import { isAxiosError } from 'axios';
+
+export const PRICES_UNAVAILABLE = 'Prices unavailable, try again';
+
+/** A request that did not succeed, with a message fit to show. */
+export class ApiFailure extends Error {
+  constructor(
+    readonly code: ErrorCode | 'unreachable',
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+export function toFailure(error: unknown): ApiFailure {
+  if (error instanceof ApiFailure) return error;
+  if (!isAxiosError<Partial<ErrorBody>>(error))
+    return new ApiFailure('internal', 'Something went wrong. Try again.');
+  const refusal = error.response?.data?.error;
+  return refusal?.code
+    ? new ApiFailure(refusal.code, refusal.message, refusal.field)
+    : new ApiFailure('unreachable', "Can't reach the server. Try again in a moment.");
+}
+
+export const failedWith = (error: unknown, ...codes: ApiFailure['code'][]): boolean =>
+  codes.includes(toFailure(error).code);

@@ -1,0 +1,18 @@
+import type { CopilotDraft } from '@fpt/core/copilot';
+
+export interface LoadedParser {
+  /** Does the slow part of a first sentence, before one is typed. */
+  warmUp(): void;
+  parse(text: string, context: { today: string }): CopilotDraft;
+}
+
+/** Reads an alert from a sentence, on the device. */
+export interface SentenceParser {
+  isSupported: boolean;
+  load(): Promise<LoadedParser>;
+}
+
+export const sentenceParser: SentenceParser = {
+  isSupported: process.env.EXPO_PUBLIC_COPILOT !== 'off',
+  load: async () => (await import('./ruleParser')).ruleParser,
+};

@@ -1,0 +1,55 @@
+import { flightHref } from '@/lib/links';
+import type { DropMessage, NotificationPermission, Notifier } from './notifier.types';
+
+const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
+const tapListeners = new Set<(message: DropMessage) => void>();
+
+function currentPermission(): NotificationPermission {
+  // Browsers withhold notifications from pages on plain HTTP, other than localhost.
+  if (typeof Notification === 'undefined' || !window.isSecureContext) return 'unsupported';
+  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+}
+
+async function raiseThroughWorker({ id, title, body, offer_id, alert_id }: DropMessage) {
+  const worker = await navigator.serviceWorker.register(`${BASE_PATH}/notifications.js`);
+  const starting = worker.installing ?? worker.waiting;
+  if (starting)
+    await new Promise((resolve) => (starting.onstatechange = () => worker.active && resolve(null)));
+  await worker.showNotification(title, {
+    body,
+    tag: id,
+    data: BASE_PATH + flightHref(offer_id, { alertId: alert_id }),
+  });
+}
+
+export const notifier: Notifier = {
+  permission: async () => currentPermission(),
+
+  async askPermission() {
+    if (currentPermission() === 'undetermined') await Notification.requestPermission();
+    return currentPermission();
+  },
+
+  pushToken: async () => null,
+
+  async raise(message) {
+    try {
+      // The tag makes a second tab's copy replace the first.
+      const notification = new Notification(message.title, { body: message.body, tag: message.id });
+      notification.onclick = () => {
+        window.focus();
+        notification.close();
+        for (const listener of tapListeners) listener(message);
+      };
+    } catch {
+      await raiseThroughWorker(message);
+    }
+  },
+
+  onTap(listener) {
+    tapListeners.add(listener);
+    return () => void tapListeners.delete(listener);
+  },
+
+  openSettings: null,
+};

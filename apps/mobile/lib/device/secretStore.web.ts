@@ -1,0 +1,5 @@
+// A browser has no keychain.
+export const secretStore = {
+  read: async (key: string): Promise<string | null> => localStorage.getItem(key),
+  write: async (key: string, value: string): Promise<void> => localStorage.setItem(key, value),
+};

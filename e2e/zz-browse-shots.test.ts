@@ -1,0 +1,24 @@
+import { it } from 'vitest';
+import { bringToFront, button, onboardedApp, openTab, sees, startProduct } from './support/app';
+import { openWithDraft, restartWithPreferences } from './support/browse';
+it.each([[390,844],[320,568]])('shots %s', async (width,height) => {
+  const server = await startProduct({env:{LOG_LEVEL:'silent'}});
+  const script = (server.services as any).provider?.script ?? {};
+  const { page, user } = await onboardedApp(server, {viewport:{width,height}});
+  let n=10; const shot = async (name:string)=>{await page.waitForTimeout(700); await page.screenshot({path:`/tmp/browse-shots/${width}-${n++}-${name}.png`});};
+  const down = async()=>{await page.mouse.move(8,300); await page.mouse.wheel(0,2000);};
+  const T={origin_codes:['LHR'],dest_codes:['BCN'],depart_from:'2027-04-09',depart_to:'2027-04-12'};
+  if (width===320) await restartWithPreferences(page,{currency:'KRW',theme_id:7});
+  await openTab(page,'Explore'); await sees(page,/1 of/); await shot('explore');
+  await button(page,'Next destination').click(); await sees(page,/2 of/); await button(page,'Flip for live price').click(); await sees(page,'Same as'); await shot('flip');
+  await page.context().setOffline(true); await shot('exoff'); await openTab(page,'Search'); await shot('soff'); await page.context().setOffline(false);
+  await button(page,'Search flights').click(); await shot('serr'); await down(); await shot('sdown');
+  await openWithDraft(page,'/calendar',T); await sees(page,'Cheapest shown'); await shot('cal');
+  await openWithDraft(page,'/results',T); await page.waitForTimeout(2500); await shot('queue');
+  await user.post('/billing/purchase',{plan_id:'month'}); await bringToFront(page); await sees(page,'Duration'); await shot('results');
+  await openWithDraft(page,'/calendar',T,{month:'2027-05'}); await sees(page,'Cheapest shown'); await shot('calprem');
+  await page.route('**/calendar?origin*', r=>r.fulfill({status:503,json:{error:{code:'prices_unavailable',message:'Prices unavailable, try again'}}})); await button(page,'Next month').click(); await shot('calfail');
+  await page.route('**/search', r=>r.fulfill({json:{offers:[],complete:true,has_more:false}})); await openWithDraft(page,'/results',T); await sees(page,'No flights'); await shot('none');
+  await page.route('**/lowest*', r=>r.fulfill({status:503,json:{error:{code:'prices_unavailable',message:'Prices unavailable, try again'}}})); await page.goto('/app/explore'); await button(page,'Flip for live price').click(); await shot('flipfail');
+  await restartWithPreferences(page,{home_airport_code:null}); await openTab(page,'Explore'); await shot('nohome');
+});

@@ -1,0 +1,4 @@
+import { buildWeb } from './buildWeb';
+import { bundleServer } from './bundleServer';
+
+await Promise.all([bundleServer(), buildWeb()]);

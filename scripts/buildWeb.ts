@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { exportApp } from './expo';
+import { APP_DIR, ROOT, WEB_BUILD } from './paths';
+
+const NOT_SOURCE = /^(node_modules|dist|testing|\.expo)$|\.test\.tsx?$/;
+
+function filesIn(folder: string, skipped?: RegExp): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !skipped?.test(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? filesIn(join(folder, entry.name), skipped) : join(folder, entry.name),
+    );
+}
+
+function fingerprint(env: NodeJS.ProcessEnv): string {
+  const settings = Object.entries({ ...process.env, ...env }).filter(([name]) =>
+    name.startsWith('EXPO_PUBLIC_'),
+  );
+  const sources = [APP_DIR, join(ROOT, 'packages/core/src')].flatMap((folder) => filesIn(folder, NOT_SOURCE));
+  const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
+  for (const file of [...sources, join(ROOT, 'package-lock.json')].sort())
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+/** Builds the web app, unless `folder` already holds a build of these sources and settings. */
+export async function buildWeb(folder = WEB_BUILD, env: NodeJS.ProcessEnv = {}): Promise<void> {
+  const stampFile = join(folder, '.sources');
+  const stamp = fingerprint(env);
+  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
+  console.error('Building the web app. The first time takes a minute or two.');
+  await exportApp(['--platform', 'web', '--output-dir', folder], env);
+  for (const file of filesIn(folder).filter((name) => /\.(js|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+  writeFileSync(stampFile, stamp);
+}

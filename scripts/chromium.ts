@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium, type Browser } from 'playwright-core';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+function findChromium(): string {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const found = [
+    process.env.CHROMIUM_PATH ?? '',
+    ...['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+      folders.map((folder) => join(folder, name)),
+    ),
+    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  ].find(existsSync);
+  if (!found) throw new Error('No Chromium was found. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
+
+/** The system's Chromium, with its popup blocker on as users have it. */
+export const launchChromium = (): Promise<Browser> =>
+  chromium.launch({
+    executablePath: findChromium(),
+    ignoreDefaultArgs: ['--disable-popup-blocking'],
+    args: ['--disable-quic'],
+  });
