@@ -10,7 +10,7 @@ const forbidImports = (files, group, message) => ({
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo']),
-  { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
   { files: ['**/*.{js,mjs,ts}'], ignores: ['apps/mobile/**'], extends: [typescript.configs.recommended] },
   {
     files: ['**/*.test.ts', '**/testing/**', 'e2e/**'],

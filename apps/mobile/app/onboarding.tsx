@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import House from 'lucide-react-native/icons/house';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -9,9 +10,12 @@ import { Card, RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useOnboarding } from '@/hooks/useOnboarding';
+import { useAccount } from '@/lib/stores/account';
 
 export default function OnboardingScreen() {
   const { step, setStep, home, setHome, currency, setCurrency, finish } = useOnboarding();
+  const isOnboarded = useAccount((state) => state.isOnboarded);
+  if (isOnboarded) return <Redirect href="/" />;
   const next = <Button label="Continue" disabled={home.length === 0} onPress={() => setStep(step + 1)} />;
 
   const steps = [

@@ -9,14 +9,26 @@ export const CREDITS = [
   {
     title: 'Map',
     sources: [
-      { name: 'Natural Earth, through world-atlas', licence: 'Public domain', url: 'https://www.naturalearthdata.com' },
+      {
+        name: 'Natural Earth, through world-atlas',
+        licence: 'Public domain',
+        url: 'https://www.naturalearthdata.com',
+      },
     ],
   },
   {
     title: 'Fonts',
     sources: [
-      { name: 'Plus Jakarta Sans by Tokotype', licence: 'SIL Open Font License 1.1', url: 'https://github.com/tokotype/PlusJakartaSans' },
-      { name: 'Inter by Rasmus Andersson', licence: 'SIL Open Font License 1.1', url: 'https://github.com/rsms/inter' },
+      {
+        name: 'Plus Jakarta Sans, by its project authors',
+        licence: 'SIL Open Font License 1.1',
+        url: 'https://github.com/tokotype/PlusJakartaSans',
+      },
+      {
+        name: 'Inter, by its project authors',
+        licence: 'SIL Open Font License 1.1',
+        url: 'https://github.com/rsms/inter',
+      },
     ],
   },
 ];

@@ -1,5 +1,6 @@
 import { AboutSection } from '@/components/settings/AboutSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { NotificationsSection } from '@/components/settings/NotificationsSection';
 import { PremiumSection } from '@/components/settings/PremiumSection';
 import { TravelSection } from '@/components/settings/TravelSection';
 import { OfflineNotice } from '@/components/ui/ProblemNotices';
@@ -10,6 +11,7 @@ export default function SettingsScreen() {
     <Screen name="settings" kind="tab" title="Settings">
       <OfflineNotice text="Your choices are kept on this device. Premium needs a connection." />
       <TravelSection />
+      <NotificationsSection />
       <AppearanceSection />
       <PremiumSection />
       <AboutSection />

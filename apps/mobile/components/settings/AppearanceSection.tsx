@@ -20,8 +20,18 @@ export function AppearanceSection() {
   return (
     <Section title="Appearance">
       <RowsCard>
-        <SheetRow glyph={Palette} title="Theme" value={theme.name} sheet={(close) => <ThemeSheet onClose={close} />} />
-        <SheetRow glyph={LayoutGrid} title="App icon" value={icon.name} sheet={(close) => <AppIconSheet onClose={close} />} />
+        <SheetRow
+          glyph={Palette}
+          title="Theme"
+          value={theme.name}
+          sheet={(close) => <ThemeSheet onClose={close} />}
+        />
+        <SheetRow
+          glyph={LayoutGrid}
+          title="App icon"
+          value={icon.name}
+          sheet={(close) => <AppIconSheet onClose={close} />}
+        />
         <AnimatedBackgroundRow />
       </RowsCard>
     </Section>
@@ -37,9 +47,18 @@ function AnimatedBackgroundRow() {
       label={title}
       hidesLabel
       isOn={usePreferences().animated_bg}
-      onChange={(animated_bg) => (isPremium ? changePreferences({ animated_bg }) : router.push(paywallHref('background')))}
+      onChange={(animated_bg) =>
+        isPremium ? changePreferences({ animated_bg }) : router.push(paywallHref('background'))
+      }
     />
   );
   const stillness = isStill ? 'Still while your device reduces motion' : undefined;
-  return <ListRow glyph={Sparkles} title={title} detail={isPremium ? stillness : 'With premium'} trailing={toggle} />;
+  return (
+    <ListRow
+      glyph={Sparkles}
+      title={title}
+      detail={isPremium ? stillness : 'With premium'}
+      trailing={toggle}
+    />
+  );
 }

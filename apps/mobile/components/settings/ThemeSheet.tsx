@@ -15,7 +15,12 @@ export function ThemeSheet({ onClose }: { onClose: () => void }) {
         options={THEMES}
         chosenId={useTheme().id}
         pictureOf={({ accent, glow }) => (
-          <LinearGradient colors={[accent, glow]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.swatch} />
+          <LinearGradient
+            colors={[accent, glow]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 1 }}
+            style={styles.swatch}
+          />
         )}
         onChoose={({ id }) => changePreferences({ theme_id: id })}
       />

@@ -32,7 +32,11 @@ export function TravelSection() {
           detail="Saved alerts keep their own"
           value={currency}
           sheet={(close) => (
-            <CurrencySheet currency={currency} onChange={(picked) => changePreferences({ currency: picked })} onClose={close} />
+            <CurrencySheet
+              currency={currency}
+              onChange={(picked) => changePreferences({ currency: picked })}
+              onClose={close}
+            />
           )}
         />
       </RowsCard>

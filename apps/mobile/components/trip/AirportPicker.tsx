@@ -32,6 +32,8 @@ export function AirportPicker({ title, isSingleAirport, onPick, onClose }: Props
     [query, isSingleAirport],
   );
   useEffect(() => countEvent('screen_view', 'airport_picker'), []);
+  // The first search builds the index, which would hold up the first keystroke.
+  useEffect(() => void searchPlaces('london'), []);
   useDownloadAhead(loadAirportMap, 0);
 
   function pick({ codes }: Pick<Place, 'codes'>) {
