@@ -1,7 +1,10 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Info from 'lucide-react-native/icons/info';
+import { Linking } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Card, RowsCard, Section } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Flex';
+import { RowsCard, Section } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { CREDITS } from '@/constants/credits';
 import { AccountIdRow } from './AccountIdRow';
@@ -18,22 +21,26 @@ export function AboutSection() {
   );
 }
 
+// With no browser to open, the address is still there to read.
+const visit = (url: string) => Linking.openURL(url).catch(() => {});
+
 function CreditsSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title="Data credits" onClose={onClose}>
       {CREDITS.map(({ title, note, sources }) => (
         <Section key={title} title={title}>
-          <Card>
+          <RowsCard>
             {sources.map(({ name, licence, url }) => (
-              <Column key={name} gap="xs">
-                <AppText variant="row">{name}</AppText>
-                <AppText variant="secondary" selectable>
-                  {licence} · {url}
-                </AppText>
-              </Column>
+              <ListRow
+                key={name}
+                title={name}
+                detail={`${licence} · ${url.replace('https://', '')}`}
+                trailing={<Icon glyph={ExternalLink} small />}
+                onPress={() => visit(url)}
+              />
             ))}
-            {note && <AppText variant="secondary">{note}</AppText>}
-          </Card>
+          </RowsCard>
+          {note && <AppText variant="secondary">{note}</AppText>}
         </Section>
       ))}
     </Sheet>
