@@ -1,5 +1,6 @@
 import type { CalendarDay } from '@fpt/core/api';
 import { formatMoney } from '@fpt/core/money';
+import type { ReactNode } from 'react';
 import { MonthGrid, type DayLook } from '@/components/ui/MonthGrid';
 import type { PriceCalendar } from '@/hooks/usePriceCalendar';
 import { cellPrice, cheapestDates } from '@/lib/browse/calendar';
@@ -19,7 +20,8 @@ function lookOfDay({ locked, min_price, currency, approx }: CalendarDay, isCheap
   };
 }
 
-export function PriceGrid({ days, month, firstMonth, setMonth, openDay, upgrade }: PriceCalendar) {
+export function PriceGrid({ standIn, ...calendar }: PriceCalendar & { standIn?: ReactNode }) {
+  const { days, month, firstMonth, setMonth, openDay, upgrade } = calendar;
   const isOnline = useIsOnline();
   const cheapest = cheapestDates(days);
   const dayAt = (date: string) => days.find((day) => day.date === date);
@@ -35,6 +37,7 @@ export function PriceGrid({ days, month, firstMonth, setMonth, openDay, upgrade 
       firstMonth={firstMonth}
       onMonthChange={setMonth}
       lookOf={lookOf}
+      standIn={standIn}
       onPressDay={(date) => (dayAt(date)?.locked ? upgrade() : openDay(date))}
     />
   );

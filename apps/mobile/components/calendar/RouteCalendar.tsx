@@ -10,6 +10,13 @@ import { PriceGrid } from './PriceGrid';
 
 export function RouteCalendar(calendar: PriceCalendar) {
   const { origin, dest, currency, query } = calendar;
+  const status = (
+    <PriceStatus
+      query={query}
+      offlineText="Prices and searches need a connection."
+      loading={<Loading label="Loading prices" />}
+    />
+  );
   return (
     <Column gap="lg">
       <Column gap="xs">
@@ -21,12 +28,8 @@ export function RouteCalendar(calendar: PriceCalendar) {
           <SampleFaresTag />
         </Row>
       </Column>
-      <PriceGrid {...calendar} />
-      <PriceStatus
-        query={query}
-        offlineText="Prices and searches need a connection."
-        loading={<Loading label="Loading prices" />}
-      />
+      {query.data && status}
+      <PriceGrid {...calendar} standIn={query.data ? undefined : status} />
       {query.data && <MonthSummary {...calendar} />}
     </Column>
   );

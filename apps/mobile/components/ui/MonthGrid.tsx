@@ -31,9 +31,11 @@ interface Props {
   onMonthChange: (month: string) => void;
   lookOf: (day: string) => DayLook;
   onPressDay: (day: string) => void;
+  /** In place of the days, such as while they load. */
+  standIn?: ReactNode;
 }
 
-export function MonthGrid({ month, firstMonth, onMonthChange, lookOf, onPressDay }: Props) {
+export function MonthGrid({ month, firstMonth, onMonthChange, lookOf, onPressDay, standIn }: Props) {
   const { accent } = useTheme();
   const first = dayjs(`${month}-01`);
   const turn = (months: number) => () => onMonthChange(first.add(months, 'month').format('YYYY-MM'));
@@ -67,26 +69,28 @@ export function MonthGrid({ month, firstMonth, onMonthChange, lookOf, onPressDay
           </AppText>
         ))}
       </View>
-      <View style={[styles.weeks, styles.days]}>
-        <View style={{ width: `${((first.day() + 6) % 7) * SEVENTH}%` }} />
-        {daysOfMonth(month).map((day) => {
-          const { fill, isDisabled, content, spoken } = lookOf(day);
-          return (
-            <Touchable
-              key={day}
-              aria-label={[dayjs(day).format('dddd D MMMM YYYY'), spoken].filter(Boolean).join(', ')}
-              disabled={isDisabled}
-              onPress={() => onPressDay(day)}
-              style={[styles.seventh, styles.cell, fill && { backgroundColor: fills[fill] }]}
-            >
-              <AppText variant="row" style={fill === 'solid' && styles.onAccent}>
-                {Number(day.slice(8))}
-              </AppText>
-              {content}
-            </Touchable>
-          );
-        })}
-      </View>
+      {standIn ?? (
+        <View style={[styles.weeks, styles.days]}>
+          <View style={{ width: `${((first.day() + 6) % 7) * SEVENTH}%` }} />
+          {daysOfMonth(month).map((day) => {
+            const { fill, isDisabled, content, spoken } = lookOf(day);
+            return (
+              <Touchable
+                key={day}
+                aria-label={[dayjs(day).format('dddd D MMMM YYYY'), spoken].filter(Boolean).join(', ')}
+                disabled={isDisabled}
+                onPress={() => onPressDay(day)}
+                style={[styles.seventh, styles.cell, fill && { backgroundColor: fills[fill] }]}
+              >
+                <AppText variant="row" style={fill === 'solid' && styles.onAccent}>
+                  {Number(day.slice(8))}
+                </AppText>
+                {content}
+              </Touchable>
+            );
+          })}
+        </View>
+      )}
     </Column>
   );
 }
