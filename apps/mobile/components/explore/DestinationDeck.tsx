@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -40,8 +40,13 @@ export function DestinationDeck({ origin, cards }: { origin: string; cards: Dest
   const position = `${current.city}, ${index + 1} of ${cards.length}`;
   useAnnouncement(back ? [back.label, back.price, back.note].filter(Boolean).join(', ') : position);
 
+  // On the web the carousel decides only at mount which card screen readers get, so those that change remount.
+  const keyOf = ({ dest_code }: DestinationCard, at: number) =>
+    Platform.OS === 'web' && at === index ? `${dest_code} in front` : dest_code;
+
   function settleOn(next: number) {
-    setIsSliding(false);
+    // Under reduced motion a drag settles before its click arrives.
+    setTimeout(() => setIsSliding(false));
     setIndex(next);
     if (next !== index) setIsFlipped(false);
   }
@@ -67,7 +72,7 @@ export function DestinationDeck({ origin, cards }: { origin: string; cards: Dest
         <Carousel
           ref={carousel}
           data={cards}
-          keyExtractor={({ dest_code }) => dest_code}
+          keyExtractor={keyOf}
           loop={false}
           layout={PEEKING}
           animation={SLIDE}
