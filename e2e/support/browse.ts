@@ -1,0 +1,37 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { startPeer, type Responder } from '../../apps/server/src/testing/peer';
+import { grantPremium } from '../../apps/server/src/testing/watch';
+import { onboardedApp, startProduct } from './app';
+
+export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+
+/** The app on a server whose fares come from `respond`. */
+export async function appOnGateway(respond: Responder, options?: BrowserContextOptions) {
+  const gateway = await startPeer(respond);
+  const server = await startProduct({ env: { FARE_PROVIDER_URL: gateway.url, LOG_LEVEL: 'silent' } });
+  const { page, user } = await onboardedApp(server, options);
+  return { page, user, gateway, grantPremium: () => grantPremium(server, user) };
+}
+
+/** Loads a screen by its address, as a reload or a shared link does. */
+export const openWithDraft = (page: Page, path: string, draft: object, query: Record<string, string> = {}) =>
+  page.goto(`/app${path}?${new URLSearchParams({ draft: JSON.stringify(draft), ...query })}`);
+
+/** Changes what the app has stored, and starts it again on the Alerts tab. */
+export async function restartWithPreferences(page: Page, change: object) {
+  await page.goto('/health');
+  await page.evaluate((preferences) => {
+    const account = JSON.parse(localStorage.getItem('fpt.account')!);
+    Object.assign(account.state.preferences, preferences);
+    localStorage.setItem('fpt.account', JSON.stringify(account));
+  }, change);
+  await page.goto('/');
+}
+
+export async function seriousAxeFindings(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
