@@ -26,17 +26,15 @@ export function MapMarker({ marker, onPress }: { marker: Marker; onPress: () => 
           </AppText>
         </View>
       ) : (
-        <>
-          <View style={[styles.pin, { backgroundColor: scheduled ? accent : colors.muted }]}>
-            <AppText variant="tag" style={styles.code} {...ONE_LINE}>
-              {code}
-            </AppText>
-          </View>
-          <AppText variant="tag" style={styles.city} {...ONE_LINE}>
-            {city}
+        <View style={[styles.pin, { backgroundColor: scheduled ? accent : colors.muted }]}>
+          <AppText variant="tag" style={styles.code} {...ONE_LINE}>
+            {code}
           </AppText>
-        </>
+        </View>
       )}
+      <AppText variant="tag" style={styles.city} {...ONE_LINE}>
+        {city}
+      </AppText>
     </Touchable>
   );
 }
