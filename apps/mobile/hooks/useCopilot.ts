@@ -60,6 +60,8 @@ export function useCopilot(
     today,
     chips: chipsOf(form, errors, today),
     isTooLong: said?.too_long === true,
+    // Create would put the home airport in place of an origin that was named but not found.
+    needsOrigin: form.origin_codes.length === 0 && said?.unknown_places !== undefined,
     // Half a word is not yet an unknown place.
     unknownPlaces: isTyping || isPlacePicked ? [] : (said?.unknown_places ?? []),
     type(text: string) {

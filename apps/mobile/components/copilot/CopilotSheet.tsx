@@ -34,7 +34,7 @@ const EXAMPLES = [
 
 export function CopilotSheet({ entry, onChange, onClose }: Props) {
   const { code: parser, hasFailed, retry } = useOnDemand('copilot', sentenceParser.load);
-  const { form, fields, today, chips, isTooLong, unknownPlaces, type, edit } = useCopilot(
+  const { form, fields, today, chips, isTooLong, needsOrigin, unknownPlaces, type, edit } = useCopilot(
     parser,
     entry,
     onChange,
@@ -43,6 +43,11 @@ export function CopilotSheet({ entry, onChange, onClose }: Props) {
   const isOnline = useIsOnline();
   const isBlank = entry.sentence.trim() === '';
   const isRead = parser !== undefined && !isBlank && !isTooLong;
+  const nextStep = needsOrigin
+    ? 'Pick where you fly from to go on.'
+    : fields
+      ? 'Confirm saves this alert. The budget is per person.'
+      : 'Confirm opens the form, to finish the rest.';
   useEffect(() => countEvent('screen_view', 'copilot'), []);
 
   function discard() {
@@ -55,7 +60,7 @@ export function CopilotSheet({ entry, onChange, onClose }: Props) {
       <Row>
         <Icon glyph={Lock} small />
         <AppText variant="secondary" style={styles.fill}>
-          Your sentence is read here: nothing leaves your phone.
+          As you type, nothing leaves your phone.
         </AppText>
       </Row>
       <TextField
@@ -100,19 +105,13 @@ export function CopilotSheet({ entry, onChange, onClose }: Props) {
       <OfflineNotice text="Saving needs a connection. Your sentence is kept." />
       <FailureNotice error={error} />
       <Column>
-        {isRead && (
-          <AppText variant="secondary">
-            {fields
-              ? 'Confirm saves this alert. The budget is per person.'
-              : 'Confirm opens the form, to finish the rest.'}
-          </AppText>
-        )}
+        {isRead && <AppText variant="secondary">{nextStep}</AppText>}
         <Row>
           <Button kind="secondary" label="Discard" disabled={isBusy} onPress={discard} style={styles.fill} />
           <Button
             label="Confirm"
             isBusy={isBusy}
-            disabled={!isRead || (fields !== undefined && !isOnline)}
+            disabled={!isRead || needsOrigin || (fields !== undefined && !isOnline)}
             onPress={() => confirm(form, fields)}
             style={styles.fill}
           />

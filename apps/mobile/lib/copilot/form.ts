@@ -53,10 +53,10 @@ export function budgetOf({ budget, currency }: AlertForm): number | undefined {
   return 'amount' in typed ? typed.amount : undefined;
 }
 
-/** What Create starts from. An empty origin stays in, or Create would fill in the home airport. */
+/** What Create starts from. */
 export function draftOfForm(form: AlertForm): Draft {
   const filled = Object.entries(pickTrip(form)).filter(([, value]) => String(value ?? '') !== '');
-  return { origin_codes: [], ...Object.fromEntries(filled), max_price: budgetOf(form) };
+  return { ...Object.fromEntries(filled), max_price: budgetOf(form) };
 }
 
 /** The trip whose lowest fare stands in for a budget: over the coming weeks when its dates are unusable. */
