@@ -1,0 +1,211 @@
+import type { Page, Request } from 'playwright-core';
+import { describe, expect, it } from 'vitest';
+import { buildWeb } from '../scripts/buildWeb';
+import { button, onboardedApp, pickAirport, pickDays, sees, seesNo, startProduct } from './support/app';
+import { seriousAxeFindings } from './support/browse';
+import { WEB_ROOT } from './support/webRoot';
+
+const COMPLETE = 'direct flights London to Barcelona in July under 80 euros';
+const BUILD_TIMEOUT_MS = 600_000;
+
+const sentenceField = (page: Page) => page.getByLabel('Your trip, in one sentence');
+const chips = (page: Page) =>
+  page.getByRole('group', { name: 'Your alert' }).getByRole('button').allInnerTexts();
+const seesChips = (page: Page, ...wanted: string[]) =>
+  expect.poll(() => chips(page)).toEqual(expect.arrayContaining(wanted));
+
+async function withSentence(sentence: string) {
+  const server = await startProduct();
+  const { page, user } = await onboardedApp(server);
+  const requests: Request[] = [];
+  page.on('request', (request) => requests.push(request));
+  await button(page, /^Copilot/).click();
+  await sentenceField(page).fill(sentence);
+  return { server, page, user, requests };
+}
+
+const pathOf = (request: Request) => new URL(request.url()).pathname;
+const isPoll = (request: Request) =>
+  request.method() === 'GET' && ['/me', '/alerts', '/notifications'].includes(pathOf(request));
+
+describe('Copilot', () => {
+  it('acceptance 6: Copilot parsing', async () => {
+    const { page, user } = await withSentence(COMPLETE);
+    await seesChips(
+      page,
+      'From: London (LON)',
+      'To: Barcelona (BCN)',
+      'Depart: 1–31 Jul',
+      'Budget: €80',
+      'Currency: EUR',
+      'Stops: Direct',
+    );
+
+    await button(page, 'Confirm').click();
+    await sees(page, 'London to Barcelona');
+    expect((await user.get('/alerts')).alerts).toMatchObject([
+      {
+        origin_codes: expect.arrayContaining(['LHR', 'LGW', 'STN']),
+        dest_codes: ['BCN'],
+        depart_from: '2027-07-01',
+        depart_to: '2027-07-31',
+        max_price: 80,
+        currency: 'EUR',
+        stops: 'direct',
+        created_via: 'copilot',
+      },
+    ]);
+    await button(page, /^Copilot/).click();
+    expect(await sentenceField(page).inputValue()).toBe('');
+  });
+
+  it('acceptance 7: Copilot hidden', { timeout: BUILD_TIMEOUT_MS }, async () => {
+    const webRoot = `${WEB_ROOT}-no-copilot`;
+    await buildWeb(webRoot, { EXPO_PUBLIC_COPILOT: 'off' });
+    const { page } = await onboardedApp(await startProduct({ webRoot }));
+    await button(page, 'Create alert').waitFor();
+    await seesNo(page, 'Copilot');
+  });
+
+  it('makes no request while a sentence is typed, and never sends it', async () => {
+    const { page, requests } = await withSentence('Rome');
+    await seesChips(page, 'From: missing');
+    await expect.poll(() => requests.map(pathOf)).toContain('/events');
+    await sentenceField(page).clear();
+
+    const before = requests.length;
+    await sentenceField(page).pressSequentially('honeymoon from Dublin to Lisbon in July');
+    await seesChips(page, 'To: Lisbon (LIS)', 'Depart: 1–31 Jul', 'Budget: missing');
+    expect(
+      requests
+        .slice(before)
+        .filter((request) => !isPoll(request))
+        .map(pathOf),
+    ).toEqual([]);
+
+    await button(page, 'Confirm').click();
+    await button(page, /^Save/).click();
+    await sees(page, 'Last updated');
+    const sent = requests.map((request) =>
+      JSON.stringify([request.url(), request.headers(), request.postData()]),
+    );
+    expect(sent.filter((one) => one.includes('copilot') && one.includes('LIS'))).not.toEqual([]);
+    expect(sent.filter((one) => /honeymoon|Lisbon/i.test(one))).toEqual([]);
+  });
+
+  it('starts the slider at the lowest price when no budget is said', async () => {
+    const { page, user } = await withSentence('Dublin to Lisbon in July');
+    await button(page, 'Confirm').click();
+    const { min_price } = await user.get(
+      '/lowest?origin=DUB&dest=LIS&from=2027-07-01&to=2027-07-31&currency=EUR',
+    );
+    expect(Number(await page.getByLabel('Budget per person, in EUR').inputValue())).toBe(min_price);
+    expect((await user.get('/alerts')).alerts).toEqual([]);
+  });
+
+  it('still opens Create when the lowest price cannot be had', async () => {
+    const { page } = await withSentence('Dublin to Lisbon in July');
+    await page.route('**/lowest?*', (route) => route.abort());
+    await button(page, 'Confirm').click();
+    await page.getByLabel('Budget per person, in EUR').waitFor();
+    expect(await button(page, /^To:/).innerText()).toContain('LIS');
+  });
+
+  it('names an unknown origin, and does not put the home airport in its place', async () => {
+    const { page } = await withSentence('from Wakanda to Rome in June under €90');
+    await sees(page, "Couldn't find that place");
+    await seesChips(page, 'From: missing');
+    expect(await seriousAxeFindings(page)).toEqual([]);
+
+    expect(await button(page, 'Confirm').isDisabled()).toBe(true);
+
+    await pickAirport(page, 'From', 'DUB', 'Dublin');
+    await seesNo(page, "Couldn't find that place");
+    await button(page, 'Confirm').click();
+    await sees(page, 'Dublin to Rome');
+  });
+
+  it('edits every chip, and keeps an edit until the sentence says otherwise', async () => {
+    const { page, user } = await withSentence('to Rome');
+    await pickAirport(page, 'From', 'DUB', 'Dublin');
+    await pickDays(page, 'Depart', '5 April 2027', '9 April 2027');
+    await pickDays(page, 'Return', '12 April 2027', '14 April 2027');
+    await button(page, /^Currency:/).click();
+    await button(page, /GBP$/).click();
+    await button(page, /^Budget:/).click();
+    await page.getByLabel('Budget per person, in GBP').fill('120');
+    await button(page, 'Done').click();
+    await button(page, /^Cabin:/).click();
+    await page.getByRole('radio', { name: 'Business' }).click();
+    await page.getByRole('radio', { name: 'Up to 1 stop' }).click();
+    await button(page, 'Done').click();
+    await seesChips(page, 'From: Dublin (DUB)', 'Return: 12–14 Apr', 'Budget: £120');
+
+    await button(page, 'Remove the return').click();
+    await sentenceField(page).fill('to Vienna under 200');
+    await button(page, 'Confirm').click();
+    await sees(page, 'Dublin to Vienna');
+    expect((await user.get('/alerts')).alerts).toMatchObject([
+      {
+        depart_from: '2027-04-05',
+        depart_to: '2027-04-09',
+        return_from: null,
+        max_price: 200,
+        currency: 'GBP',
+        cabin: 'business',
+        stops: 'one',
+      },
+    ]);
+  });
+
+  it('offers examples that it can read, and says what is wrong with a sentence', async () => {
+    const { page } = await withSentence('');
+    expect(await button(page, 'Confirm').isDisabled()).toBe(true);
+    expect(await seriousAxeFindings(page)).toEqual([]);
+    await button(page, /^NYC to Tokyo/).click();
+    await seesChips(page, 'From: New York (NYC)', 'Depart: 1–31 May', 'Budget: $900');
+
+    await sentenceField(page).fill('Dublin to Rome from 1 May to 30 September under €90');
+    await sees(page, 'The departure range is at most 60 days.');
+    await sentenceField(page).fill('Rome '.repeat(101));
+    await sees(page, 'That is too long');
+    expect(await button(page, 'Confirm').isDisabled()).toBe(true);
+  });
+
+  it('loses nothing when a save fails, the device is offline or the sheet is closed', async () => {
+    const { page, user } = await withSentence(COMPLETE);
+    await page.route('**/alerts', (route) =>
+      route.request().method() === 'POST' ? route.abort() : route.continue(),
+    );
+    await button(page, 'Confirm').click();
+    await sees(page.getByRole('dialog'), "Can't reach the server");
+    await page.unrouteAll();
+
+    await page.context().setOffline(true);
+    await sees(page.getByRole('dialog'), "You're offline");
+    expect(await button(page, 'Confirm').isDisabled()).toBe(true);
+    await page.context().setOffline(false);
+
+    await button(page, 'Close').click();
+    await button(page, /^Copilot/).click();
+    await button(page, 'Confirm').click();
+    await sees(page, 'London to Barcelona');
+    expect((await user.get('/alerts')).alerts).toHaveLength(1);
+  });
+
+  it('opens the Paywall for a third free alert', async () => {
+    const { page, user } = await withSentence(COMPLETE);
+    const trip = {
+      origin_codes: ['DUB'],
+      depart_from: '2027-07-01',
+      depart_to: '2027-07-02',
+      cabin: 'economy',
+      stops: 'any',
+    };
+    for (const code of ['LIS', 'VIE'])
+      await user.post('/alerts', { ...trip, dest_codes: [code], max_price: 50, currency: 'EUR' });
+    await button(page, 'Confirm').click();
+    await page.waitForURL('**/paywall?reason=alerts');
+    expect((await user.get('/alerts')).alerts).toHaveLength(2);
+  });
+});
