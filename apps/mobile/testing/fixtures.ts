@@ -1,0 +1,54 @@
+import type { Alert, DropNotification, User } from '@fpt/core/api';
+import { offerWith } from '../../../packages/core/src/itineraries/testing/offers';
+
+export const NOW = '2027-03-10T12:00:00.000Z';
+
+export const OFFER = offerWith({ id: 'offer-1', booking_url: 'https://seller.example/book/81' });
+
+export const USER: Omit<User, 'id'> = {
+  created_at: NOW,
+  home_airport_code: 'LHR',
+  currency: 'EUR',
+  theme_id: 1,
+  icon_id: 1,
+  animated_bg: false,
+  is_premium: false,
+  premium_expires_at: null,
+  push_token: null,
+  push_platform: null,
+};
+
+export const ALERT: Omit<Alert, 'user_id'> = {
+  id: 'alert-1',
+  origin_codes: ['LHR'],
+  dest_codes: ['BCN'],
+  origin_nearby_km: null,
+  dest_nearby_km: null,
+  depart_from: '2027-07-01',
+  depart_to: '2027-07-15',
+  return_from: null,
+  return_to: null,
+  max_price: 80,
+  currency: 'EUR',
+  cabin: 'economy',
+  stops: 'any',
+  status: 'active',
+  paused_reason: null,
+  last_price: OFFER.price,
+  last_price_approx: false,
+  last_checked_at: NOW,
+  last_notified_price: null,
+  created_via: 'form',
+  created_at: NOW,
+  watching_since: NOW,
+};
+
+export const DROP: DropNotification = {
+  id: 'drop-1',
+  alert_id: ALERT.id,
+  offer_id: OFFER.id,
+  title: 'London to Barcelona for €74',
+  body: 'Under your €80 budget.',
+  created_at: NOW,
+  pushed: false,
+};

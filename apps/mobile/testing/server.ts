@@ -1,0 +1,77 @@
+/** A small stand-in for the API, for drawing screens. The real server is exercised in e2e/. */
+import { randomUUID } from 'node:crypto';
+import type * as Api from '@fpt/core/api';
+import { daysOfMonth } from '@fpt/core/dates';
+import type { AxiosRequestConfig } from 'axios';
+import { ALERT, NOW, OFFER, USER } from './fixtures';
+
+function freshServer() {
+  const user: Api.User = { ...USER, id: randomUUID() };
+  const alert: Api.Alert = { ...ALERT, user_id: user.id };
+  return { user, alert, offer: OFFER, drops: [] as Api.DropNotification[] };
+}
+
+export const server = freshServer();
+export const resetServer = () => void Object.assign(server, freshServer());
+
+const priced = (min_price: number) => ({ min_price, currency: 'EUR', approx: false }) as const;
+const pricePoint = (checked_at: string, price: number): Api.PricePoint => ({
+  alert_id: ALERT.id,
+  offer_id: OFFER.id,
+  currency: 'EUR',
+  checked_at,
+  price,
+});
+
+const ROUTES: Record<string, (request: AxiosRequestConfig) => unknown> = {
+  'GET /health': () => ({ demo: true, push: 'local', check_interval_minutes: 120 }),
+  'POST /events': () => undefined,
+  'POST /auth/anonymous': (): Api.Session => ({ token: 'token', user_id: server.user.id }),
+  'GET /me': () => server.user,
+  'PATCH /me': ({ data }) => Object.assign(server.user, data),
+  'GET /notifications': () => ({ notifications: server.drops }),
+  'GET /alerts': () => ({ alerts: [server.alert] }),
+  [`GET /alerts/${ALERT.id}`]: (): Api.AlertDetail => ({
+    ...server.alert,
+    history: [pricePoint('2027-03-08T12:00:00.000Z', 96), pricePoint(NOW, OFFER.price)],
+    offers: [server.offer],
+  }),
+  [`PATCH /alerts/${ALERT.id}`]: ({ data }) => Object.assign(server.alert, data),
+  [`GET /offers/${OFFER.id}`]: () => server.offer,
+  [`POST /offers/${OFFER.id}/confirm`]: (): Api.Confirmation => ({
+    status: 'same',
+    offer: server.offer,
+    previous_price: server.offer.price,
+    schedule_changed: false,
+    alternatives: [],
+    checked_at: NOW,
+  }),
+  'POST /search': (): Api.SearchResult => ({ offers: [server.offer], has_more: false, complete: true }),
+  'GET /lowest': (): Api.LowestPrice => priced(OFFER.price),
+  'GET /calendar': ({ params }): { days: Api.CalendarDay[] } => ({
+    days: daysOfMonth(params.month).map((date, index) =>
+      index < 7
+        ? { date, ...priced(61 + index), locked: false }
+        : { date, ...priced(0), min_price: null, locked: true },
+    ),
+  }),
+  'GET /explore': (): { destinations: Api.DestinationCard[] } => ({
+    destinations: [
+      {
+        dest_code: 'LIS',
+        city: 'Lisbon',
+        country: 'Portugal',
+        ...priced(58),
+        depart_date: '2027-07-09',
+        return_date: null,
+      },
+    ],
+  }),
+};
+
+export async function answer(request: AxiosRequestConfig): Promise<unknown> {
+  const name = `${request.method ?? 'GET'} ${request.url}`;
+  const route = ROUTES[name];
+  if (!route) throw new Error(`The stand-in server has no ${name}.`);
+  return JSON.parse(JSON.stringify(route(request) ?? null));
+}

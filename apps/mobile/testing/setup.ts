@@ -1,0 +1,20 @@
+import { resetApp } from './app';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@/lib/api/transport', () => ({ send: jest.requireActual('./server').answer }));
+jest.mock('expo-notifications', () => jest.requireActual('./phone').notifications);
+jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'GBP' }] }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+beforeEach(resetApp);
