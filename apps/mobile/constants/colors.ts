@@ -8,10 +8,10 @@ export const colors = {
   scrim: '#0000009E',
   glass: '#161616CC',
   text: '#FFFFFF',
-  muted: '#FFFFFF8C',
+  muted: '#FFFFFF99',
   faint: '#FFFFFF3D',
   warning: '#E6A000',
-  danger: '#FF5555',
+  danger: '#FF7070',
 } as const;
 
 export interface Theme {
