@@ -34,9 +34,10 @@ test('a check that is stopped says so, and is not recorded as a cycle', async ()
   world.gateway.respond = silence;
   const check = world.start(['check']);
   await expect.poll(() => world.gateway.calls).toHaveLength(1);
+  // The only line: the call that the stop cut off is not logged as a failure of the source.
   expect(await check.kill('SIGTERM')).toMatchObject({
     code: 1,
-    stderr: expect.stringContaining('The cycle was stopped before its end.'),
+    stderr: 'The cycle was stopped before its end.\n',
   });
 
   world.dropFares();

@@ -61,7 +61,7 @@ export async function openServices(settings: Settings, now: () => number = Date.
     now,
     log,
     standIn,
-    fares: createFareDesk(provider, calls, now, log),
+    fares: createFareDesk(provider, calls, { now, log, stopping: stopper.signal }),
     push: webhookUrl ? createWebhookSender(webhookUrl, settings.PUSH_WEBHOOK_TOKEN) : createLocalSender(),
     stopping: stopper.signal,
     inBackground(work) {

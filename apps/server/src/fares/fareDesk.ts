@@ -1,7 +1,7 @@
 import { toMajor, type Currency } from '@fpt/core/money';
-import type { Logger } from 'pino';
 import * as z from 'zod';
 import { messageOf, pricesUnavailable } from '../errors';
+import type { Services } from '../services';
 import { failedAnswer, readAnswer, type Answer } from './answer';
 import type { CallQueue, Urgency } from './callQueue';
 import type { CalendarQuery, ExploreQuery, FareProvider, FareQuery } from './provider';
@@ -20,9 +20,15 @@ const noFareSchema = z.object({ min_price: z.null() });
 const saysNoFare = (entry: unknown) => noFareSchema.safeParse(entry).success;
 
 /** The one way to the fare source: it queues the calls, and reads and converts the replies. */
-export function createFareDesk(provider: FareProvider, enqueue: CallQueue, now: () => number, log: Logger) {
+export function createFareDesk(
+  provider: FareProvider,
+  enqueue: CallQueue,
+  { now, log, stopping }: Pick<Services, 'now' | 'log' | 'stopping'>,
+) {
   let quietUntil = 0;
   function warn(call: string, error: unknown) {
+    // A call that our own stop cut off is not the source's fault.
+    if (stopping.aborted) return;
     // An outage fails every call of a cycle alike, and the cycle's report counts them.
     if (performance.now() < quietUntil) return;
     quietUntil = performance.now() + WARNING_INTERVAL_MS;
