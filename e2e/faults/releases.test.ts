@@ -54,6 +54,7 @@ describe.for(RELEASES)('the database written by %s', (release) => {
     const env = { DATABASE_URL: copy(), FARE_PROVIDER_URL: gateway.url };
     const { url } = await startServer({ env, startAt: now });
     for (const { token, body } of alertLists) {
+      expect(await clientOf(url, token).get('/me')).toMatchObject({ is_premium: false });
       for (const { id, max_price, status } of body.alerts) {
         expect(await clientOf(url, token).get(`/alerts/${id}`)).toMatchObject({
           max_price,

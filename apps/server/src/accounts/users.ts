@@ -19,6 +19,7 @@ export const newUserRow = (token: string, now: number): UserRow => ({
   animated_bg: 0,
   is_premium: 0,
   premium_expires_at: null,
+  granted_until: null,
   push_token: null,
   push_platform: null,
 });

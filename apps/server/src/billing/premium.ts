@@ -6,13 +6,28 @@ import type { Database, UserRow } from '../db/schema';
 export const hasPremium = (user: UserRow, now: number): boolean =>
   user.is_premium === 1 && (user.premium_expires_at ?? 0) > now;
 
-export const setPremium = (db: Database, userId: string, until: number): Promise<UserRow | undefined> =>
+const makePremium = (db: Database, userId: string, until: number) =>
   db
     .updateTable('users')
     .set({ is_premium: 1, premium_expires_at: until })
     .where('id', '=', userId)
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll();
+
+/** The operator's word, which also holds with real fares. */
+export const setPremium = (db: Database, userId: string, until: number): Promise<UserRow | undefined> =>
+  makePremium(db, userId, until).set({ granted_until: until }).executeTakeFirst();
+
+export const sellDemoPremium = (db: Database, userId: string, until: number): Promise<UserRow> =>
+  makePremium(db, userId, until).executeTakeFirstOrThrow();
+
+/** Leaves each user what the operator granted. Those left with nothing lapse in the usual way. */
+export async function withdrawDemoPremium(db: Database, now: number): Promise<void> {
+  await db
+    .updateTable('users')
+    .set((user) => ({ premium_expires_at: user.fn.coalesce('granted_until', user.val(now)) }))
+    .where('is_premium', '=', 1)
+    .execute();
+}
 
 /** Ends premium if its time is up: the newest running alerts that the free plan has room for keep running. */
 export function lapseIfDue(db: Database, userId: string, now: number): Promise<UserRow> {

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { userOf } from '../accounts/users';
 import { ApiError } from '../errors';
 import type { Routes } from '../http/routes';
-import { hasPremium, setPremium } from './premium';
+import { hasPremium, sellDemoPremium } from './premium';
 
 export const billingRoutes: Routes = (app, { db, now, standIn }) => {
   const response = { 200: userSchema };
@@ -16,7 +16,7 @@ export const billingRoutes: Routes = (app, { db, now, standIn }) => {
     async ({ user, body }) => {
       if (!standIn) throw new ApiError('forbidden', 'On this server only its operator can grant premium.');
       const start = hasPremium(user, now()) ? user.premium_expires_at! : now();
-      return userOf((await setPremium(db, user.id, start + PLAN_DAYS[body.plan_id] * DAY_MS))!);
+      return userOf(await sellDemoPremium(db, user.id, start + PLAN_DAYS[body.plan_id] * DAY_MS));
     },
   );
 

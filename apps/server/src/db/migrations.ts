@@ -126,5 +126,12 @@ async function createTables({ schema }: Kysely<unknown>) {
     .execute();
 }
 
+async function addGrantedUntil({ schema }: Kysely<unknown>) {
+  await schema.alterTable('users').addColumn('granted_until', 'bigint').execute();
+}
+
 /** A released migration never changes: add the next one. */
-export const MIGRATIONS: Record<string, Migration> = { '001_tables': { up: createTables } };
+export const MIGRATIONS: Record<string, Migration> = {
+  '001_tables': { up: createTables },
+  '002_granted_until': { up: addGrantedUntil },
+};

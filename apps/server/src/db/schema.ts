@@ -17,6 +17,8 @@ export interface UserRow {
   animated_bg: Flag;
   is_premium: Flag;
   premium_expires_at: number | null;
+  /** The end of the operator's own grant. Premium past it was bought, for nothing, in demo mode. */
+  granted_until: number | null;
   push_token: string | null;
   push_platform: string | null;
 }

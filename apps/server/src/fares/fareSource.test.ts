@@ -1,9 +1,10 @@
+import { DAY_MS } from '@fpt/core/dates';
 import { expect, it } from 'vitest';
 import { openServices } from '../services';
 import { offer } from '../testing/offers';
 import { selling, startPeer } from '../testing/peer';
 import { clientOf, startServer } from '../testing/server';
-import { refusal, saveAlert, startWatching } from '../testing/watch';
+import { grantPremium, refusal, saveAlert, startWatching } from '../testing/watch';
 import { bindToFareSource } from './fareSource';
 
 it('keeps alerts but no sample price when real fares are connected', async () => {
@@ -27,6 +28,31 @@ it('keeps alerts but no sample price when real fares are connected', async () =>
   });
   expect(await client.send('GET', `/offers/${sample.id}`)).toMatchObject(refusal(404, 'not_found'));
   expect(await real.check()).toMatchObject({ pushes_sent: 1 });
+});
+
+it("ends premium bought in the demo, and keeps the operator's grants", async () => {
+  const demo = await startServer();
+  const [buyer, granted] = [await demo.signUp(), await demo.signUp()];
+  await grantPremium(demo, granted, 30 * DAY_MS);
+  const grant = await granted.get('/me');
+  for (const user of [buyer, granted]) await user.post('/billing/purchase', { plan_id: 'year' });
+  for (const dest of ['MAD', 'FCO', 'AMS']) await saveAlert(demo, buyer, { dest_codes: [dest] });
+  await demo.close();
+
+  const { DATABASE_URL } = demo.services.settings;
+  const real = await startServer({
+    env: { DATABASE_URL, FARE_PROVIDER_URL: (await startPeer(selling())).url },
+  });
+  expect(await real.check()).toMatchObject({ checked: 2 });
+  expect(await clientOf(real.url, granted.token).get('/me')).toEqual(grant);
+  expect(await clientOf(real.url, buyer.token).get('/me')).toMatchObject({ is_premium: false });
+  expect(await clientOf(real.url, buyer.token).get('/alerts')).toMatchObject({
+    alerts: [
+      { status: 'active' },
+      { status: 'active' },
+      { status: 'paused', paused_reason: 'premium_lapsed' },
+    ],
+  });
 });
 
 it('checks real fares at once, however recently samples were checked', async () => {
