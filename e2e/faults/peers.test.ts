@@ -79,6 +79,19 @@ describe('a faulty gateway', () => {
     expect(await world.check()).toMatchObject({ checked: 5, failed: 5, provider_calls: 1 });
   });
 
+  test('that hangs on every call is given up on, and the next cycle makes up for it', async () => {
+    const world = await createWorld({ dests: DESTS, origins: ['LHR', 'LGW', 'STN', 'LTN', 'MAN', 'EDI'] });
+    world.gateway.respond = silence;
+    const { code, stdout, stderr } = await world.run(['check', '--json'], { FARE_PROVIDER_TIMEOUT_MS: '50' });
+    expect({ code, stderr }).toMatchObject({ code: 0, stderr: expect.stringContaining('fails every call') });
+    const report = JSON.parse(stdout);
+    expect(report).toMatchObject({ checked: 300, failed: 300 });
+    expect(report.provider_calls).toBeLessThan(200);
+
+    world.dropFares();
+    expect(await world.check()).toMatchObject({ failed: 0, pushes_sent: 300 });
+  });
+
   test('does not hold up saving while every call hangs', async () => {
     const world = await createWorld({
       env: { FARE_PROVIDER_CONCURRENCY: '1', FARE_PROVIDER_TIMEOUT_MS: '600000' },

@@ -20,31 +20,40 @@ export const DESTS = (
   'HAM DUS CGN STR VIE ZRH GVA FCO MXP VCE NAP BLQ PSA CTA ATH PRG BUD WAW KRK CPH ARN OSL HEL DUB KEF'
 ).split(' ');
 
-export const alertTo = (dest: string) => ({
+export const alertTo = (dest: string, origin = 'LHR') => ({
   ...LONDON_BARCELONA,
+  origin_codes: [origin],
   dest_codes: [dest],
   depart_from: DAY,
   depart_to: DAY,
 });
 
-const offerTo = (dest: string, price: number) =>
+const offerTo = (origin: string, dest: string, price: number) =>
   offer(price, {
-    segments: [flight({ to_code: dest, depart_at: `${DAY}T09:00Z`, arrive_at: `${DAY}T11:00Z` })],
+    segments: [
+      flight({ from_code: origin, to_code: dest, depart_at: `${DAY}T09:00Z`, arrive_at: `${DAY}T11:00Z` }),
+    ],
   });
 
-/** A gateway with one flight from Heathrow to wherever is asked. */
+/** A gateway with one flight to wherever is asked. */
 export const sellingAt =
   (priceTo: (dest: string) => number): Responder =>
-  ({ body }) => ({ offers: body.dests.map((dest: string) => offerTo(dest, priceTo(dest))) });
+  ({ body }) => ({ offers: body.dests.map((dest: string) => offerTo(body.origins[0], dest, priceTo(dest))) });
 
 interface WorldOptions {
+  origins?: string[];
   dests?: string[];
   travellers?: number;
   env?: Env;
 }
 
-/** An installation with a gateway and a webhook, where each traveller watches each destination, over budget. */
-export async function createWorld({ dests = ['BCN'], travellers = 1, env }: WorldOptions = {}) {
+/** An installation with a gateway and a webhook, where each traveller watches each route, over budget. */
+export async function createWorld({
+  origins = ['LHR'],
+  dests = ['BCN'],
+  travellers = 1,
+  env,
+}: WorldOptions = {}) {
   const gateway = await startPeer(sellingAt(() => OVER_BUDGET));
   const webhook = await startPeer();
   const site = install({ FARE_PROVIDER_URL: gateway.url, PUSH_WEBHOOK_URL: webhook.url, ...env });
@@ -56,7 +65,9 @@ export async function createWorld({ dests = ['BCN'], travellers = 1, env }: Worl
     const pushToken = `push-token-of-${user.id}`;
     await setPremium(setup.services.db, user.id, Date.now() + DAY_MS);
     await user.patch('/me', { push_token: pushToken, push_platform: 'android' });
-    const alerts = await Promise.all(dests.map((dest) => user.post('/alerts', alertTo(dest))));
+    const alerts = await Promise.all(
+      origins.flatMap((origin) => dests.map((dest) => user.post('/alerts', alertTo(dest, origin)))),
+    );
     users.push({ token: user.token, pushToken, alertIds: alerts.map(({ id }) => id) });
   }
   await setup.services.settled();

@@ -3,12 +3,13 @@ import type { CycleReport } from '@fpt/core/api';
 import type { Route } from '@fpt/core/trips';
 import { createBatcher } from '../db/batcher';
 import { resultFor, type Answer } from '../fares/answer';
-import { queryFor, type PlannedCall, type Terms } from '../fares/planCalls';
+import { queryFor, type PlannedCall } from '../fares/planCalls';
 import { createCourier } from '../push/courier';
 import type { Services } from '../services';
 import type { Demand, Watcher } from './demand';
 import { createGauge } from './gauge';
 import { jobsOf, type Job } from './jobs';
+import { createOutageWatch } from './outage';
 import { storeResults, type Outcome } from './storeResults';
 
 /** A write blocks the event loop, so its size sets how long a request may wait. */
@@ -33,18 +34,21 @@ export async function checkDemand(services: Services, demand: Demand): Promise<C
   const store = createBatcher((outcomes: Outcome[]) => storeResults(db, outcomes, now()), WRITES);
   const deliver = createCourier(services);
   const underWay = { jobs: createGauge(), calls: createGauge(), alerts: createGauge() };
+  const outage = createOutageWatch(services);
+  let unasked = 0;
   // Weak, so that an answer is freed once the last job that needs it is done.
   const answers = new WeakMap<PlannedCall, Promise<Answer>>();
 
-  async function ask(call: PlannedCall, terms: Terms) {
+  async function ask(call: PlannedCall, job: Job) {
     const countCall = () => (report.provider_calls += 1);
-    const answer = await fares.search(queryFor(call, terms, 'watch'), 'background', countCall);
+    const answer = await fares.search(queryFor(call, job.terms, 'watch'), 'background', countCall);
     report.malformed_offers += answer.malformed.length;
+    outage.record(job, answer);
     return answer;
   }
 
-  function askOnce(call: PlannedCall, terms: Terms) {
-    if (!answers.has(call)) answers.set(call, underWay.calls.track(ask(call, terms)));
+  function askOnce(call: PlannedCall, job: Job) {
+    if (!answers.has(call)) answers.set(call, underWay.calls.track(ask(call, job)));
     return answers.get(call)!;
   }
 
@@ -64,8 +68,9 @@ export async function checkDemand(services: Services, demand: Demand): Promise<C
     }
   }
 
-  async function runJob({ terms, route, calls, watchers }: Job) {
-    const answered = await Promise.all(calls.map((call) => askOnce(call, terms)));
+  async function runJob(job: Job) {
+    const { route, calls, watchers } = job;
+    const answered = await Promise.all(calls.map((call) => askOnce(call, job)));
     for (const watcher of watchers) {
       await underWay.alerts.below(MAX_BACKLOG);
       if (stopping.aborted) return;
@@ -78,9 +83,12 @@ export async function checkDemand(services: Services, demand: Demand): Promise<C
     await underWay.calls.below(2 * settings.FARE_PROVIDER_CONCURRENCY);
     await underWay.alerts.below(MAX_BACKLOG / 2);
     if (stopping.aborted) break;
-    void underWay.jobs.track(runJob(job));
+    if (outage.isOutage() && !job.calls.every((call) => answers.has(call))) unasked += job.watchers.length;
+    else void underWay.jobs.track(runJob(job));
   }
   await underWay.jobs.below(1);
   await underWay.alerts.below(1);
-  return report;
+  if (unasked > 0)
+    log.warn({ alerts: unasked }, 'The fare source fails every call, so the rest wait for the next cycle');
+  return { ...report, checked: report.checked + unasked, failed: report.failed + unasked };
 }

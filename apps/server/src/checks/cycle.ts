@@ -4,7 +4,7 @@ import { writeState } from '../db/serverState';
 import { pruneOffers } from '../offers/prune';
 import type { Services } from '../services';
 import { checkDemand } from './checkDemand';
-import { gatherDemand } from './demand';
+import { gatherDemand } from './gatherDemand';
 
 /** One full cycle: lapse, expire, check, send, prune. */
 export async function runCycle(services: Services): Promise<CycleReport> {

@@ -1,81 +1,93 @@
-import { isRunning } from '@fpt/core/alerts';
+/** Who watches what, held compactly since there may be a million alerts. */
 import { dayNumber } from '@fpt/core/dates';
 import { todayAt, TRIP_FIELDS, type DaySpan, type Trip } from '@fpt/core/trips';
-import { tripOf } from '../alerts/rows';
-import { pages } from '../db/bulk';
+import { splitList } from '../alerts/rows';
 import type { AlertRow } from '../db/schema';
-import type { Services } from '../services';
+import type { Terms } from '../fares/planCalls';
 import type { AlertRef } from './storeResults';
 
-const ROWS_PER_PAGE = 1000;
-const COLUMNS = ['seq', 'trip_version', 'status', 'expires_at', ...TRIP_FIELDS] as const;
-type DemandRow = Pick<AlertRow, (typeof COLUMNS)[number]>;
+export const DEMAND_COLUMNS = ['seq', 'trip_version', ...TRIP_FIELDS] as const;
+type DemandRow = Pick<AlertRow, (typeof DEMAND_COLUMNS)[number]>;
+type Places = Pick<Trip, 'origin_codes' | 'dest_codes' | 'origin_nearby_km' | 'dest_nearby_km'>;
 
 export interface Watcher extends AlertRef, DaySpan {}
 
 /** Alerts that differ only in their departure days. */
 export interface Crowd {
-  trip: Trip;
-  /** seq, trip_version, first day, last day, and so on: flat, since there may be a million. */
-  packed: number[];
+  terms: Terms;
+  places: Places;
+  /** Where its newest record starts. */
+  newest: number;
 }
 
-/** Crowds by their terms, then by their airports. */
-export type Demand = Map<string, Map<string, Crowd>>;
+/** seq, trip_version, first day, last day, and where the crowd's record before it starts. */
+const RECORD_LENGTH = 5;
+const NO_RECORD = 0;
 
-export function addDemand(demand: Demand, row: DemandRow): void {
-  const terms = `${row.cabin} ${row.stops} ${row.currency} ${row.return_from} ${row.return_to}`;
-  const places = `${row.origin_codes} ${row.dest_codes} ${row.origin_nearby_km} ${row.dest_nearby_km}`;
-  let crowds = demand.get(terms);
-  if (!crowds) demand.set(terms, (crowds = new Map()));
-  let crowd = crowds.get(places);
-  if (!crowd) crowds.set(places, (crowd = { trip: tripOf(row), packed: [] }));
-  crowd.packed.push(row.seq, row.trip_version, dayNumber(row.depart_from), dayNumber(row.depart_to));
+function remembered<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value): Value {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = create()));
+  return value;
 }
 
-/** One pass over the alerts: it marks those that have expired and gathers the running ones. */
-export async function gatherDemand(
-  { db, stopping }: Services,
-  now: number,
-): Promise<{ demand: Demand; expired: number }> {
-  const demand: Demand = new Map();
-  let expired = 0;
-  const alerts = pages<DemandRow>((last) =>
-    db
-      .selectFrom('alerts')
-      .select(COLUMNS)
-      .where('seq', '>', last?.seq ?? 0)
-      .orderBy('seq')
-      .limit(ROWS_PER_PAGE)
-      .execute(),
-  );
-  for await (const page of alerts) {
-    if (stopping.aborted) break;
-    const over: number[] = [];
-    for (const row of page) {
-      if (row.expires_at <= now && row.status !== 'expired') over.push(row.seq);
-      else if (isRunning(row.status)) addDemand(demand, row);
-    }
-    if (over.length === 0) continue;
-    const { numUpdatedRows } = await db
-      .updateTable('alerts')
-      .set({ status: 'expired' })
-      .where('seq', 'in', over)
-      .where('expires_at', '<=', now)
-      .where('status', '!=', 'expired')
-      .executeTakeFirstOrThrow();
-    expired += Number(numUpdatedRows);
+export function createDemand() {
+  const byTerms = new Map<string, { terms: Terms; crowds: Map<Places, Crowd> }>();
+  const knownPlaces = new Map<string, Places>();
+  // Outside the JavaScript heap, which V8 lets grow to several times what it holds.
+  let records = new Uint32Array(2 * RECORD_LENGTH);
+  let end = RECORD_LENGTH;
+
+  function crowdOf(row: DemandRow): Crowd {
+    const { cabin, stops, currency, return_from, return_to, origin_nearby_km, dest_nearby_km } = row;
+    const { terms, crowds } = remembered(
+      byTerms,
+      `${cabin} ${stops} ${currency} ${return_from} ${return_to}`,
+      () => ({ terms: { cabin, stops, currency, return_from, return_to }, crowds: new Map() }),
+    );
+    const places = remembered(
+      knownPlaces,
+      `${row.origin_codes} ${row.dest_codes} ${origin_nearby_km} ${dest_nearby_km}`,
+      () => ({
+        origin_codes: splitList(row.origin_codes),
+        dest_codes: splitList(row.dest_codes),
+        origin_nearby_km,
+        dest_nearby_km,
+      }),
+    );
+    return remembered(crowds, places, () => ({ terms, places, newest: NO_RECORD }));
   }
-  return { demand, expired };
-}
 
-/** Without the days already past. */
-export function watchersOf({ trip, packed }: Crowd, now: number): Watcher[] {
-  const today = dayNumber(todayAt(trip.origin_codes[0], now));
-  const watchers: Watcher[] = [];
-  for (let at = 0; at < packed.length; at += 4) {
-    const [from, to] = [Math.max(packed[at + 2]!, today), packed[at + 3]!];
-    if (from <= to) watchers.push({ seq: packed[at]!, trip_version: packed[at + 1]!, from, to });
-  }
-  return watchers;
+  return {
+    add(row: DemandRow): void {
+      if (end === records.length) {
+        const full = records;
+        (records = new Uint32Array(2 * end)).set(full);
+      }
+      const crowd = crowdOf(row);
+      const days = [dayNumber(row.depart_from), dayNumber(row.depart_to)];
+      records.set([row.seq, row.trip_version, ...days, crowd.newest], end);
+      crowd.newest = end;
+      end += RECORD_LENGTH;
+    },
+
+    /** Hands over the crowds, those with the same terms together, and forgets them. */
+    *takeCrowds(): Generator<Crowd[]> {
+      for (const [key, { crowds }] of byTerms) {
+        byTerms.delete(key);
+        yield [...crowds.values()];
+      }
+    },
+
+    /** Oldest first, and without the days already past. */
+    watchersOf({ places, newest }: Crowd, now: number): Watcher[] {
+      const today = dayNumber(todayAt(places.origin_codes[0], now));
+      const watchers: Watcher[] = [];
+      for (let at = newest; at !== NO_RECORD; at = records[at + 4]!) {
+        const [from, to] = [Math.max(records[at + 2]!, today), records[at + 3]!];
+        if (from <= to) watchers.push({ seq: records[at]!, trip_version: records[at + 1]!, from, to });
+      }
+      return watchers.reverse();
+    },
+  };
 }
+export type Demand = ReturnType<typeof createDemand>;

@@ -1,10 +1,11 @@
 /** Turns the demand into jobs: which alerts wait for which fare calls. */
+import { randomInt } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { routeOf, type Route } from '@fpt/core/trips';
 import { overlap, pairsOf, planCalls, type PlannedCall, type Terms } from '../fares/planCalls';
-import { watchersOf, type Crowd, type Demand, type Watcher } from './demand';
+import type { Crowd, Demand, Watcher } from './demand';
 
-const CROWDS_PER_TURN = 500;
+const STEPS_PER_TURN = 500;
 
 /** Alerts on one route that need the same calls, so that a slow call holds up only those that need it. */
 export interface Job {
@@ -15,17 +16,25 @@ export interface Job {
   watchers: Watcher[];
 }
 
+/** Call it at each step of a long loop, and requests get a turn now and then. */
+function createLoopSharer() {
+  let steps = 0;
+  return () => (++steps % STEPS_PER_TURN === 0 ? nextTurn() : undefined);
+}
+
+const routeOfCrowd = ({ terms, places }: Crowd) => routeOf({ ...terms, ...places });
+
 /** Splits crowds into the sets that share airport pairs, by union-find. */
-async function linkedByPairs(crowds: Crowd[]): Promise<Crowd[][]> {
+async function linkedByPairs(crowds: Crowd[], shareLoop: () => unknown): Promise<Crowd[][]> {
   const leaders = crowds.map((_, index) => index);
   function leaderOf(index: number): number {
     while (leaders[index] !== index) index = leaders[index] = leaders[leaders[index]!]!;
     return index;
   }
   const firstWithPair = new Map<string, number>();
-  for (const [index, { trip }] of crowds.entries()) {
-    if (index % CROWDS_PER_TURN === CROWDS_PER_TURN - 1) await nextTurn();
-    for (const pair of pairsOf(routeOf(trip))) {
+  for (const [index, crowd] of crowds.entries()) {
+    await shareLoop();
+    for (const pair of pairsOf(routeOfCrowd(crowd))) {
       const first = firstWithPair.get(pair);
       if (first === undefined) firstWithPair.set(pair, index);
       else leaders[leaderOf(index)] = leaderOf(first);
@@ -48,21 +57,36 @@ function byCallsNeeded(watchers: Watcher[], calls: PlannedCall[]) {
   return sets.values();
 }
 
-/** Plans each set of linked routes only when its turn comes, and lets go of what it has handed out. */
+function shuffled<Item>(items: Item[]): Item[] {
+  for (let last = items.length - 1; last > 0; last--) {
+    const pick = randomInt(last + 1);
+    [items[last], items[pick]] = [items[pick]!, items[last]!];
+  }
+  return items;
+}
+
+/**
+ * In random order, so that an outage or a spent quota does not leave out the same alerts every cycle.
+ * Each set of linked routes is planned only when its turn comes, and what was handed out is let go.
+ */
 export async function* jobsOf(demand: Demand, now: () => number): AsyncGenerator<Job> {
-  for (const [key, byPlaces] of demand) {
-    demand.delete(key);
-    // In route order, so that popular routes are spread out and writes to the offers' index stay close.
-    const crowds = [...byPlaces.keys()].sort().map((places) => byPlaces.get(places)!);
-    for (const linked of await linkedByPairs(crowds)) {
-      const terms = linked[0]!.trip;
-      const plan = planCalls(
-        linked.map((crowd) => ({ route: routeOf(crowd.trip), days: watchersOf(crowd, now()) })),
-      );
-      for (const [need, calls] of plan) {
-        plan.delete(need);
-        for (const set of byCallsNeeded(need.days, calls)) yield { terms, route: need.route, ...set };
-      }
+  const shareLoop = createLoopSharer();
+  const sets: Crowd[][] = [];
+  for (const crowds of demand.takeCrowds()) {
+    for (const linked of await linkedByPairs(crowds, shareLoop)) sets.push(linked);
+  }
+  shuffled(sets);
+  for (let linked; (linked = sets.pop());) {
+    const { terms } = linked[0]!;
+    const needs = linked.map((crowd) => ({
+      route: routeOfCrowd(crowd),
+      days: demand.watchersOf(crowd, now()),
+    }));
+    const plan = shuffled([...planCalls(needs)]);
+    for (let planned; (planned = plan.pop());) {
+      const [{ route, days }, calls] = planned;
+      for (const set of byCallsNeeded(days, calls)) yield { terms, route, ...set };
     }
+    await shareLoop();
   }
 }
