@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { useCachedFlight, withLaterNews } from '@/lib/stores/flights';
 import type { Tone } from '@/lib/tone';
 
 interface Props {
@@ -15,20 +16,29 @@ interface Props {
   onPress: () => void;
 }
 
-/** A flight in any list. It leads to Flight detail. */
-export function OfferRow({ offer, priceTone, note, onPress }: Props) {
+/** A narrow row breaks between phrases, never inside one. */
+const phrases = (...parts: string[]) => parts.map((part) => part.replaceAll(' ', '\u00a0')).join(' · ');
+
+/** A flight in any list, with what a confirmation has since found. It leads to Flight detail. */
+export function OfferRow({ offer: listed, priceTone, note, onPress }: Props) {
+  const { latest: offer = listed, goneAt } = withLaterNews(listed, useCachedFlight(listed.id));
+  const isAsListed = !goneAt && offer.price === listed.price;
+  const remark = goneAt ? 'gone' : isAsListed ? note : `was ${formatMoney(listed.price, listed.currency)}`;
   return (
     <TouchableCard onPress={onPress}>
       <Row wrap spread style={styles.top}>
         <Column style={styles.flights}>
-          {directionsOf(offer).map((direction) => (
-            <View key={direction.name}>
+          {directionsOf(offer).map(({ name, departure, arrival, minutes, stops }) => (
+            <View key={name}>
               <AppText variant="row">
-                {formatDay(direction.departure.day)} · {describeTimes(direction)}
+                {phrases(formatDay(departure.day), describeTimes({ departure, arrival }))}
               </AppText>
               <AppText variant="secondary">
-                {direction.departure.code} → {direction.arrival.code} · {formatDuration(direction.minutes)} ·{' '}
-                {describeStops(direction.stops)}
+                {phrases(
+                  `${departure.code} → ${arrival.code}`,
+                  formatDuration(minutes),
+                  describeStops(stops),
+                )}
               </AppText>
             </View>
           ))}
@@ -36,11 +46,15 @@ export function OfferRow({ offer, priceTone, note, onPress }: Props) {
         </Column>
         <View style={styles.price}>
           {offer.approx && <AppText variant="secondary">approx. </AppText>}
-          <AppText variant="cardPrice" tone={priceTone}>
+          <AppText
+            variant="cardPrice"
+            tone={isAsListed ? priceTone : 'text'}
+            style={goneAt !== undefined && styles.struck}
+          >
             {formatMoney(offer.price, offer.currency)}
           </AppText>
           {offer.passengers > 1 && <AppText variant="secondary">for {offer.passengers}</AppText>}
-          {note ? <AppText variant="secondary">{note}</AppText> : null}
+          {remark ? <AppText variant="secondary">{remark}</AppText> : null}
         </View>
       </Row>
     </TouchableCard>
@@ -51,4 +65,5 @@ const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   flights: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
   price: { alignItems: 'flex-end', maxWidth: '100%' },
+  struck: { textDecorationLine: 'line-through' },
 });

@@ -1,52 +1,86 @@
+import { formatDay, formatDuration } from '@fpt/core/dates';
+import {
+  describeStops,
+  flightLabel,
+  type Direction,
+  type Layover,
+  type TimelineFlight,
+  type TimelinePoint,
+} from '@fpt/core/itineraries';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Section } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
-import { formatDay, formatDuration } from '@fpt/core/dates';
-import { describeStops, markedClock, type Direction, type TimelinePoint } from '@fpt/core/itineraries';
+import { Row } from '@/components/ui/Flex';
+import { space } from '@/constants/spacing';
+import { TimelineStep, type Rail } from './TimelineStep';
 
-const stop = (point: TimelinePoint) => (
-  <Row gap="md">
-    <AppText variant="cardPrice">{markedClock(point)}</AppText>
-    <Column fill>
-      <AppText variant="row">
-        {point.name} ({point.code})
-      </AppText>
-    </Column>
-  </Row>
-);
-
-export function Timeline({
-  direction: { name, departure, minutes, stops, flights },
-}: {
-  direction: Direction;
-}) {
+function AirportStep({ point, above, below }: { point: TimelinePoint; above?: Rail; below?: Rail }) {
   return (
-    <Section
-      title={`${name} · ${formatDay(departure.day)} · ${formatDuration(minutes)} · ${describeStops(stops)}`}
-    >
+    <TimelineStep above={above} below={below} hasDot>
+      <Row wrap style={styles.airport}>
+        <AppText variant="cardPrice">
+          {point.clock}
+          {point.dayMark !== '' && <AppText variant="rowPrice" tone="warning">{` ${point.dayMark}`}</AppText>}
+        </AppText>
+        <View style={styles.place}>
+          <AppText variant="row">{`${point.name} (${point.code})`}</AppText>
+          {point.dayMark !== '' && <AppText variant="secondary">{formatDay(point.day)}</AppText>}
+        </View>
+      </Row>
+    </TimelineStep>
+  );
+}
+
+function FlightStep({ flight }: { flight: TimelineFlight }) {
+  return (
+    <TimelineStep above="air" below="air">
+      <AppText variant="secondary" tone="text">
+        {flightLabel(flight)}
+      </AppText>
+      {flight.operator && <AppText variant="secondary">{`Operated by ${flight.operator}`}</AppText>}
+      <AppText variant="secondary">
+        {`${formatDuration(flight.minutes)} · ${flight.aircraft ?? 'aircraft not stated'}`}
+      </AppText>
+    </TimelineStep>
+  );
+}
+
+function LayoverStep({ layover: { minutes, arrival, departure } }: { layover: Layover }) {
+  return (
+    <TimelineStep above="ground" below="ground">
+      <AppText variant="secondary" tone="warning">
+        {`${formatDuration(minutes)} layover${arrival.code === departure.code ? '' : ', change of airport'}`}
+      </AppText>
+    </TimelineStep>
+  );
+}
+
+export function Timeline({ direction }: { direction: Direction }) {
+  const { name, departure, minutes, stops, flights } = direction;
+  return (
+    <Section title={name}>
       <Card>
-        {flights.map((flight, index) => (
-          <Column key={index}>
-            {stop(flight.departure)}
-            <AppText variant="secondary">
-              {[
-                `${flight.airline} ${flight.number}`,
-                flight.operator && `operated by ${flight.operator}`,
-                formatDuration(flight.minutes),
-                flight.aircraft,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-            </AppText>
-            {stop(flight.arrival)}
-            {flight.layover && (
-              <AppText variant="secondary" tone="warning">
-                {formatDuration(flight.layover.minutes)} layover
-              </AppText>
-            )}
-          </Column>
-        ))}
+        <Row wrap spread>
+          <AppText variant="cardTitle">{formatDay(departure.day)}</AppText>
+          <AppText variant="secondary">{`${formatDuration(minutes)} · ${describeStops(stops)}`}</AppText>
+        </Row>
+        <View>
+          {flights.map((flight, index) => (
+            <Fragment key={index}>
+              <AirportStep point={flight.departure} above={index > 0 ? 'ground' : undefined} below="air" />
+              <FlightStep flight={flight} />
+              <AirportStep point={flight.arrival} above="air" below={flight.layover ? 'ground' : undefined} />
+              {flight.layover && <LayoverStep layover={flight.layover} />}
+            </Fragment>
+          ))}
+        </View>
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  airport: { rowGap: 0, columnGap: space.md },
+  place: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+});

@@ -1,42 +1,94 @@
-import type { Confirmation } from '@fpt/core/api';
 import { formatAge } from '@fpt/core/dates';
-import { movedFlights, priceEach, type Offer } from '@fpt/core/itineraries';
-import { formatMoney } from '@fpt/core/money';
+import {
+  describeBags,
+  describeFlights,
+  describePartyPrice,
+  itineraryName,
+  movedFlights,
+  offerPrice,
+  originalPrice,
+  priceEach,
+  type Offer,
+} from '@fpt/core/itineraries';
+import { formatMoney, subtractAmounts } from '@fpt/core/money';
+import { CABIN_NAMES, countOf } from '@fpt/core/trips';
 import { PRICES_UNAVAILABLE } from '@/lib/api/failure';
 import type { Tone } from '@/lib/tone';
+import { isConfirmed, isForAnotherParty, type Standing } from './standing';
 
-interface Check {
-  offer: Offer;
-  answer?: Confirmation;
-  isChecking: boolean;
-  hasLeft: boolean;
-  isOnline: boolean;
-  checkedAt: number;
-  now: number;
+const travellers = (count: number) => countOf(count, 'traveller');
+
+function priceChange({ opened, offer }: Standing): string {
+  if (opened.passengers === offer.passengers) return `from ${offerPrice(opened)} to ${offerPrice(offer)}`;
+  const share = (each: Offer) => formatMoney(priceEach(each), each.currency, each.approx);
+  return `from ${share(opened)} to ${share(offer)} each`;
 }
 
-/** Where a flight's confirmation stands, against the offer that was opened. */
-export function describeCheck(check: Check, opened: Offer): { title: string; text?: string; tone: Tone } {
-  const { offer, answer, now } = check;
-  const text = `Last price, seen ${formatAge(offer.fetched_at, now)}.`;
-  if (check.hasLeft) return { title: 'This flight has departed', tone: 'warning' };
-  if (!check.isOnline) return { title: "You're offline", text, tone: 'warning' };
-  if (check.isChecking) return { title: 'Checking the price', text, tone: 'text' };
-  if (!answer) return { title: PRICES_UNAVAILABLE, text, tone: 'warning' };
-  if (answer.status === 'gone') return { title: 'This fare is gone', tone: 'danger' };
-  const confirmed = `Confirmed ${formatAge(check.checkedAt, now)}`;
-  const moves = movedFlights(opened, offer)
-    .map((flight) => `${flight.number} was ${flight.was}, now ${flight.now}.`)
-    .join(' ');
-  if (answer.status === 'same')
-    return moves
-      ? { title: 'The times moved', text: moves, tone: 'warning' }
-      : { title: confirmed, tone: 'accent' };
-  const [was, is] = [opened, offer].map((each) => formatMoney(priceEach(each), each.currency, each.approx));
-  const isCheaper = answer.status === 'cheaper';
-  return {
-    title: `${isCheaper ? 'Down' : 'Up'} from ${was} to ${is}`,
-    text: `${confirmed}. ${moves}`,
-    tone: isCheaper ? 'accent' : 'warning',
-  };
+/** The line under the price. */
+export function describeStanding(standing: Standing, now: number): { text: string; tone: Tone } {
+  const { passengers } = standing;
+  const party = passengers === standing.opened.passengers ? '' : ` for ${travellers(passengers)}`;
+  switch (standing.state) {
+    case 'checking':
+      return { text: `Checking the price${party}`, tone: 'text' };
+    case 'same':
+      return { text: `Confirmed ${formatAge(standing.seenAt, now)}`, tone: 'accent' };
+    case 'cheaper':
+      return { text: `Down ${priceChange(standing)}`, tone: 'accent' };
+    case 'dearer':
+      return { text: `Up ${priceChange(standing)}`, tone: 'warning' };
+    case 'gone':
+      return { text: `This fare is gone${party}`, tone: 'danger' };
+    case 'unconfirmed':
+      return { text: PRICES_UNAVAILABLE, tone: 'warning' };
+    case 'offline':
+      return { text: "You're offline", tone: 'warning' };
+    case 'departed':
+      return { text: 'This flight has departed', tone: 'warning' };
+  }
+}
+
+/** Whom the price is for, and how old it is where the line under it does not say. */
+export function describePrice(standing: Standing, now: number): string {
+  const { offer, state, seenAt } = standing;
+  const party = offer.passengers === 1 ? 'per person' : describePartyPrice(offer);
+  const age = `${isConfirmed(standing) ? 'confirmed' : 'last seen'} ${formatAge(seenAt, now)}`;
+  return state === 'same' ? party : `${party} · ${age}`;
+}
+
+export function describeConversion(offer: Offer): string | null {
+  const original = originalPrice(offer);
+  return original && `Converted from ${original}`;
+}
+
+export const describeMoves = ({ opened, offer }: Standing): string =>
+  movedFlights(opened, offer)
+    .map(({ number, was, now }) => `${number} was ${was}, now ${now}`)
+    .join('\n');
+
+export function describePriceGap(other: Offer, gone: Offer): string {
+  const gap = subtractAmounts(priceEach(other), priceEach(gone), gone.currency);
+  if (gap === 0) return 'same price';
+  const each = other.passengers > 1 ? ' each' : '';
+  return `${formatMoney(Math.abs(gap), gone.currency)} ${gap < 0 ? 'less' : 'more'}${each}`;
+}
+
+export function describeBookTarget(standing: Standing, site: string | undefined): string {
+  if (!site) return 'no link to open';
+  if (isForAnotherParty(standing)) return `on ${site} · for ${travellers(standing.offer.passengers)}`;
+  return standing.state === 'unconfirmed' ? `on ${site} · unconfirmed` : `on ${site}`;
+}
+
+export const fareDetails = (offer: Offer): [label: string, value: string | null][] => [
+  ['Seller', offer.seller ?? null],
+  ['Cabin', offer.cabin_stated ? CABIN_NAMES[offer.cabin] : null],
+  ['Cabin bags', describeBags(offer.bags?.cabin)],
+  ['Checked bags', describeBags(offer.bags?.checked)],
+];
+
+export function textToShare({ offer, state }: Standing, url: string | undefined, isSample: boolean): string {
+  const price = `${isSample ? 'Sample fare: ' : ''}${describePartyPrice(offer)}`;
+  const isOver = state === 'gone' || state === 'departed';
+  const ending = isOver ? [`${price}, no longer on sale`] : [price, ...(url ? [url] : [])];
+  return [itineraryName(offer), ...describeFlights(offer), ...ending].join('\n');
 }

@@ -1,13 +1,13 @@
 import type { Confirmation } from '@fpt/core/api';
 import { dayFromNumber, toInstant } from '@fpt/core/dates';
-import { flightsKey, movedFlights, priceEach } from '@fpt/core/itineraries';
+import { fitsTrip, flightsKey, movedFlights, priceEach } from '@fpt/core/itineraries';
 import type { Trip } from '@fpt/core/trips';
 import { tripOf } from '../alerts/rows';
 import type { AlertRow } from '../db/schema';
 import type { Fare } from '../fares/fare';
 import { searchTrip } from '../fares/searchTrip';
 import type { Services } from '../services';
-import { correctAlert, faresForAlert, fitsTrip, type Sighting } from './correctAlert';
+import { correctAlert, faresForAlert, type Sighting } from './correctAlert';
 import { distinctFares, offerOf, rowOf, storeFares } from './store';
 
 const MAX_ALTERNATIVES = 3;

@@ -1,6 +1,6 @@
 import { OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
-import { flightsKey } from '@fpt/core/itineraries';
-import { daySpan, journeyFits, routeOf, type Trip } from '@fpt/core/trips';
+import { fitsTrip, flightsKey } from '@fpt/core/itineraries';
+import type { Trip } from '@fpt/core/trips';
 import { findOwnAlert } from '../alerts/queries';
 import { splitList, tripOf } from '../alerts/rows';
 import { storeResultFor } from '../checks/storeResults';
@@ -13,12 +13,6 @@ import { distinctFares, loadFares, rowOf } from './store';
 /** What a search found, with the trip that it speaks for. */
 export interface Sighting extends TripResult {
   trip: Trip;
-}
-
-/** With no `now`, a flight that has left fits too. */
-export function fitsTrip(trip: Trip, now = -Infinity) {
-  const [route, days] = [routeOf(trip), daySpan(trip.depart_from, trip.depart_to)];
-  return (fare: Fare) => journeyFits(fare, route, days, now);
 }
 
 /** A sighting replaces the flights that it lists and, when it is complete, all others of its trip. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { dayNumber, dayOf } from '../dates';
 import { CURRENCY_CODES } from '../money';
-import { CABINS, type Journey } from '../trips';
+import { CABINS, daySpan, journeyFits, routeOf, type Journey, type Trip } from '../trips';
 
 const segmentSchema = z.object({
   airline_code: z.string(),
@@ -76,4 +76,10 @@ export function journeyOf(offer: Itinerary & Pick<Offer, 'cabin'>): Journey {
     stops: Math.max(offer.segments.length, offer.return_segments?.length ?? 0) - 1,
     cabin: offer.cabin,
   };
+}
+
+/** With no `now`, a flight that has left fits too. */
+export function fitsTrip(trip: Trip, now = -Infinity) {
+  const [route, days] = [routeOf(trip), daySpan(trip.depart_from, trip.depart_to)];
+  return (journey: Journey) => journeyFits(journey, route, days, now);
 }

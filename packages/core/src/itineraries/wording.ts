@@ -30,8 +30,12 @@ export function describeBags(count: number | undefined): string | null {
   return count === 0 ? 'None included' : `${countOf(count, 'bag')} included`;
 }
 
+/** "Vueling VY7821". An airline known only by its code is already in the number. */
+export const flightLabel = ({ airline, number }: TimelineFlight): string =>
+  number.startsWith(airline) ? number : `${airline} ${number}`;
+
 const describeFlight = (flight: TimelineFlight): string =>
-  `${flight.airline} ${flight.number}, ${formatDay(flight.departure.day)}, ` +
+  `${flightLabel(flight)}, ${formatDay(flight.departure.day)}, ` +
   `${airportLabel(flight.departure.code)} to ${airportLabel(flight.arrival.code)}, ` +
   // Day marks count from the direction's first day, which a line on its own does not show.
   describeTimes({

@@ -1,0 +1,134 @@
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { flight, flightBack, offer } from '../../apps/server/src/testing/offers';
+import { saveAlert } from '../../apps/server/src/testing/watch';
+import { onboardedApp, sees, startProduct } from '../support/app';
+import { seriousAxeFindings, SMALL_PHONE } from '../support/browse';
+import { bookButton, notifiedOfDrop } from '../support/handoff';
+import { clippedText, doubleTextSize } from '../support/layout';
+
+const screenText = async (page: Page) =>
+  (await page.getByRole('main').filter({ visible: true }).innerText()).replace(/\s+/g, ' ');
+
+async function textOfFlight(options: Parameters<typeof notifiedOfDrop>[0]) {
+  const { page, tap } = await notifiedOfDrop(options);
+  await tap();
+  await sees(page, 'Confirmed just now');
+  return { page, shown: await screenText(page) };
+}
+
+const flying = (changes: Record<string, unknown>) => [offer(74, { segments: [flight(changes)] })];
+
+test('21:55+01:00 to 01:15+02:00 is 2 h 20 and +1', async () => {
+  const { shown } = await textOfFlight({
+    offers: flying({ depart_at: '2027-07-09T21:55+01:00', arrive_at: '2027-07-10T01:15+02:00' }),
+  });
+  expect(shown).toContain(
+    'Fri 9 Jul 2 h 20 · Direct 21:55 London Heathrow (LHR) XY412 2 h 20 · Airbus A320 01:15 +1 Barcelona El Prat (BCN) Sat 10 Jul',
+  );
+  expect(shown).toContain('Seller Not stated Cabin Not stated Cabin bags Not stated Checked bags Not stated');
+});
+
+test('a 00:30+09:00 departure on 9 July reads 9 July on a phone in Los Angeles', async () => {
+  const { shown } = await textOfFlight({
+    browser: { timezoneId: 'America/Los_Angeles' },
+    alert: { origin_codes: ['HND'], dest_codes: ['LAX'] },
+    offers: flying({
+      from_code: 'HND',
+      to_code: 'LAX',
+      depart_at: '2027-07-09T00:30+09:00',
+      arrive_at: '2027-07-08T18:40-07:00',
+    }),
+  });
+  expect(shown).toMatch(/Fri 9 Jul 10 h 10 · Direct 00:30 .* 18:40 -1 .* Thu 8 Jul/);
+});
+
+test('a converted price says "approx." and gives the original', async () => {
+  const { shown } = await textOfFlight({
+    offers: [offer(64, { currency: 'GBP' })],
+    rates: { date: '2027-03-10', base: 'GBP', rates: { EUR: 1.17 } },
+  });
+  expect(shown).toContain('approx. €74.88 per person Converted from £64');
+  expect(shown).toContain('Book for approx. €74.88');
+});
+
+test('an awkward trip shows each notice, whole at 320 wide with text at 200%', async () => {
+  const leg = (from_code: string, to_code: string, depart_at: string, arrive_at: string, changes = {}) =>
+    flight({
+      from_code,
+      to_code,
+      depart_at: `2027-07-${depart_at}`,
+      arrive_at: `2027-07-${arrive_at}`,
+      ...changes,
+    });
+  const awkward = offer(74, {
+    seller: 'Trips and More Worldwide Travel Agency',
+    cabin: 'economy',
+    self_transfer: true,
+    bags: { cabin: 1, checked: 0 },
+    segments: [
+      leg('LGW', 'AMS', '09T17:00+01:00', '09T19:15+02:00', {
+        airline_name: 'KLM',
+        operated_by: 'KLM Cityhopper',
+      }),
+      leg('AMS', 'CDG', '09T19:55+02:00', '09T21:15+02:00', { flight_no: 'XY2' }),
+      leg('ORY', 'BCN', '10T07:00+02:00', '10T08:40+02:00', { flight_no: 'XY3', aircraft: null }),
+    ],
+    return_segments: [{ ...flightBack(), to_code: 'STN' }],
+  });
+  const { page, shown } = await textOfFlight({
+    browser: SMALL_PHONE,
+    offers: [awkward],
+    alert: { origin_nearby_km: 100, return_from: '2027-07-20', return_to: '2027-07-20' },
+  });
+  for (const part of [
+    'Short connection Only 40 min',
+    'Change of airport You land at Paris Charles de Gaulle (CDG)',
+    'Overnight layover 9 h 45',
+    'Self-transfer',
+    'Return to another airport You come back to London Stansted (STN)',
+    'Nearby airport Leaves from London Gatwick (LGW), 41 km from London Heathrow (LHR)',
+    'Operated by KLM Cityhopper',
+    '14 h 40 · 2 stops',
+    'Cabin Economy Cabin bags 1 bag included Checked bags None included',
+  ])
+    expect(shown).toContain(part);
+  await doubleTextSize(page);
+  expect(await clippedText(page)).toEqual([]);
+  expect(await seriousAxeFindings(page)).toEqual([]);
+});
+
+test("markup in an airline's or a seller's name stays text", async () => {
+  const [airline_name, seller] = ['<img src=x onerror=alert(1)>', '<b>Deals</b> & "more"'];
+  const { page, shown } = await textOfFlight({
+    offers: [offer(74, { seller, segments: [flight({ airline_name })] })],
+  });
+  expect(shown).toContain(`${airline_name} XY412`);
+  expect(shown).toContain(seller);
+  expect(await page.locator('img[src=x], b').count()).toBe(0);
+});
+
+test("the stand-in's fares change on command, and its seller shows the same flight and price", async () => {
+  const server = await startProduct();
+  const { page, user } = await onboardedApp(server);
+  const alert = await saveAlert(server, user, { stops: 'direct' });
+  const [sample] = (await alert.read()).offers;
+  await page.goto(`/app/flight/${sample.id}?alert=${alert.id}`);
+  await sees(page, 'Sample fares');
+  const changes: [object, string][] = [
+    [{ withheld: true }, 'Prices unavailable, try again'],
+    [{ withheld: false, no_link: true }, 'no link that is safe'],
+    [{ no_link: false, sold_out: true }, 'This fare is gone'],
+    [{ sold_out: false, delay_minutes: 25 }, 'The times moved'],
+    [{ price: 410 }, 'to €410'],
+  ];
+  for (const [change, shown] of changes) {
+    await user.post('/demo/fare', { offer_id: sample.id, ...change });
+    await page.reload();
+    await sees(page, shown);
+  }
+  const times = /now (\d\d:\d\d – \d\d:\d\d)/.exec(await screenText(page))![1];
+  const [seller] = await Promise.all([page.context().waitForEvent('page'), bookButton(page).click()]);
+  for (const shown of ['Sample fares', '€410 per person', sample.segments[0].flight_no, times])
+    await sees(seller, shown);
+});

@@ -1,0 +1,92 @@
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { expect } from 'vitest';
+import { offer } from '../../apps/server/src/testing/offers';
+import { selling, startPeer, type Responder } from '../../apps/server/src/testing/peer';
+import { holdFirstCall, saveAlert } from '../../apps/server/src/testing/watch';
+import {
+  bringToFront,
+  button,
+  onboardedApp,
+  raisedNotifications,
+  startProduct,
+  tapNotification,
+} from './app';
+
+export const OLD_LINK = 'https://seller.example/book/81';
+export const FRESH_LINK = 'https://seller.example/book/81?fresh=1&seat=a%20b';
+
+/** The flight of `offer()`, as the source lists it when asked again. */
+export const relisted = (price: number, changes: object = {}) =>
+  offer(price, { booking_url: FRESH_LINK, ...changes });
+
+export const bookButton = (page: Page) => button(page, /^Book/);
+
+/** Answers for the sellers, so that no request leaves the machine, and lists the pages that were opened. */
+async function watchSellers(page: Page) {
+  const context = page.context();
+  await context.route(
+    (url) => url.hostname !== '127.0.0.1',
+    (route) => route.fulfill({ contentType: 'text/html', body: 'A seller' }),
+  );
+  const sellers = () => context.pages().filter((other) => other !== page);
+  const opened = () => sellers().map((seller) => seller.url());
+  return {
+    sellers,
+    opened,
+    opens: (...addresses: string[]) => expect.poll(opened).toEqual(addresses),
+    /** Nothing is known to have not happened until it has had time to. */
+    async opensNothing() {
+      await page.waitForTimeout(700);
+      expect(opened()).toEqual([]);
+    },
+  };
+}
+
+interface DropOptions {
+  offers?: unknown[];
+  alert?: object;
+  browser?: BrowserContextOptions;
+  rates?: object;
+}
+
+/** A traveller who has just been notified that a fare fell to 74, and has not tapped yet. */
+export async function notifiedOfDrop({
+  offers = [offer(74)],
+  alert: changes,
+  browser,
+  rates,
+}: DropOptions = {}) {
+  const gateway = await startPeer((call) => (call.path === '/rates' ? rates : { offers }));
+  const server = await startProduct({ env: { FARE_PROVIDER_URL: gateway.url, LOG_LEVEL: 'silent' } });
+  const { page, user } = await onboardedApp(server, browser);
+  const alert = await saveAlert(server, user, changes);
+  expect((await server.check()).pushes_sent).toBe(1);
+  await bringToFront(page);
+  await expect.poll(() => raisedNotifications(page)).toHaveLength(1);
+  gateway.calls.length = 0;
+
+  const answerWith = (respond: Responder) => void (gateway.respond = respond);
+  return {
+    page,
+    server,
+    user,
+    alert,
+    gateway,
+    answerWith,
+    ...(await watchSellers(page)),
+    confirms: () => gateway.calls.filter(({ body }) => body?.purpose === 'browse').map(({ body }) => body),
+    sell: (...onSale: unknown[]) => answerWith(selling(...onSale)),
+    /** The source keeps its next answer back until the function returned is called. */
+    sellSlowly(...onSale: unknown[]) {
+      const held = holdFirstCall(selling(...onSale));
+      answerWith(held.respond);
+      return held.release;
+    },
+    tap: () => tapNotification(page),
+    async wait(minutes: number) {
+      server.advanceClock(minutes * 60_000);
+      await page.context().clock.setSystemTime(server.now());
+      await bringToFront(page);
+    },
+  };
+}

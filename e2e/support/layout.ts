@@ -1,0 +1,23 @@
+import type { Page } from 'playwright-core';
+
+/** As the browser's own text size setting does. */
+export const doubleTextSize = (page: Page) =>
+  page.evaluate(() => void (document.documentElement.style.fontSize = '200%'));
+
+/** Text that runs out of its box, or of any box around it. Text that ends in an ellipsis by design is left out. */
+export const clippedText = (page: Page): Promise<string[]> =>
+  page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
+      .filter((element) => element.checkVisibility() && getComputedStyle(element).textOverflow !== 'ellipsis')
+      .filter((element) => {
+        const range = document.createRange();
+        range.selectNodeContents(element);
+        const { left, right } = range.getBoundingClientRect();
+        for (let box = element.parentElement; box; box = box.parentElement) {
+          const edges = box.getBoundingClientRect();
+          if (edges.width > 0 && (left < edges.left - 8 || right > edges.right + 8)) return true;
+        }
+        return false;
+      })
+      .map((element) => element.innerText),
+  );
