@@ -2,7 +2,7 @@ import type { Page, Request } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 import { buildWeb } from '../scripts/buildWeb';
 import { button, onboardedApp, pickAirport, pickDays, sees, seesNo, startProduct } from './support/app';
-import { seriousAxeFindings } from './support/browse';
+import { fullyDownloaded, seriousAxeFindings } from './support/browse';
 import { WEB_ROOT } from './support/webRoot';
 
 const COMPLETE = 'direct flights London to Barcelona in July under 80 euros';
@@ -17,6 +17,7 @@ const seesChips = (page: Page, ...wanted: string[]) =>
 async function withSentence(sentence: string) {
   const server = await startProduct();
   const { page, user } = await onboardedApp(server);
+  await fullyDownloaded(page);
   const requests: Request[] = [];
   page.on('request', (request) => requests.push(request));
   await button(page, /^Copilot/).click();

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { BrowserContextOptions, Page } from 'playwright-core';
+import { expect } from 'vitest';
 import { startPeer, type Responder } from '../../apps/server/src/testing/peer';
 import { grantPremium } from '../../apps/server/src/testing/watch';
 import { onboardedApp, startProduct } from './app';
@@ -27,6 +28,22 @@ export async function restartWithPreferences(page: Page, change: object) {
     localStorage.setItem('fpt.account', JSON.stringify(account));
   }, change);
   await page.goto('/');
+}
+
+/** The code that is kept out of the first download. */
+const LATER_CODE = ['AirportMap', 'DestinationDeck', 'ruleParser'];
+
+/** Waits until the browser has fetched all of the app. */
+export async function fullyDownloaded(page: Page) {
+  async function fetchedSinceLoad() {
+    const requests = await page.requests();
+    const sinceLoad = requests.slice(requests.findLastIndex((request) => request.isNavigationRequest()));
+    return sinceLoad
+      .filter((request) => request.timing().responseEnd >= 0)
+      .map((request) => request.url())
+      .join();
+  }
+  for (const name of LATER_CODE) await expect.poll(fetchedSinceLoad).toContain(`/${name}-`);
 }
 
 export async function seriousAxeFindings(page: Page): Promise<string[]> {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useIsOnline } from '@/lib/stores/device';
 
-const AFTER_FIRST_SCREEN_MS = 2000;
+const AFTER_FIRST_SCREEN_MS = 500;
 
 export function useOnDemand<Code>(name: string, load: () => Promise<Code>) {
   const { data, isError, refetch } = useQuery({
@@ -17,7 +17,10 @@ export function useOnDemand<Code>(name: string, load: () => Promise<Code>) {
   return { code: data, hasFailed: isError, retry: () => void refetch() };
 }
 
-/** Has the browser fetch the code in the background, so that its first use works offline too. */
+/**
+ * Has the browser fetch the code once the first screen is up, so that its first use works offline too.
+ * The map's outlines and the Copilot's tables are still unpacked only on that first use.
+ */
 export function useDownloadAhead(load: () => Promise<unknown>, delayMs = AFTER_FIRST_SCREEN_MS): void {
   const isOnline = useIsOnline();
   useEffect(() => {

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { BLANK_ENTRY } from '@/hooks/useCopilot';
-import { useDownloadAhead } from '@/hooks/useOnDemand';
 import { sentenceParser } from '@/lib/copilot/sentenceParser';
 import { CopilotSheet } from './CopilotSheet';
 
@@ -11,7 +10,6 @@ function Launcher() {
   const [isOpen, setIsOpen] = useState(false);
   // Kept here, so that closing the sheet or meeting the Paywall loses no typing.
   const [entry, setEntry] = useState(BLANK_ENTRY);
-  useDownloadAhead(sentenceParser.load);
   return (
     <>
       <RowsCard>

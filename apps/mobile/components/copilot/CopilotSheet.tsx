@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { DownloadStatus } from '@/components/onDemand/DownloadStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
@@ -33,7 +34,7 @@ const EXAMPLES = [
 ];
 
 export function CopilotSheet({ entry, onChange, onClose }: Props) {
-  const { code: parser, hasFailed, retry } = useOnDemand('copilot', sentenceParser.load);
+  const { code: parser, ...download } = useOnDemand('copilot', sentenceParser.load);
   const { form, fields, today, chips, isTooLong, needsOrigin, unknownPlaces, type, edit } = useCopilot(
     parser,
     entry,
@@ -79,13 +80,7 @@ export function CopilotSheet({ entry, onChange, onClose }: Props) {
         submitBehavior="blurAndSubmit"
         style={styles.sentence}
       />
-      {hasFailed && (
-        <Notice
-          title="Couldn't load Copilot"
-          text="Check your connection."
-          actions={[{ label: 'Retry', onPress: retry }]}
-        />
-      )}
+      {download.hasFailed && <DownloadStatus name="Copilot" {...download} />}
       {isBlank && (
         <Section title="Try one">
           <Row wrap>

@@ -28,7 +28,12 @@ function leaveVerticalDragsToThePage(gesture: CarouselPanGesture) {
   gesture.config.touchAction = 'pan-y';
 }
 
-export function DestinationDeck({ origin, cards }: { origin: string; cards: DestinationCard[] }) {
+export interface DestinationDeckProps {
+  origin: string;
+  cards: DestinationCard[];
+}
+
+export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
   const [router, isOnline, { width, fontScale }] = [useRouter(), useIsOnline(), useWindowDimensions()];
   const carousel = useRef<CarouselRef>(null);
   const [index, setIndex] = useState(0);

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { SampleFaresTag } from '@/components/ui/Tag';
 import type { useDestinations } from '@/hooks/useExplore';
 import { changePreferences } from '@/lib/preferences';
-import { DestinationDeck } from './DestinationDeck';
+import { LazyDestinationDeck } from './LazyDestinationDeck';
 
 function AskForHome({ origin, title, text }: { origin: string | null; title: string; text: string }) {
   return (
@@ -53,7 +53,7 @@ export function Destinations({ origin, query }: ReturnType<typeof useDestination
       )}
       {cards && cards.length > 0 && (
         // Another list of places starts again at its first card.
-        <DestinationDeck
+        <LazyDestinationDeck
           key={origin + cards.map(({ dest_code }) => dest_code).join()}
           origin={origin}
           cards={cards}
