@@ -8,7 +8,8 @@ interface Waiting<Item, Result> {
 
 /**
  * Gathers single writes into few transactions, one at a time, with a turn of the event loop between.
- * `write` returns a result for each item, in order. A batch waits up to `lingerMs` to fill.
+ * `write` returns a result for each item, in order. A batch may fill until `lingerMs` after the last
+ * write, so that a lone item does not wait at all.
  */
 export function createBatcher<Item, Result>(
   write: (items: Item[]) => Promise<Result[]>,
@@ -16,24 +17,27 @@ export function createBatcher<Item, Result>(
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
   let isDraining = false;
+  let lingerUntil = 0;
   let onFull: (() => void) | undefined;
 
-  async function linger() {
+  async function linger(ms: number) {
     let timer: NodeJS.Timeout | undefined;
-    await new Promise<void>((resolve) => (timer = setTimeout((onFull = resolve), lingerMs)));
+    await new Promise<void>((resolve) => (timer = setTimeout((onFull = resolve), ms)));
     clearTimeout(timer);
   }
 
   async function drain() {
     isDraining = true;
     while (queue.length > 0) {
-      if (queue.length < size && lingerMs > 0) await linger();
+      const wait = lingerUntil - performance.now();
+      if (queue.length < size && wait > 0) await linger(wait);
       await nextTurn();
       const batch = queue.splice(0, size);
       await write(batch.map(({ item }) => item)).then(
         (results) => batch.forEach(({ resolve }, index) => resolve(results[index]!)),
         (error: unknown) => batch.forEach(({ reject }) => reject(error)),
       );
+      lingerUntil = performance.now() + lingerMs;
     }
     isDraining = false;
   }
