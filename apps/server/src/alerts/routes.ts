@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { refreshPrice } from '../checks/refreshPrice';
 import { idParams, noContent, type Routes } from '../http/routes';
 import { alertsOfUser, detailOf, requireOwnAlert } from './queries';
-import { alertOf } from './rows';
+import { alertOf, SHOWN_COLUMNS } from './rows';
 import { createAlert, editAlert, type Saved } from './save';
 
 export const alertRoutes: Routes = (app, services, limits) => {
@@ -20,7 +20,7 @@ export const alertRoutes: Routes = (app, services, limits) => {
     '/alerts',
     { schema: { response: { 200: z.object({ alerts: z.array(alertSchema) }) } } },
     async ({ user }) => {
-      const rows = await alertsOfUser(db, user.id).selectAll().execute();
+      const rows = await alertsOfUser(db, user.id).select(SHOWN_COLUMNS).execute();
       return { alerts: rows.map((row) => alertOf(row, now())) };
     },
   );

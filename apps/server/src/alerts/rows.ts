@@ -2,7 +2,7 @@ import { expiryOf, type AlertFields, type AlertStatus } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
 import { toInstant } from '@fpt/core/dates';
 import { toMajor, toMinor } from '@fpt/core/money';
-import { pickTrip, type Trip } from '@fpt/core/trips';
+import { pickTrip, TRIP_FIELDS, type Trip } from '@fpt/core/trips';
 import type { AlertRow } from '../db/schema';
 
 export const splitList = (list: string): string[] => (list ? list.split(',') : []);
@@ -23,10 +23,21 @@ export const REARMED = {
   claimed_until: null,
 } satisfies Partial<AlertRow>;
 
-export const tripOf = (row: Pick<AlertRow, keyof Trip>): Trip =>
-  pickTrip({ ...row, origin_codes: splitList(row.origin_codes), dest_codes: splitList(row.dest_codes) });
+export const tripOf = (row: Pick<AlertRow, keyof Trip>): Trip => ({
+  origin_codes: splitList(row.origin_codes),
+  dest_codes: splitList(row.dest_codes),
+  origin_nearby_km: row.origin_nearby_km,
+  dest_nearby_km: row.dest_nearby_km,
+  depart_from: row.depart_from,
+  depart_to: row.depart_to,
+  return_from: row.return_from,
+  return_to: row.return_to,
+  currency: row.currency,
+  cabin: row.cabin,
+  stops: row.stops,
+});
 
-export const fieldsOf = (row: AlertRow): AlertFields => ({
+export const fieldsOf = (row: Pick<AlertRow, keyof AlertFields>): AlertFields => ({
   ...tripOf(row),
   max_price: toMajor(row.max_price, row.currency),
 });
@@ -43,7 +54,24 @@ export const columnsOf = (fields: AlertFields) => ({
 export const statusOf = (row: Pick<AlertRow, 'status' | 'expires_at'>, now: number): AlertStatus =>
   row.expires_at <= now ? 'expired' : row.status;
 
-export function alertOf(row: AlertRow, now: number): Alert {
+export const SHOWN_COLUMNS = [
+  ...TRIP_FIELDS,
+  'id',
+  'user_id',
+  'max_price',
+  'status',
+  'paused_reason',
+  'expires_at',
+  'last_price',
+  'last_price_approx',
+  'last_checked_at',
+  'last_notified_price',
+  'created_via',
+  'created_at',
+  'watching_since',
+] as const;
+
+export function alertOf(row: Pick<AlertRow, (typeof SHOWN_COLUMNS)[number]>, now: number): Alert {
   const status = statusOf(row, now);
   const major = (minor: number | null) => (minor === null ? null : toMajor(minor, row.currency));
   return {

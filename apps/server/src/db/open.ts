@@ -12,6 +12,7 @@ import {
   type DatabaseConnection,
 } from 'kysely';
 import { messageOf, OperatorError } from '../errors';
+import { withFastRows } from './fastRows';
 import { MIGRATIONS } from './migrations';
 import type { Database, Tables } from './schema';
 
@@ -52,8 +53,9 @@ function connect(path: string): Database {
   // Or each statement that changes many rows copies their pages to a temporary file first.
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
-  const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new LockingDriver({ database });
+  const config = { database: withFastRows(database) };
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new LockingDriver(config);
   dialect.createAdapter = () => new AtomicMigrationAdapter();
   return new Kysely<Tables>({ dialect });
 }
