@@ -55,6 +55,9 @@ const HOLIDAYS: [RegExp, month: number, day: number][] = [
   [phrase('new years? day'), 1, 1],
   [phrase('valentines(?: day)?'), 2, 14],
 ];
+const CHRISTMAS = phrase('(?:christmas|xmas)(?! island )');
+/** "Before Christmas" is by the day itself, where "over Christmas" names none. */
+const BY_THE_DAY = leadIn('on|by|before|after');
 
 const DATE_PREPOSITION = leadIn('in|during|of|for|until|till|by|before|after|between|around');
 const NOT_BEFORE_A_MONTH = leadIn(
@@ -189,7 +192,8 @@ function namedDayAt(sentence: Sentence, at: number, today: string): CalendarTerm
     const holiday = sentence.match(at, pattern);
     if (holiday) return dayTerm(holiday.end, day, month);
   }
-  return undefined;
+  const christmas = sentence.match(at, CHRISTMAS);
+  return christmas && sentence.follows(at, BY_THE_DAY) ? dayTerm(christmas.end, 12, 25) : undefined;
 }
 
 function dayAloneAt(sentence: Sentence, at: number, today: string): CalendarTerm | undefined {

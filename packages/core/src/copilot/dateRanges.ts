@@ -75,6 +75,9 @@ export function findDates(sentence: Sentence, today: string): DateMention[] {
 
 export const isWeekdayOrRelative = ({ first }: DateMention): boolean => !isCalendar(first);
 
+export const namesTwoDays = ({ first, last }: DateMention): boolean =>
+  [first, last].every((term) => term && isCalendar(term) && term.day !== undefined);
+
 const spanOfTerm = (term: Term, notBefore: string) =>
   isCalendar(term) ? nextOccurrence(term, notBefore) : term.spanFrom(notBefore);
 

@@ -20,6 +20,8 @@ const TOKEN = new RegExp(
     '\\d\\d?\\.(?:0?[1-9]|1[0-2])\\.(?!\\d)',
     `\\d\\d?(?:st|nd|rd|th)(?!${LETTER})`,
     "\\d+(?:(?:[./:'’]|,(?!\\d{4}))\\d+)*",
+    // "w/" and "w/o"
+    `w/(?:o(?:ut)?(?!${LETTER}))?`,
     // "L.A." and "D.C."
     `[a-z](?:\\.[a-z])+(?!${LETTER})\\.?`,
     `${LETTER}+(?:['’]${LETTER}+)*`,
@@ -38,8 +40,11 @@ const HAS_LETTER = new RegExp(LETTER, 'i');
 /** The full stop of "St. Louis" or "Sept. 3" ends nothing. */
 const ABBREVIATION =
   /^(?:ste?|ft|mt|rs|kr|max|approx|jan|feb|mar|apr|ju[nl]|aug|sept?|oct|nov|dec|fri|sat|[a-z])$/;
-const SYMBOL_WORDS = new Map([
+const SHORTHAND = new Map([
   ['&', 'and'],
+  ['w/', 'with'],
+  ['w/o', 'without'],
+  ['w/out', 'without'],
   ['≤', '<'],
   ['+-', '±'],
   ['+/-', '±'],
@@ -47,9 +52,11 @@ const SYMBOL_WORDS = new Map([
 ]);
 
 function wordOf(typed: string): string {
+  const meaning = SHORTHAND.get(typed.toLowerCase());
+  if (meaning) return meaning;
   if (HAS_LETTER.test(typed)) return foldText(typed).replace(/ /g, '');
   if (IS_ARROW.test(typed)) return 'to';
-  return IS_DASH.test(typed) ? '-' : (SYMBOL_WORDS.get(typed) ?? typed);
+  return IS_DASH.test(typed) ? '-' : typed;
 }
 
 export function tokenise(text: string): Token[] {

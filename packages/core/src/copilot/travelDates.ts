@@ -2,7 +2,7 @@ import { addDays, dayFromNumber, dayNumber, laterDay } from '../dates';
 import { SATURDAY, weekdayOnOrAfter, type Span } from './calendar';
 import { MONTH } from './calendarDates';
 import { COUNT } from './counts';
-import { findDates, isWeekdayOrRelative, spanOfMention, type DateMention } from './dateRanges';
+import { findDates, isWeekdayOrRelative, namesTwoDays, spanOfMention, type DateMention } from './dateRanges';
 import type { CopilotDraft } from './draft';
 import { daysIn } from './relativeDates';
 import { leadIn, phrase, type Sentence } from './sentence';
@@ -24,6 +24,7 @@ const COMING_BACK = leadIn(
   '(?:back|returning|inbound)(?: (?:home|on|in|between|from|around|by|before|after|sometime|anytime))*',
 );
 const RETURN_WORD = /\b(?:back|return|returning|ret|rtn|home|inbound|until|till)\b/;
+const ROUND_TRIP = phrase('round (?:- )?trip|roundtrip|rt');
 const UP_TO = leadIn('(?:before|by|until|till|through|thru|no later than)(?: the)?');
 const AFTER = leadIn('after(?: the)?');
 const WEEK_OF = leadIn('week (?:of|commencing|beginning|starting)');
@@ -94,6 +95,12 @@ function isWayBack(sentence: Sentence, mention: DateMention, previous: DateMenti
   );
 }
 
+/** "Round trip June 10 - June 24" names the day out and the day back, unless a way back is given apart. */
+const isOutAndBack = (sentence: Sentence, mention: DateMention) =>
+  namesTwoDays(mention) &&
+  !sentence.wordsOf(mention).some((word) => word === 'or' || word === 'and') &&
+  sentence.findAll(ROUND_TRIP).length > 0;
+
 export function readTravelDates(sentence: Sentence, today: string): TravelDates {
   if (!isRealDay(today)) return {};
   const leeway = readLeeway(sentence);
@@ -106,6 +113,10 @@ export function readTravelDates(sentence: Sentence, today: string): TravelDates 
   const out = outbound.find((mention) => !isWeekdayOrRelative(mention)) ?? outbound[0];
 
   const { from, to } = out ? daysMeant(sentence, out, today, leeway) : ({} as Partial<Span>);
+  if (out && !back && !stay && leeway === 0 && isOutAndBack(sentence, out)) {
+    sentence.take(...all);
+    return { date_from: from, date_to: from, return_from: to, return_to: to };
+  }
   let wayBack: Partial<Span> = {};
   if (back && sentence.word(back.start - 1) === 'until') wayBack = spanOfMention(back, from ?? today) ?? {};
   else if (back) wayBack = daysMeant(sentence, back, from ?? today, leeway);

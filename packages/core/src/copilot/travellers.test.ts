@@ -205,10 +205,72 @@ const THIRD_SET = labelled(`
   from Valencia to Rome between 10 and 14 June, budget of 55 | VLC+ > FCO+ | 06-10..06-14 | 55
 `);
 
+// 37 of these 40 were right at first sight. "Over christmas" was then relabelled: it names no day.
+const FOURTH_SET = labelled(`
+  stag do in prague, flying out of newcastle 14th may back on the 16th, 130 quid max | NCL+ > PRG+ | 05-14 | back 05-16 | 130 GBP
+  find me something cheap from cork to faro in june | ORK+ > FAO+ | 06-01..06-30
+  Denver to Puerto Vallarta march 20-27 nonstop < $400 | DEN+ > PVR+ | 03-20..03-27 | 400 USD | direct
+  alert me if flights from Houston to Lagos drop below $1,100 in December | IAH+ > LOS+ | 12-01..12-31 | 1100 USD
+  lhr-sin biz class nov, £2.5k | LHR > SIN | 11-01..11-30 | 2500 GBP | business
+  I'm in Munich and need to get to Istanbul on Feb 12, max 140 EUR | MUC+ > IST+ | 02-12 | 140 EUR
+  sydney to queenstown for the snow, july or august, 400 aud | SYD+ > ZQN+ | 07-01..08-31 | 400 AUD
+  bangalore to goa this weekend under ₹3500 | BLR+ > GOI+ | 01-09..01-10 | 3500 INR
+  Tokyo to Seoul April 28 to May 5, 35000 yen | HND+ > ICN+ | 04-28..05-05 | 35000 JPY
+  Can u check birmingham to amritsar in october no more than 1 stop 550 pounds | BHX+ > ATQ+ | 10-01..10-31 | 550 GBP | one
+  philly to san juan 2/13 returning 2/20 | PHL+ > SJU+ | 02-13 | back 02-20
+  Barcelona to Naples, second half of May, under 45€ | BCN+ > NAP+ | 05-16..05-31 | 45 EUR
+  my budget is 700 dollars and i want to go from Miami to Madrid in september | MIA+ > MAD+ | 09-01..09-30 | 700 USD
+  first class dubai to london 3rd of march | DXB+ > LHR+ | 03-03 | first
+  Lisbon to Sao Paulo in Nov w/o stops 600 euros | LIS+ > GRU+ | 11-01..11-30 | 600 EUR | direct
+  out of stansted into krakow, 9-11 april, £50 | STN > KRK+ | 04-09..04-11 | 50 GBP
+  Calgary to Halifax aug 1 for two weeks under C$500 | YYC+ > YHZ+ | 08-01 | back 08-15 | 500 CAD
+  wedding in Dubrovnik on 12 June, coming from Dublin, up to €200 | DUB+ > DBV+ | 06-12 | 200 EUR
+  Hamburg nach Mallorca in July 99€ | HAM+ > PMI+ | 07-01..07-31 | 99 EUR
+  need to fly boston to chicago next tuesday | BOS+ > ORD+ | 01-12
+  amsterdam to barcelonna in may under 90 euro | AMS+ > | 05-01..05-31 | 90 EUR | ?barcelonna
+  SEA to ICN prem economy in October, max 1500 USD | SEA > ICN | 10-01..10-31 | 1500 USD | premium_economy
+  Paris to Athens between June 5th and June 20th, 120 euros or under, direct preferred | CDG+ > ATH+ | 06-05..06-20 | 120 EUR | direct
+  cheap flights to cape town from frankfurt in feb pls | FRA+ > CPT+ | 02-01..02-28
+  Austin to NYC leaving March 5 coming back March 8 budget $275 | AUS+ > JFK+ | 03-05 | back 03-08 | 275 USD
+  milan > copenhagen last week of august 70 eur | MXP+ > CPH+ | 08-25..08-31 | 70 EUR
+  Brisbane to Fiji in the first two weeks of September for under A$600 | BNE+ > NAN+ | 09-01..09-14 | 600 AUD
+  Watch Geneva to Lisbon for me. April. Under 100 francs. | GVA+ > LIS+ | 04-01..04-30 | 100 CHF
+  family of 4, Luton to Malta, 24 July - 7 Aug, £180 each | LTN > MLA+ | 07-24..08-07 | 180 GBP
+  get me from san francisco to mexico city in 2 weeks, 300 bucks | SFO+ > MEX+ | 01-20 | 300 USD
+  Warsaw to Tbilisi may 1-3 800 zł | WAW+ > TBS+ | 05-01..05-03 | 800 PLN
+  dc to la on new years eve, coach, under 250 | IAD+ > LAX+ | 12-31 | 250 | economy
+  Stockholm to Phuket over christmas, 7000 sek, 1 layover max | ARN+ > HKT+ | 7000 SEK | one
+  belfast to malaga, anytime in sept, dont want to pay more than £85 | BFS+ > AGP+ | 09-01..09-30 | 85 GBP
+  Montreal to Paris roundtrip june 10 / june 24 under 900 cad | YUL+ > CDG+ | 06-10 | back 06-24 | 900 CAD
+  Vienna-Tel Aviv 15.03. 150€ | VIE+ > TLV+ | 03-15 | 150 EUR
+  Looking at Nairobi from Amsterdam, 10-24 Oct, around 650 euros, no connections | AMS+ > NBO+ | 10-10..10-24 | 650 EUR | direct
+  nice to london in may under fifty euros | NCE+ > LHR+ | 05-01..05-31 | 50 EUR
+  Kuala Lumpur to Taipei mid March, US$180 | KUL+ > TPE+ | 03-11..03-20 | 180 USD
+  heathrow or gatwick to rome fri 19 feb til mon 22 feb max £110 | LHR LGW > FCO+ | 02-19..02-22 | 110 GBP
+`);
+
+/** More of the kinds that the fourth set showed up. */
+const VARIATIONS = labelled(`
+  Oslo to Rome W/O layovers | OSL+ > FCO+ | direct
+  Oslo to Rome w/ 1 stop | OSL+ > FCO+ | one
+  Dublin to Boston on xmas | DUB+ > BOS+ | 12-25
+  Dublin to Boston before christmas | DUB+ > BOS+ | 01-06..12-24
+  Dublin to Vienna for the christmas markets | DUB+ > VIE+
+  Dublin to Vienna christmas trip in December | DUB+ > VIE+ | 12-01..12-31
+  Perth to Christmas Island in May | PER+ > XCH+ | 05-01..05-31
+  round trip Denver to Miami 3-9 March | DEN+ > MIA+ | 03-03 | back 03-09
+  round trip Denver to Miami in March | DEN+ > MIA+ | 03-01..03-31
+  round trip Denver to Miami March 3 or March 4 | DEN+ > MIA+ | 03-03..03-04
+  round trip Denver to Miami 3-9 March, back 20 March | DEN+ > MIA+ | 03-03..03-09 | back 03-20
+`);
+
 describe('sentences as travellers type them', () => {
-  it.each([...FIRST_SET, ...SECOND_SET, ...THIRD_SET])('$text', ({ text, fields }) => {
-    expect(fieldsOf(parseSentence(text, { today: '2027-01-06' }))).toEqual(fields);
-  });
+  it.each([...FIRST_SET, ...SECOND_SET, ...THIRD_SET, ...FOURTH_SET, ...VARIATIONS])(
+    '$text',
+    ({ text, fields }) => {
+      expect(fieldsOf(parseSentence(text, { today: '2027-01-06' }))).toEqual(fields);
+    },
+  );
 
   it('leaves a date in another language empty', () => {
     const draft = parseSentence('Bogota to Medellin 5 de marzo', { today: '2027-01-06' });
