@@ -10,7 +10,12 @@ const forbidImports = (files, group, message) => ({
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo']),
-  { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
+  // TypeScript checks both, and these rules cannot follow the app's alias or Expo's re-exported enums.
+  {
+    files: ['apps/mobile/**'],
+    extends: [expo],
+    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
   { files: ['**/*.{js,mjs,ts}'], ignores: ['apps/mobile/**'], extends: [typescript.configs.recommended] },
   {
     files: ['**/*.test.ts', '**/testing/**', 'e2e/**'],

@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 /** Packages that ship only as ES modules. */
-const ES_MODULES = 'uuid|d3-[a-z]+|internmap|supercluster|kdbush';
+const ES_MODULES = 'uuid';
 
 function project(platform) {
   const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`);

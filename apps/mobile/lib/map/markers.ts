@@ -1,6 +1,6 @@
 /**
- * Clusters airports by their distance on the screen. An index on a flat map would split clusters at the
- * date line and let them pile up at the horizon.
+ * Clusters airports by their distance on the screen. Supercluster indexes a flat map, so on a globe most of its
+ * markers overlap, and without a JIT its index takes most of a second to build as the map opens.
  */
 import { allAirports, type Airport } from '@fpt/core/airports';
 import { aimed, MAX_ZOOM, radiusAt, zoomForRadius, type Camera } from './camera';

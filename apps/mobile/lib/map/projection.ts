@@ -1,6 +1,7 @@
 /**
- * The orthographic projection, on points stored as unit vectors. Projecting one is then three dot products,
- * where d3-geo's trigonometry and clipping are too slow to run on every frame without a JIT.
+ * The orthographic projection, on points stored as unit vectors, so that projecting one is three dot products.
+ * Without a JIT, d3-geo takes about eight times as long over the same outlines, far past a step's 30 ms.
+ * The tests hold this against d3-geo.
  */
 import { RADIANS, radiusAt, type Camera } from './camera';
 
