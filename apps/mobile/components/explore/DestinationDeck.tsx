@@ -34,11 +34,13 @@ export interface DestinationDeckProps {
 }
 
 export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
-  const [router, isOnline, { width, fontScale }] = [useRouter(), useIsOnline(), useWindowDimensions()];
+  const [router, isOnline, { width }] = [useRouter(), useIsOnline(), useWindowDimensions()];
   const carousel = useRef<CarouselRef>(null);
   const [index, setIndex] = useState(0);
   const [isFlipped, setIsFlipped] = useState(false);
   const [isSliding, setIsSliding] = useState(false);
+  // The carousel lays its cards over each other, so the stage cannot take its height from them by itself.
+  const [leastHeight, setLeastHeight] = useState(CARD_HEIGHT.least);
   const current = cards[index]!;
   const live = useLivePrice(origin, isFlipped ? current : undefined);
   const back = isFlipped ? backOf(current, live.data, live.error) : undefined;
@@ -69,10 +71,7 @@ export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
   return (
     <Column gap="md" style={styles.deck}>
       <View
-        style={[
-          styles.stage,
-          { minHeight: CARD_HEIGHT.least * fontScale, maxHeight: CARD_HEIGHT.most * fontScale },
-        ]}
+        style={[styles.stage, { minHeight: leastHeight, maxHeight: Math.max(leastHeight, CARD_HEIGHT.most) }]}
       >
         <Carousel
           ref={carousel}
@@ -88,7 +87,7 @@ export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
           onConfigurePanGesture={leaveVerticalDragsToThePage}
           onScrollStart={() => setIsSliding(true)}
           onSnapToItem={settleOn}
-          style={StyleSheet.absoluteFill}
+          style={styles.carousel}
           renderItem={({ item }) => (
             <View style={styles.fill}>
               <DestinationTile
@@ -98,6 +97,7 @@ export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
                 isCurrent={item.dest_code === current.dest_code}
                 disabled={!isOnline}
                 onPress={() => openCalendar(item)}
+                onMeasure={(height) => setLeastHeight((least) => Math.max(least, height))}
               />
             </View>
           )}
@@ -127,6 +127,7 @@ export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  carousel: { position: 'absolute', inset: 0, width: '100%' },
   deck: { flexGrow: 1 },
   stage: { flexGrow: 1, marginHorizontal: -space.lg },
 });

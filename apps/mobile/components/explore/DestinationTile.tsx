@@ -1,7 +1,8 @@
 import type { DestinationCard } from '@fpt/core/api';
 import { LinearGradient } from 'expo-linear-gradient';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -19,6 +20,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { describeCardDates, frontOf, type CardFace } from '@/lib/browse/explore';
 
 const PERSPECTIVE = 1200;
+/** Above it, between its two parts and below it. */
+const AROUND_THE_TEXT = 3 * space.card;
 const LONGEST_HEADLINE_PRICE = 8;
 
 interface Props {
@@ -29,6 +32,8 @@ interface Props {
   isCurrent: boolean;
   disabled: boolean;
   onPress: () => void;
+  /** Tells the height that its text needs. */
+  onMeasure: (height: number) => void;
 }
 
 function Fare({ label, price, note, noteTone }: CardFace) {
@@ -49,8 +54,13 @@ function Fare({ label, price, note, noteTone }: CardFace) {
   );
 }
 
-export function DestinationTile({ origin, card, back, isCurrent, disabled, onPress }: Props) {
+export function DestinationTile({ origin, card, back, isCurrent, disabled, onPress, onMeasure }: Props) {
   const { accent, glow } = useTheme();
+  const heights = useRef({ head: 0, foot: 0 });
+  function measure(part: 'head' | 'foot', { nativeEvent }: LayoutChangeEvent) {
+    heights.current[part] = nativeEvent.layout.height;
+    onMeasure(heights.current.head + heights.current.foot + AROUND_THE_TEXT);
+  }
   const isFlipped = back !== undefined;
   const [top, bottom] = isFlipped ? [glow, accent] : [accent, glow];
   const turn = useDerivedValue(() => withTiming(isFlipped ? 1 : 0, timing.settle));
@@ -70,22 +80,20 @@ export function DestinationTile({ origin, card, back, isCurrent, disabled, onPre
           locations={[0, 0.7]}
           style={styles.gradient}
         />
-        <Column gap="xs">
-          <AppText variant="label" tone="text" numberOfLines={1}>
+        <Column gap="xs" onLayout={(event) => measure('head', event)}>
+          <AppText variant="label" tone="text">
             {card.country}
           </AppText>
-          <AppText variant="tabTitle" numberOfLines={2} adjustsFontSizeToFit>
-            {card.city}
-          </AppText>
+          <AppText variant="tabTitle">{card.city}</AppText>
           <AppText variant="rowPrice">
             {origin} → {card.dest_code}
           </AppText>
         </Column>
-        <Column>
+        <Column onLayout={(event) => measure('foot', event)}>
           <Fare {...(back ?? frontOf(card))} />
           <AppText tone="muted">{describeCardDates(card)}</AppText>
           <Row gap="xs">
-            <AppText variant="row" tone="accent">
+            <AppText variant="row" tone="accent" style={styles.link}>
               See the price calendar
             </AppText>
             <Icon glyph={ChevronRight} tone="accent" small />
@@ -104,5 +112,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.card,
     paddingHorizontal: space.card,
   },
+  link: { flexShrink: 1 },
   gradient: { position: 'absolute', inset: 0, borderRadius: radius.card },
 });
