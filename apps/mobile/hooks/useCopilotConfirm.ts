@@ -39,6 +39,7 @@ export function useCopilotConfirm({ onSaved, onLeave }: { onSaved: () => void; o
 
   // Callbacks given to `mutate` are dropped once the sheet has closed, so a late answer moves nobody.
   function confirm(form: AlertForm, fields: AlertFields | undefined) {
+    countEvent('copilot_confirmed');
     if (fields) {
       saving.mutate(fields, {
         onError(error) {

@@ -2,6 +2,7 @@ import type { DestinationCard } from '@fpt/core/api';
 import { HOUR_MS } from '@fpt/core/dates';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { countEvent } from '@/lib/analytics';
 import { api } from '@/lib/api/endpoints';
 import { usePreferences } from '@/lib/stores/account';
 import { useIsOnline } from '@/lib/stores/device';
@@ -19,6 +20,11 @@ export function useDestinations() {
   return { origin, query };
 }
 
+const checkLivePrice: typeof api.lowest = (trip) => {
+  countEvent('live_price_checked');
+  return api.lowest(trip);
+};
+
 /** The fare of the flipped card, asked for afresh at each flip. */
 export function useLivePrice(origin: string, card: DestinationCard | undefined) {
   const trip = card && {
@@ -32,7 +38,7 @@ export function useLivePrice(origin: string, card: DestinationCard | undefined) 
   };
   return useQuery({
     queryKey: ['live-price', trip],
-    queryFn: trip ? () => api.lowest(trip) : skipToken,
+    queryFn: trip ? () => checkLivePrice(trip) : skipToken,
     staleTime: 0,
     gcTime: 0,
   });

@@ -1,6 +1,7 @@
 import { todayAt } from '@fpt/core/trips';
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
+import { countEvent } from '@/lib/analytics';
 import { api } from '@/lib/api/endpoints';
 import { readMonth } from '@/lib/browse/calendar';
 import { readSearch, resultsHref, type SearchParams } from '@/lib/browse/links';
@@ -32,6 +33,7 @@ export function usePriceCalendar(params: CalendarParams) {
   /** The same terms as the day's price, so that the results agree with it. */
   function openDay(day: string) {
     const trip = { origin_codes: [origin], dest_codes: [dest], depart_from: day, depart_to: day, currency };
+    countEvent('calendar_day_opened');
     router.push(resultsHref({ ...tripFormOf(trip, preferences), passengers }));
   }
 

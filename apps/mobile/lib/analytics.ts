@@ -25,7 +25,13 @@ type EventName =
   | 'book_opened'
   | 'booked'
   | 'search_run'
-  | 'purchase_made';
+  | 'live_price_checked'
+  | 'calendar_day_opened'
+  | 'map_airport_picked'
+  | 'copilot_confirmed'
+  | 'purchase_made'
+  | 'purchase_failed'
+  | 'restore_run';
 
 export function countEvent(name: EventName, screen?: ScreenName): void {
   // A lost count matters to no traveller.

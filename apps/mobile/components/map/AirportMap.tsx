@@ -38,8 +38,9 @@ export function AirportMap({ onPick }: AirportMapProps) {
 
   function press(marker: Marker) {
     if (isDragging()) return;
-    if (marker.sites.length === 1) onPick(marker.sites[0].airport.code);
-    else glideTo(cameraInto(marker, camera, frame));
+    if (marker.sites.length > 1) return glideTo(cameraInto(marker, camera, frame));
+    countEvent('map_airport_picked');
+    onPick(marker.sites[0].airport.code);
   }
 
   return (

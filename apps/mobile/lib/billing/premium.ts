@@ -19,11 +19,19 @@ function adopt(user: User): User {
 export const getPlans = () => billing.getPlans();
 
 export async function buyPlan(planId: PlanId): Promise<void> {
-  adopt(await billing.purchase(planId));
-  countEvent('purchase_made');
+  try {
+    adopt(await billing.purchase(planId));
+    countEvent('purchase_made');
+  } catch (error) {
+    countEvent('purchase_failed');
+    throw error;
+  }
 }
 
-export const restorePremium = (): Promise<User> => billing.restore().then(adopt);
+export function restorePremium(): Promise<User> {
+  countEvent('restore_run');
+  return billing.restore().then(adopt);
+}
 
 /** Demo mode only. */
 export const endPremium = (): Promise<User> => api.simulateLapse().then(adopt);
