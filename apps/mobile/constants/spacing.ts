@@ -16,6 +16,10 @@ export const size = {
   icon: 20,
   smallIcon: 16,
   dot: 8,
+  chart: 150,
+  chartLine: 2,
+  /** How far a swipe or a pull must go to count. */
+  drag: 88,
   /** In a wide window the app is a column this wide. */
   column: 480,
 } as const;

@@ -1,15 +1,8 @@
 import type { Offer } from '@fpt/core/itineraries';
-import { hasRoomToHold } from '@fpt/core/alerts';
 import { useRouter } from 'expo-router';
+import { hasRoomForAlert } from '@/lib/alerts/room';
 import { flightHref, newAlertHref, paywallHref, type FlightOrigin } from '@/lib/links';
-import { useAccount } from '@/lib/stores/account';
-import { useAlerts, withoutDeleted } from '@/lib/stores/alerts';
 import { rememberFlight } from '@/lib/stores/flights';
-
-function hasRoomForAlert(): boolean {
-  const statuses = withoutDeleted(useAlerts.getState()).map(({ status }) => status);
-  return useAccount.getState().user?.is_premium === true || hasRoomToHold(statuses);
-}
 
 /** The moves that several screens share. */
 export function useNavigate() {
@@ -17,6 +10,7 @@ export function useNavigate() {
   return {
     /** A reloaded address has nothing behind it. */
     back: () => (router.canGoBack() ? router.back() : router.replace('/')),
+    toAlerts: () => router.dismissTo('/'),
     toFlight(offer: Offer, origin: FlightOrigin) {
       rememberFlight(offer);
       router.push(flightHref(offer.id, origin));

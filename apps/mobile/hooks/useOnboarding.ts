@@ -1,6 +1,7 @@
 import { isCurrency, type Currency } from '@fpt/core/money';
 import { getLocales } from 'expo-localization';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { askForNotifications, changePreferences } from '@/lib/preferences';
 import { useAccount } from '@/lib/stores/account';
 
@@ -14,6 +15,16 @@ export function useOnboarding() {
   const [home, setHome] = useState<string[]>([]);
   const [currency, setCurrency] = useState(localCurrency);
 
+  // Android's back button turns back a step before it leaves the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep(step - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step]);
+
   function finish({ withNotifications }: { withNotifications: boolean }) {
     // Not awaited: a browser's prompt can stay unanswered for ever.
     if (withNotifications) void askForNotifications();
@@ -21,5 +32,14 @@ export function useOnboarding() {
     useAccount.setState({ isOnboarded: true });
   }
 
-  return { step, setStep, home, setHome, currency, setCurrency, finish };
+  return {
+    step,
+    goOn: () => setStep(step + 1),
+    goBack: () => setStep(step - 1),
+    home,
+    setHome,
+    currency,
+    setCurrency,
+    finish,
+  };
 }

@@ -21,6 +21,11 @@ export type ScreenName =
 type EventName =
   | 'screen_view'
   | 'alert_saved'
+  | 'alert_edited'
+  | 'alert_paused'
+  | 'alert_resumed'
+  | 'alert_deleted'
+  | 'alert_delete_undone'
   | 'notification_opened'
   | 'book_opened'
   | 'booked'

@@ -39,6 +39,8 @@ export const readFlightOrigin = ({
 
 export const alertHref = (id: string): string => `/alert/${encodeURIComponent(id)}`;
 
+export const editAlertHref = (id: string): string => `${alertHref(id)}/edit`;
+
 export type PaywallReason = 'alerts' | 'search' | 'calendar' | 'background' | 'settings';
 export const paywallHref = (reason: PaywallReason): string => withQuery('/paywall', { reason });
 
@@ -52,8 +54,9 @@ export const draftHref = (
   query: Record<string, string | undefined> = {},
 ): string => withQuery(path, { draft: draft && JSON.stringify(draft), ...query });
 
-export const newAlertHref = (draft?: Draft, via?: CreatedVia): string =>
-  draftHref('/alert/new', draft, { via });
+/** `replaces` names an alert kept only on this device, which the new one stands in for. */
+export const newAlertHref = (draft?: Draft, via?: CreatedVia, replaces?: string): string =>
+  draftHref('/alert/new', draft, { via, replaces });
 
 /** The fields of a draft that can be read. An address can be edited by anyone. */
 export function readDraft(param: string | undefined): Draft {

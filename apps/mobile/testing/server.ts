@@ -8,7 +8,7 @@ import { ALERT, NOW, OFFER, USER } from './fixtures';
 function freshServer() {
   const user: Api.User = { ...USER, id: randomUUID() };
   const alert: Api.Alert = { ...ALERT, user_id: user.id };
-  return { user, alert, offer: OFFER, drops: [] as Api.DropNotification[] };
+  return { user, alert, isAlertDeleted: false, offer: OFFER, drops: [] as Api.DropNotification[] };
 }
 
 export const server = freshServer();
@@ -30,13 +30,14 @@ const ROUTES: Record<string, (request: AxiosRequestConfig) => unknown> = {
   'GET /me': () => server.user,
   'PATCH /me': ({ data }) => Object.assign(server.user, data),
   'GET /notifications': () => ({ notifications: server.drops }),
-  'GET /alerts': () => ({ alerts: [server.alert] }),
+  'GET /alerts': () => ({ alerts: server.isAlertDeleted ? [] : [server.alert] }),
   [`GET /alerts/${ALERT.id}`]: (): Api.AlertDetail => ({
     ...server.alert,
     history: [pricePoint('2027-03-08T12:00:00.000Z', 96), pricePoint(NOW, OFFER.price)],
     offers: [server.offer],
   }),
   [`PATCH /alerts/${ALERT.id}`]: ({ data }) => Object.assign(server.alert, data),
+  [`DELETE /alerts/${ALERT.id}`]: () => void (server.isAlertDeleted = true),
   [`GET /offers/${OFFER.id}`]: () => server.offer,
   [`POST /offers/${OFFER.id}/confirm`]: (): Api.Confirmation => ({
     status: 'same',

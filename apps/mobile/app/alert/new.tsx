@@ -1,21 +1,17 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useState } from 'react';
-import { AlertFormScreen } from '@/components/alerts/AlertFormScreen';
-import { createAlert } from '@/lib/alerts/actions';
-import { newId } from '@/lib/device/newId';
+import { useLocalSearchParams } from 'expo-router';
+import { NewAlert } from '@/components/alerts/NewAlert';
+import { AfterOnboarding } from '@/components/onboarding/AfterOnboarding';
 import { readDraft } from '@/lib/links';
 
 export default function NewAlertScreen() {
-  const { draft, via } = useLocalSearchParams<{ draft?: string; via?: string }>();
-  const router = useRouter();
-  const [id] = useState(newId);
+  const { draft, via, replaces } = useLocalSearchParams<{
+    draft?: string;
+    via?: string;
+    replaces?: string;
+  }>();
   return (
-    <AlertFormScreen
-      draft={readDraft(draft)}
-      onSave={async (fields) => {
-        await createAlert(id, fields, via === 'copilot' ? via : 'form');
-        router.dismissTo('/');
-      }}
-    />
+    <AfterOnboarding>
+      <NewAlert draft={readDraft(draft)} via={via === 'copilot' ? via : 'form'} replaces={replaces} />
+    </AfterOnboarding>
   );
 }

@@ -1,83 +1,92 @@
-import { AppText } from '@/components/ui/AppText';
-import { TouchableCard } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
-import { Tag } from '@/components/ui/Tag';
 import type { Alert } from '@fpt/core/api';
+import { formatAge } from '@fpt/core/dates';
 import { formatMoney } from '@fpt/core/money';
 import { routeName } from '@fpt/core/trips';
 import { useRouter } from 'expo-router';
-import { useRef } from 'react';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { space } from '@/constants/spacing';
+import Clock from 'lucide-react-native/icons/clock';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon, type Glyph } from '@/components/ui/Icon';
+import { Tag } from '@/components/ui/Tag';
+import { colors } from '@/constants/colors';
+import { size, space } from '@/constants/spacing';
+import { useAlertWarning } from '@/hooks/useAlertWarning';
 import { deleteAlert } from '@/lib/alerts/actions';
-import { alertWarning, lastPrice, routeTags, STATUS_TAGS, tripDates, whyNoPrice } from '@/lib/alerts/wording';
+import { priceTone, STATUS_TAGS, whyNoPrice } from '@/lib/alerts/wording';
 import { alertHref } from '@/lib/links';
-import { useAccount } from '@/lib/stores/account';
 import { useUnseenDrop } from '@/lib/stores/drops';
+import type { Tone } from '@/lib/tone';
+import { SwipeableCard } from './SwipeableCard';
+import { TripLine } from './TripLine';
 
-const deleteHint = () => (
-  <Row aria-hidden style={{ paddingHorizontal: space.xl }}>
-    <AppText variant="row" tone="danger">
-      Delete
-    </AppText>
-  </Row>
-);
+interface Props {
+  alert: Alert;
+  now: number;
+}
 
-export function AlertCard({ alert, now, updatedAt }: { alert: Alert; now: number; updatedAt: number }) {
-  const router = useRouter();
-  const drop = useUnseenDrop(alert.id);
-  const interval = useAccount((state) => state.server?.check_interval_minutes);
-  // A mouse drag ends in a press too.
-  const wasDragged = useRef(false);
-  const price = lastPrice(alert);
-  const warning = alertWarning(alert, interval, updatedAt, now);
+function LastPrice({ alert, now }: Props) {
+  if (alert.last_price === null) return <AppText variant="secondary">{whyNoPrice(alert, now)}</AppText>;
   return (
-    <Swipeable
-      renderRightActions={deleteHint}
-      onSwipeableOpenStartDrag={() => {
-        wasDragged.current = true;
-      }}
-      onSwipeableOpen={() => deleteAlert(alert.id)}
-    >
-      <TouchableCard
-        onPressIn={() => {
-          wasDragged.current = false;
-        }}
-        onPress={() => {
-          if (!wasDragged.current) router.push(alertHref(alert.id));
-        }}
-      >
-        <Row wrap spread>
-          <AppText variant="cardTitle">{routeName(alert)}</AppText>
-          <AppText
-            variant={price ? 'cardPrice' : 'secondary'}
-            tone={(alert.last_price ?? Infinity) <= alert.max_price ? 'accent' : undefined}
-          >
-            {price ?? whyNoPrice(alert, now)}
-          </AppText>
-        </Row>
-        <Row>
-          <Column fill gap="xs">
-            <AppText variant="secondary">
-              {routeTags(alert)} · {tripDates(alert, now)}
-            </AppText>
-            <AppText variant="secondary">
-              Budget {formatMoney(alert.max_price, alert.currency)} per person
-            </AppText>
-          </Column>
-          <Tag {...STATUS_TAGS[alert.status]} />
-        </Row>
-        {drop && (
-          <AppText variant="row" tone="accent">
-            New drop · {drop.title}
-          </AppText>
-        )}
-        {warning && (
-          <AppText variant="secondary" tone="warning">
-            {warning}
-          </AppText>
-        )}
-      </TouchableCard>
-    </Swipeable>
+    <AppText variant="cardPrice" tone={priceTone(alert, alert.last_price)}>
+      {alert.last_price_approx && <AppText variant="secondary">approx. </AppText>}
+      {formatMoney(alert.last_price, alert.currency)}
+    </AppText>
   );
 }
+
+function Footnote({ glyph, tone, text }: { glyph: Glyph; tone: Tone; text: string }) {
+  return (
+    <Row style={styles.footnote}>
+      <Icon glyph={glyph} tone={tone} small />
+      <AppText variant="secondary" tone={tone} style={styles.words}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+export function AlertCard({ alert, now }: Props) {
+  const router = useRouter();
+  const drop = useUnseenDrop(alert.id);
+  const warning = useAlertWarning(alert, now);
+  return (
+    <SwipeableCard onPress={() => router.push(alertHref(alert.id))} onDelete={() => deleteAlert(alert.id)}>
+      <Column gap="xs">
+        <Row wrap style={styles.line}>
+          <AppText variant="cardTitle" style={styles.words}>
+            {routeName(alert)}
+          </AppText>
+          <View style={styles.right}>
+            <LastPrice alert={alert} now={now} />
+          </View>
+        </Row>
+        <TripLine trip={alert} now={now} variant="secondary" />
+        <Row wrap>
+          <AppText variant="secondary" style={styles.words}>
+            Budget{' '}
+            <AppText variant="secondary" tone="text">
+              {formatMoney(alert.max_price, alert.currency)}
+            </AppText>{' '}
+            per person
+          </AppText>
+          <View style={styles.right}>
+            <Tag {...STATUS_TAGS[alert.status]} />
+          </View>
+        </Row>
+      </Column>
+      {drop && (
+        <Footnote glyph={TrendingDown} tone="accent" text={`New drop, ${formatAge(drop.created_at, now)}`} />
+      )}
+      {warning && <Footnote glyph={Clock} tone="warning" text={warning} />}
+    </SwipeableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  right: { marginLeft: 'auto', maxWidth: '100%' },
+  footnote: { paddingTop: space.md, borderTopWidth: size.hairline, borderColor: colors.outline },
+});

@@ -1,70 +1,65 @@
-import { Button } from '@/components/ui/Button';
-import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
-import { Screen } from '@/components/ui/Screen';
-import type { AlertFields } from '@fpt/core/alerts';
-import { formatAmount, parseAmount, rescaleAmount, type Currency } from '@fpt/core/money';
-import type { DepartureRange } from '@fpt/core/trips';
-import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
-import { useForm, useWatch } from 'react-hook-form';
+import { isSameTrip, type AlertFields } from '@fpt/core/alerts';
+import type { Alert } from '@fpt/core/api';
+import type { ReactNode } from 'react';
 import { BudgetField } from '@/components/trip/BudgetField';
 import { CabinAndStopsFields } from '@/components/trip/CabinAndStopsFields';
 import { CurrencyField } from '@/components/trip/CurrencyField';
 import { DateFields } from '@/components/trip/DateFields';
 import { RouteFields } from '@/components/trip/RouteFields';
-import { useNow } from '@/hooks/useNow';
-import { failedWith } from '@/lib/api/failure';
-import { paywallHref, type Draft } from '@/lib/links';
-import { usePreferences } from '@/lib/stores/account';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
+import { Screen } from '@/components/ui/Screen';
+import { useAlertForm } from '@/hooks/useAlertForm';
+import { useAlertSave } from '@/hooks/useAlertSave';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { feelSuccess } from '@/lib/device/haptics';
+import type { Draft } from '@/lib/links';
 import { useIsOnline } from '@/lib/stores/device';
-import { alertFormOf, errorsToShow, readAlertForm, type AlertForm } from '@/lib/trips/form';
+import { whatToCheck } from '@/lib/trips/form';
 
 interface Props {
   draft: Draft;
   /** Set for an edit. */
-  saved?: DepartureRange;
+  saved?: Alert;
   onSave: (fields: AlertFields) => Promise<void>;
+  /** Leaves the screen. */
+  onSaved: () => void;
+  /** Above the fields. */
+  children?: ReactNode;
 }
 
-export function AlertFormScreen({ draft, saved, onSave }: Props) {
-  const router = useRouter();
+export function AlertFormScreen({ draft, saved, onSave, onSaved, children }: Props) {
+  const { form, errors, isChanged, change, changeCurrency, handleSubmit } = useAlertForm(draft, saved);
+  const { leave, question } = useDiscardGuard(isChanged);
+  const save = useAlertSave(onSave);
   const isOnline = useIsOnline();
-  const { control, setValue, handleSubmit, formState } = useForm<AlertForm>({
-    defaultValues: alertFormOf(draft, usePreferences()),
-  });
-  const form = useWatch({ control }) as AlertForm;
-  const { fields, errors: allErrors } = readAlertForm(form, useNow(), saved);
-  const errors = errorsToShow(allErrors, form, formState.isSubmitted);
-  const save = useMutation({
-    mutationFn: onSave,
-    onError: (error) => {
-      if (failedWith(error, 'alert_limit')) router.push(paywallHref('alerts'));
-    },
-  });
+  const toCheck = whatToCheck(errors);
+  const losesHistory = saved !== undefined && saved.last_checked_at !== null && !isSameTrip(saved, form);
+  const hint = toCheck ?? (losesHistory ? 'A changed trip starts a new price history.' : null);
 
-  function change(values: Partial<AlertForm>) {
-    for (const [name, value] of Object.entries(values)) setValue(name as keyof AlertForm, value);
-  }
-  function changeCurrency(currency: Currency) {
-    const typed = parseAmount(form.budget, form.currency);
-    change({
-      currency,
-      budget:
-        'amount' in typed
-          ? formatAmount(rescaleAmount(typed.amount, form.currency, currency), currency)
-          : form.budget,
-    });
-  }
+  const submit = handleSubmit((fields) =>
+    save.run(fields, () => {
+      feelSuccess();
+      leave(onSaved);
+    }),
+  );
 
   const footer = (
     <>
       <OfflineNotice text="You can save once you are back online." />
-      <FailureNotice error={save.error} />
+      {isOnline && <FailureNotice error={save.error} />}
+      {hint && (
+        <AppText variant="secondary" centered>
+          {hint}
+        </AppText>
+      )}
       <Button
         label="Save"
         isBusy={save.isPending}
-        disabled={!isOnline || Object.keys(errors).length > 0}
-        onPress={handleSubmit(() => fields && save.mutate(fields))}
+        disabled={!isOnline || toCheck !== null}
+        onPress={submit}
       />
     </>
   );
@@ -75,16 +70,27 @@ export function AlertFormScreen({ draft, saved, onSave }: Props) {
       title={saved ? 'Edit alert' : 'New alert'}
       footer={footer}
     >
+      {children}
       <RouteFields trip={form} errors={errors} onChange={change} />
       <DateFields trip={form} errors={errors} onChange={change} />
       <BudgetField
         budget={form.budget}
         currency={form.currency}
+        note={form.return_from === null ? undefined : 'For the whole trip, return included'}
         error={errors.budget}
         onChange={(budget) => change({ budget })}
       />
       <CurrencyField currency={form.currency} onChange={changeCurrency} />
       <CabinAndStopsFields trip={form} onChange={change} />
+      {question && (
+        <ConfirmSheet
+          title={saved ? 'Discard your changes?' : 'Discard this alert?'}
+          text="What you entered has not been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          {...question}
+        />
+      )}
     </Screen>
   );
 }

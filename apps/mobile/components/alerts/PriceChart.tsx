@@ -1,37 +1,65 @@
-import type { PricePoint } from '@fpt/core/api';
-import { useState } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
-import { colors, tintOf } from '@/constants/colors';
-import { space } from '@/constants/spacing';
+import { useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import { AppText } from '@/components/ui/AppText';
+import { colors, GLOW_OPACITY, tintOf } from '@/constants/colors';
+import { size, space } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
+import { plotPrices, type Reading } from '@/lib/alerts/chart';
 
-const HEIGHT = 130;
+interface Props {
+  readings: Reading[];
+  budget: number;
+  budgetLabel: string;
+}
 
-/** A step for each change of price, against the dashed budget. */
-export function PriceChart({ history, budget }: { history: PricePoint[]; budget: number }) {
+/** Room above and below the line, for the budget's label. */
+const FRAME = { top: space.lg, bottom: size.chart - space.xl, ramp: space.md };
+
+export function PriceChart({ readings, budget, budgetLabel }: Props) {
   const { accent } = useTheme();
+  const fadeId = `fade${useId().replace(/\W/g, '')}`;
   const [width, setWidth] = useState(0);
-  const prices = history.map(({ price }) => price);
-  const [low, high] = [Math.min(budget, ...prices), Math.max(budget, ...prices)];
-  const y = (price: number) => space.md + ((high - price) / (high - low || 1)) * (HEIGHT - 3 * space.md);
-  const end = Math.max(width - space.lg, 0);
-  const line = prices
-    .map((price, index) => `${index ? 'V' : 'M0 '}${y(price)}H${((index + 1) / prices.length) * end}`)
-    .join('');
+  const right = Math.max(width - space.lg - space.xs, 0);
+  const {
+    line,
+    end: [endX, endY],
+    budgetY,
+  } = plotPrices(readings, budget, { ...FRAME, right });
+  const path = `M${line.join('L')}`;
+  const startsUnderBudget = (readings[0]?.price ?? budget) < budget;
+  // The label keeps to the side of its line where the price does not start.
+  const labelPlace = startsUnderBudget ? { bottom: size.chart - budgetY } : { top: budgetY + space.xs };
   return (
-    <View
-      role="img"
-      aria-label={`Price history: ${prices.slice(-10).join(', ')}`}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={{ marginHorizontal: -space.lg }}
-    >
-      <Svg width={width} height={HEIGHT}>
-        <Path d={`${line}V${HEIGHT}H0Z`} fill={tintOf(accent)} />
-        <Line x1={0} x2={width} y1={y(budget)} y2={y(budget)} stroke={colors.muted} strokeDasharray="4 4" />
-        <Path d={line} stroke={accent} strokeWidth={2} fill="none" />
-        <Circle cx={end} cy={y(prices.at(-1) ?? budget)} r={space.xs} fill={accent} />
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.edgeToEdge}>
+      <Svg width={width} height={size.chart}>
+        <Defs>
+          <LinearGradient id={fadeId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={accent} stopOpacity={2 * GLOW_OPACITY} />
+            <Stop offset={1} stopColor={accent} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Path d={`${path}V${size.chart}H0Z`} fill={`url(#${fadeId})`} />
+        <Line
+          x1={0}
+          x2={width}
+          y1={budgetY}
+          y2={budgetY}
+          stroke={colors.muted}
+          strokeDasharray={[space.xs, space.xs]}
+        />
+        <Path d={path} stroke={accent} strokeWidth={size.chartLine} strokeLinejoin="round" fill="none" />
+        <Circle cx={endX} cy={endY} r={size.dot} fill={tintOf(accent)} />
+        <Circle cx={endX} cy={endY} r={size.dot / 2} fill={accent} />
       </Svg>
+      <AppText variant="tag" tone="muted" style={[styles.budgetLabel, labelPlace]}>
+        {budgetLabel}
+      </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.lg },
+  budgetLabel: { position: 'absolute', left: space.lg },
+});

@@ -12,6 +12,8 @@ import { colors, tintOf } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
+const BLUR_INTENSITY = 40;
+
 export const TABS: Record<string, { label: string; glyph: Glyph }> = {
   index: { label: 'Alerts', glyph: Bell },
   explore: { label: 'Explore', glyph: Compass },
@@ -28,13 +30,16 @@ export function TabBar({
   const bottom = useTabBarTop() - size.tabBar;
   return (
     <View role="navigation" style={[styles.pill, { bottom }]}>
-      <BlurView
-        tint="dark"
-        intensity={40}
-        blurMethod="dimezisBlurView"
-        blurTarget={blurTarget}
-        style={StyleSheet.absoluteFill}
-      />
+      {blurTarget && (
+        <BlurView
+          tint="dark"
+          intensity={BLUR_INTENSITY}
+          // Before Android 12 a live blur drops frames, and the bar's tint stands alone.
+          blurMethod="dimezisBlurViewSdk31Plus"
+          blurTarget={blurTarget}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { label, glyph } = TABS[route.name]!;

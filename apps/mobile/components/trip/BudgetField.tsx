@@ -17,27 +17,32 @@ import { Slider } from '@/components/ui/Slider';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
+import { useFocusRing } from '@/hooks/useFocusRing';
 import { useTheme } from '@/hooks/useTheme';
 
 interface Props {
   /** As typed. */
   budget: string;
   currency: Currency;
+  /** What the budget covers. */
+  note?: string;
   error?: string;
   onChange: (budget: string) => void;
 }
 
-export function BudgetField({ budget, currency, error, onChange }: Props) {
+export function BudgetField({ budget, currency, note, error, onChange }: Props) {
   const { accent } = useTheme();
+  const { ring, handlers } = useFocusRing();
   const typed = parseAmount(budget, currency);
   const amount = 'amount' in typed ? typed.amount : 0;
   const amountAt = (position: number) => amountAtPosition(position, currency);
   return (
-    <Card style={[styles.card, Boolean(error) && styles.invalid]}>
+    <Card style={[styles.card, ring, Boolean(error) && styles.invalid]}>
       <AppText variant="label" centered>
         Budget per person, in {CURRENCIES[currency].symbol}
       </AppText>
       <TextInput
+        {...handlers}
         aria-label={`Budget per person, in ${currency}`}
         value={budget}
         onChangeText={onChange}
@@ -48,6 +53,11 @@ export function BudgetField({ budget, currency, error, onChange }: Props) {
         selectionColor={accent}
         style={styles.amount}
       />
+      {note && (
+        <AppText variant="secondary" centered>
+          {note}
+        </AppText>
+      )}
       <FieldError message={error} centered />
       <Slider
         label="Budget slider"
@@ -57,9 +67,11 @@ export function BudgetField({ budget, currency, error, onChange }: Props) {
         max={LAST_SLIDER_POSITION}
         onChange={(position) => onChange(formatAmount(amountAt(position), currency))}
       />
-      <Row spread wrap>
+      <Row>
         <AppText variant="secondary">{formatMoney(amountAt(0), currency)}</AppText>
-        <AppText variant="secondary">Slide, or tap to type</AppText>
+        <AppText variant="secondary" centered style={styles.hint}>
+          Slide, or tap to type
+        </AppText>
         <AppText variant="secondary">{formatMoney(amountAt(LAST_SLIDER_POSITION), currency)}</AppText>
       </Row>
     </Card>
@@ -68,6 +80,14 @@ export function BudgetField({ budget, currency, error, onChange }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
+  hint: { flex: 1 },
   invalid: { borderColor: colors.danger },
-  amount: { ...typography.headlinePrice, color: colors.text, textAlign: 'center', padding: 0 },
+  amount: {
+    ...typography.headlinePrice,
+    color: colors.text,
+    textAlign: 'center',
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -40,6 +40,7 @@ export function ChipChoice<Value extends string>({ label, options, value, onChan
           label={options[option]}
           tone={option === value ? 'accent' : undefined}
           onPress={() => onChange(option)}
+          style={styles.choice}
         />
       ))}
     </Row>
@@ -47,6 +48,7 @@ export function ChipChoice<Value extends string>({ label, options, value, onChan
 }
 
 const styles = StyleSheet.create({
+  choice: { flexGrow: 1, minWidth: '45%', alignItems: 'center' },
   chip: {
     minHeight: size.touch,
     maxWidth: '100%',

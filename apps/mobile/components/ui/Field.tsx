@@ -5,6 +5,7 @@ import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFocusRing } from '@/hooks/useFocusRing';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Column } from './Flex';
@@ -38,15 +39,17 @@ export function TextField({
   ...props
 }: TextInputProps & { label: string; error?: string }) {
   const { accent } = useTheme();
+  const { ring, handlers } = useFocusRing();
   return (
     <Field label={label} error={error}>
       <TextInput
+        {...handlers}
         {...props}
         aria-label={label}
         placeholderTextColor={colors.muted}
         selectionColor={accent}
         keyboardAppearance="dark"
-        style={[styles.box, styles.input, Boolean(error) && styles.invalid, style]}
+        style={[styles.box, styles.input, ring, Boolean(error) && styles.invalid, style]}
       />
     </Field>
   );
@@ -91,7 +94,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.field,
   },
-  input: { ...typography.body, color: colors.text },
+  input: { ...typography.body, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
   picker: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   value: { flex: 1 },
   invalid: { borderColor: colors.danger },

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/constants/spacing';
 
 interface Props extends ViewProps {
@@ -8,19 +8,16 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'sm', fill, style, ...props }: Props) {
-  return <View {...props} style={[{ gap: space[gap] }, fill && { flex: 1 }, style]} />;
+  return <View {...props} style={[{ gap: space[gap] }, fill && styles.fill, style]} />;
 }
 
 export function Row({ wrap, spread, style, ...props }: Props & { wrap?: boolean; spread?: boolean }) {
-  return (
-    <Column
-      {...props}
-      style={[
-        { flexDirection: 'row', alignItems: 'center' },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
-    />
-  );
+  return <Column {...props} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />;
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

@@ -12,7 +12,7 @@ import { IconButton } from './Button';
 import { Column, Row } from './Flex';
 import { Touchable } from './Touchable';
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 const MOST_WEEKS = 6;
 
 export interface DayLook {

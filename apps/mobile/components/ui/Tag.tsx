@@ -10,7 +10,7 @@ export function Tag({ label, tone }: { label: string; tone: Tone }) {
   const color = useToneColor(tone);
   return (
     <View style={[styles.tag, { backgroundColor: tintOf(color) }]}>
-      <AppText variant="tag" tone={tone}>
+      <AppText variant="tag" tone={tone} centered>
         {label}
       </AppText>
     </View>
@@ -23,5 +23,5 @@ export function SampleFaresTag() {
 }
 
 const styles = StyleSheet.create({
-  tag: { borderRadius: radius.pill, paddingHorizontal: space.sm, paddingVertical: space.xs, flexShrink: 1 },
+  tag: { borderRadius: radius.field, paddingHorizontal: space.sm, paddingVertical: space.xs, flexShrink: 1 },
 });

@@ -1,7 +1,8 @@
 import { isSameTrip, type AlertChange, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
+import { countEvent } from '@/lib/analytics';
 import { api } from '@/lib/api/endpoints';
-import { receiveAlert, receiveDetail, useAlerts } from '@/lib/stores/alerts';
+import { endUndo, receiveAlert, receiveDetail, useAlerts } from '@/lib/stores/alerts';
 import { sync } from '@/lib/sync/sync';
 import { sendDeletes } from '@/lib/sync/syncAlerts';
 
@@ -30,7 +31,8 @@ async function awaitFirstPrice(saved: Alert) {
 
 async function save(request: () => Promise<Alert>): Promise<Alert> {
   // An alert that looks deleted must not take up room.
-  await sendDeletes(Infinity);
+  endUndo(Infinity);
+  await sendDeletes();
   const alert = await request();
   receiveAlert(alert);
   // Any failure here is the next sync's to report.
@@ -40,6 +42,11 @@ async function save(request: () => Promise<Alert>): Promise<Alert> {
 
 export const changeAlert = (id: string, change: AlertChange): Promise<Alert> =>
   save(() => api.changeAlert(id, change));
+
+export async function setPaused(id: string, isPaused: boolean): Promise<void> {
+  await changeAlert(id, { status: isPaused ? 'paused' : 'active' });
+  countEvent(isPaused ? 'alert_paused' : 'alert_resumed');
+}
 
 /** Repeating it with the same `id` makes no second alert. */
 export async function createAlert(id: string, fields: AlertFields, created_via: CreatedVia): Promise<Alert> {
@@ -53,10 +60,14 @@ export function deleteAlert(id: string): void {
     deleting: [...deleting, { id, undoUntil: Date.now() + UNDO_MS }],
   }));
   setTimeout(sync, UNDO_MS + 50);
+  countEvent('alert_deleted');
 }
 
 export function undoDelete(id: string): void {
-  useAlerts.setState(({ deleting }) => ({ deleting: deleting.filter((entry) => entry.id !== id) }));
+  useAlerts.setState(({ deleting }) => ({
+    deleting: deleting.filter((entry) => entry.id !== id || entry.undoUntil === 0),
+  }));
+  countEvent('alert_delete_undone');
 }
 
 export async function simulateDrop(id: string): Promise<void> {

@@ -32,8 +32,11 @@ export function tripDates(trip: Trip, now: number): string {
 export const tripOptions = (trip: Trip): string =>
   `${CABIN_NAMES[trip.cabin]} · ${STOP_LIMIT_NAMES[trip.stops]}`;
 
-export const lastPrice = ({ last_price, currency, last_price_approx }: Alert): string | null =>
-  last_price === null ? null : formatMoney(last_price, currency, last_price_approx);
+/** Good news only while it is being watched: a paused or expired alert's price is an old one. */
+export function priceTone({ status, max_price }: Alert, price: number): Tone {
+  if (!isRunning(status)) return 'muted';
+  return price <= max_price ? 'accent' : 'text';
+}
 
 /** What stands in place of a price. */
 export function whyNoPrice(alert: Alert, now: number): string {
@@ -57,12 +60,24 @@ export function againstBudget(
     : { text: `${amount} over ${yours}`, tone: 'warning' };
 }
 
-export function nextAlertAt({ max_price, last_notified_price, currency }: Alert): string {
+export function whatComesNext({ status, max_price, last_notified_price, currency }: Alert): string {
+  if (status === 'paused') return 'No checks until you resume it';
+  if (status === 'expired') return 'Its dates have passed. Edit it to pick new ones.';
   const threshold = notifyThreshold({
     max_price: toMinor(max_price, currency),
     last_notified_price: last_notified_price === null ? null : toMinor(last_notified_price, currency),
   });
   return `Next alert at ${formatMoney(toMajor(threshold, currency), currency)} or less`;
+}
+
+export const lastChecked = ({ last_checked_at }: Alert, now: number): string =>
+  last_checked_at === null ? 'Waiting for its first check' : `Checked ${formatAge(last_checked_at, now)}`;
+
+/** Why an alert that has notified would now stay silent at its own budget, when that needs saying. */
+export function whyRearm({ status, last_price, last_notified_price, max_price }: Alert): string | null {
+  if (!isRunning(status) || last_notified_price === null) return null;
+  if (last_price === null) return 'The fare you heard about has gone';
+  return last_price > max_price ? 'The fare is back above your budget' : null;
 }
 
 /** What a card must explain: a pause the user did not choose, or checks that have stopped. */

@@ -2,6 +2,8 @@ import { flightHref } from '@/lib/links';
 import type { DropMessage, NotificationPermission, Notifier } from './notifier.types';
 
 const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
+/** Long enough for every other tab to find the drop in the storage that they share. */
+const CLAIM_MS = 60_000;
 const tapListeners = new Set<(message: DropMessage) => void>();
 
 function currentPermission(): NotificationPermission {
@@ -9,6 +11,17 @@ function currentPermission(): NotificationPermission {
   if (typeof Notification === 'undefined' || !window.isSecureContext) return 'unsupported';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
+
+/** Tabs that learn of a drop at the same moment all ask, and one is told yes. */
+const claim = (dropId: string) =>
+  new Promise<boolean>((answer) => {
+    navigator.locks
+      .request(`fpt.drop.${dropId}`, { ifAvailable: true }, (lock) => {
+        answer(lock !== null);
+        return lock && new Promise((release) => setTimeout(release, CLAIM_MS));
+      })
+      .catch(() => answer(true));
+  });
 
 async function raiseThroughWorker({ id, title, body, offer_id, alert_id }: DropMessage) {
   const worker = await navigator.serviceWorker.register(`${BASE_PATH}/notifications.js`);
@@ -33,8 +46,9 @@ export const notifier: Notifier = {
   pushToken: async () => null,
 
   async raise(message) {
+    if (navigator.locks && !(await claim(message.id))) return;
     try {
-      // The tag makes a second tab's copy replace the first.
+      // In a browser with no locks, the tag makes a second tab's copy replace the first.
       const notification = new Notification(message.title, { body: message.body, tag: message.id });
       notification.onclick = () => {
         window.focus();

@@ -1,5 +1,6 @@
+import { isSameTrip } from '@fpt/core/alerts';
 import type { Alert, AlertDetail } from '@fpt/core/api';
-import { newId } from '@/lib/device/newId';
+import { v5 } from 'uuid';
 import { persistedStore } from './persisted';
 
 const DETAILS_KEPT = 20;
@@ -17,7 +18,7 @@ interface AlertsState {
   /** Null until the list has been fetched once, so that "unknown" is never shown as "empty". */
   updatedAt: number | null;
   details: Pick<AlertDetail, 'id' | 'history' | 'offers'>[];
-  /** Deleted here, and on the server once the chance to undo has passed. */
+  /** Deleted here, and on the server once the chance to undo has ended, which sets `undoUntil` to 0. */
   deleting: { id: string; undoUntil: number }[];
   stranded: StrandedAlert[];
 }
@@ -36,6 +37,25 @@ export const useAlert = (id: string | undefined) =>
 export const withoutDeleted = ({ alerts, deleting }: Pick<AlertsState, 'alerts' | 'deleting'>): Alert[] =>
   alerts.filter((alert) => !deleting.some(({ id }) => id === alert.id));
 
+/** Ends the chance to undo each delete that is due by `time`. Only then may it be sent. */
+export function endUndo(time: number): void {
+  const isDue = ({ undoUntil }: { undoUntil: number }) => undoUntil > 0 && undoUntil <= time;
+  const { deleting } = useAlerts.getState();
+  if (!deleting.some(isDue)) return;
+  useAlerts.setState({
+    deleting: deleting.map((entry) => (isDue(entry) ? { ...entry, undoUntil: 0 } : entry)),
+  });
+}
+
+/** An old trip's history must not show under a new trip, nor old offers under a new price. */
+function detailsThatHold({ alerts: before, details }: AlertsState, after: Alert[]): AlertsState['details'] {
+  return details.flatMap((detail) => {
+    const [was, is] = [before, after].map((alerts) => alerts.find(({ id }) => id === detail.id));
+    if (!was || !is || !isSameTrip(was, is)) return [];
+    return was.last_price === is.last_price ? detail : { ...detail, offers: [] };
+  });
+}
+
 /** Takes the server's list. Cached alerts of another account are set aside in the same write, so none is lost. */
 export function receiveAlerts(alerts: Alert[], userId: string): void {
   useAlerts.setState((state) => {
@@ -43,23 +63,23 @@ export function receiveAlerts(alerts: Alert[], userId: string): void {
     return {
       alerts,
       updatedAt: Date.now(),
-      details: state.details.filter(({ id }) => alerts.some((alert) => alert.id === id)),
+      details: detailsThatHold(state, alerts),
       stranded: [
         ...state.stranded,
-        ...orphans.map((alert) => ({ alert: { ...alert, id: newId() }, refusal: null })),
+        // The new id follows from the old, so two tabs that both restore an alert save it once.
+        ...orphans.map((alert) => ({ alert: { ...alert, id: v5(alert.id, userId) }, refusal: null })),
       ],
     };
   });
 }
 
 export function receiveAlert(alert: Alert): void {
-  useAlerts.setState(({ alerts, details }) => ({
-    alerts: alerts.some(({ id }) => id === alert.id)
-      ? alerts.map((old) => (old.id === alert.id ? alert : old))
-      : [alert, ...alerts],
-    // An alert with no check yet has a new trip, and the old trip's offers must not show under it.
-    details: alert.last_checked_at === null ? details.filter(({ id }) => id !== alert.id) : details,
-  }));
+  useAlerts.setState((state) => {
+    const alerts = state.alerts.some(({ id }) => id === alert.id)
+      ? state.alerts.map((old) => (old.id === alert.id ? alert : old))
+      : [alert, ...state.alerts];
+    return { alerts, details: detailsThatHold(state, alerts) };
+  });
 }
 
 export function receiveDetail({ history, offers, ...alert }: AlertDetail): void {

@@ -1,7 +1,8 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { toFailure } from '@/lib/api/failure';
 import { notifier } from '@/lib/device/notifier';
+import { endUndo, useAlerts } from '@/lib/stores/alerts';
 import { useDevice } from '@/lib/stores/device';
 import { syncAccount, syncServerInfo } from './syncAccount';
 import { syncAlerts } from './syncAlerts';
@@ -21,6 +22,7 @@ let queued: Promise<void> | undefined;
 
 async function syncOnce() {
   clearTimeout(timer);
+  endUndo(Date.now());
   try {
     useDevice.setState({ permission: await notifier.permission() });
     if (!useDevice.getState().isOnline) return;
@@ -56,13 +58,20 @@ function followNetwork({ isConnected }: NetworkState) {
   void sync();
 }
 
+function followAppState(state: AppStateStatus) {
+  // An app that has left the screen may not run again for days, while a deleted alert went on notifying.
+  const leavesDeletes = state === 'background' && useAlerts.getState().deleting.length > 0;
+  if (leavesDeletes) endUndo(Infinity);
+  if (leavesDeletes || state === 'active') void sync();
+}
+
 /** Syncs now, on a timer, on reconnecting and on coming to the front. Returns the way to stop. */
 export function keepInSync(): () => void {
   isStarted = true;
   getNetworkStateAsync().then(followNetwork, sync);
   const subscriptions = [
     addNetworkStateListener(followNetwork),
-    AppState.addEventListener('change', (state) => state === 'active' && void sync()),
+    AppState.addEventListener('change', followAppState),
   ];
   return () => {
     isStarted = false;

@@ -1,4 +1,4 @@
-import { isRunning } from '@fpt/core/alerts';
+import { expiryOf, isRunning } from '@fpt/core/alerts';
 import { laterDay } from '@fpt/core/dates';
 import { pickTrip, todayAt } from '@fpt/core/trips';
 import type { Alert } from '@fpt/core/api';
@@ -7,10 +7,10 @@ import { failedWith, toFailure } from '@/lib/api/failure';
 import { currentSession } from '@/lib/api/session';
 import { forgetStranded, receiveAlert, receiveAlerts, useAlerts } from '@/lib/stores/alerts';
 
-/** Sends the deletes whose chance to undo has passed, or all of them when their room is needed. */
-export async function sendDeletes(until = Date.now()): Promise<void> {
+/** Sends the deletes that can no longer be undone. */
+export async function sendDeletes(): Promise<void> {
   for (const { id, undoUntil } of useAlerts.getState().deleting) {
-    if (undoUntil > until) continue;
+    if (undoUntil > 0) continue;
     await api.deleteAlert(id).catch((error: unknown) => {
       if (!failedWith(error, 'not_found')) throw error;
     });
@@ -42,7 +42,7 @@ async function restoreStranded() {
       forgetStranded(id);
     } catch (error) {
       if (!failedWith(error, 'alert_limit', 'invalid')) throw error;
-      const refusal = alert.status === 'expired' ? 'Its dates have passed.' : toFailure(error).message;
+      const refusal = expiryOf(alert) <= Date.now() ? 'Its dates have passed.' : toFailure(error).message;
       useAlerts.setState(({ stranded }) => ({
         stranded: stranded.map((entry) => (entry.alert.id === id ? { alert, refusal } : entry)),
       }));

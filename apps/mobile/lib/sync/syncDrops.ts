@@ -1,6 +1,7 @@
 import { MAX_ALERTS_PER_USER } from '@fpt/core/alerts';
 import { api } from '@/lib/api/endpoints';
 import { notifier } from '@/lib/device/notifier';
+import { useAlerts } from '@/lib/stores/alerts';
 import { useDevice } from '@/lib/stores/device';
 import { useDrops } from '@/lib/stores/drops';
 import { rememberFlight } from '@/lib/stores/flights';
@@ -21,10 +22,11 @@ export async function syncDrops(): Promise<void> {
     drops: [...fresh.map((drop) => ({ ...drop, isSeen: false })), ...drops].slice(0, MAX_ALERTS_PER_USER),
   }));
   if (useDevice.getState().permission !== 'granted') return;
+  const { deleting } = useAlerts.getState();
   // The card shows an unseen drop too, so one that cannot be raised is not lost.
   await Promise.allSettled(
     fresh
-      .filter(({ pushed }) => !pushed)
+      .filter(({ pushed, alert_id }) => !pushed && !deleting.some(({ id }) => id === alert_id))
       .reverse()
       .map(notifier.raise),
   );

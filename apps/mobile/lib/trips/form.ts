@@ -1,5 +1,5 @@
 import { alertProblems, budgetSchema, type AlertFields } from '@fpt/core/alerts';
-import { amountAtPosition, formatAmount, parseAmount } from '@fpt/core/money';
+import { amountAtPosition, formatAmount, parseAmount, rescaleAmount, type Currency } from '@fpt/core/money';
 import {
   pickTrip,
   tripProblems,
@@ -8,6 +8,7 @@ import {
   type Problem,
   type Trip,
 } from '@fpt/core/trips';
+import type { Resolver } from 'react-hook-form';
 import type { Draft } from '@/lib/links';
 import type { Preferences } from '@/lib/stores/account';
 
@@ -37,6 +38,14 @@ export function alertFormOf(draft: Draft, preferences: Preferences): AlertForm {
   const trip = tripFormOf(draft, preferences);
   const budget = draft.max_price ?? amountAtPosition(STARTING_SLIDER_POSITION, trip.currency);
   return { ...trip, budget: formatAmount(budget, trip.currency) };
+}
+
+/** The budget as it reads once the form's currency is `currency`. What is not an amount stays as typed. */
+export function budgetIn(currency: Currency, form: AlertForm): string {
+  const typed = parseAmount(form.budget, form.currency);
+  return 'amount' in typed
+    ? formatAmount(rescaleAmount(typed.amount, form.currency, currency), currency)
+    : form.budget;
 }
 
 export type FormErrors = Partial<Record<keyof AlertForm, string>>;
@@ -73,6 +82,34 @@ export function readAlertForm(
     ...alertProblems(fields, now, saved),
   ];
   return problems.length === 0 ? { fields, errors: {} } : { errors: errorsOf(problems) };
+}
+
+/** Has react-hook-form judge the form by those rules, and submit the fields that the API takes. */
+export const resolveAlertForm: Resolver<AlertForm, { saved?: DepartureRange }, AlertFields> = (
+  form,
+  context,
+) => {
+  const { fields, errors } = readAlertForm(form, Date.now(), context?.saved);
+  if (fields) return { values: fields, errors: {} };
+  const byField = Object.entries(errors).map(([field, message]) => [field, { type: 'validate', message }]);
+  return { values: {}, errors: Object.fromEntries(byField) };
+};
+
+const PARTS_OF_FORM = {
+  origin: 'origin',
+  dest: 'destination',
+  depart: 'departure dates',
+  return: 'return dates',
+  budget: 'budget',
+};
+
+/** "Check the destination and the budget.", since a field's own error may be scrolled out of sight. */
+export function whatToCheck(errors: FormErrors): string | null {
+  const parts = Object.entries(PARTS_OF_FORM)
+    .filter(([prefix]) => Object.keys(errors).some((field) => field.startsWith(prefix)))
+    .map(([, name]) => `the ${name}`);
+  const last = parts.pop();
+  return last ? `Check ${parts.length > 0 ? `${parts.join(', ')} and ` : ''}${last}.` : null;
 }
 
 /** Before a first try to submit, a field that is merely not filled in yet shows no error. */

@@ -1,21 +1,10 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { AlertFormScreen } from '@/components/alerts/AlertFormScreen';
-import { useNavigate } from '@/hooks/useNavigate';
-import { changeAlert } from '@/lib/alerts/actions';
+import { useLocalSearchParams } from 'expo-router';
+import { EditAlert } from '@/components/alerts/EditAlert';
+import { MissingAlert } from '@/components/alerts/MissingAlert';
 import { useAlert } from '@/lib/stores/alerts';
 
 export default function EditAlertScreen() {
-  const alert = useAlert(useLocalSearchParams<{ id: string }>().id);
-  const { back } = useNavigate();
-  if (!alert) return <Redirect href="/" />;
-  return (
-    <AlertFormScreen
-      draft={alert}
-      saved={alert}
-      onSave={async (fields) => {
-        await changeAlert(alert.id, fields);
-        back();
-      }}
-    />
-  );
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const alert = useAlert(id);
+  return alert ? <EditAlert alert={alert} /> : <MissingAlert id={id} />;
 }

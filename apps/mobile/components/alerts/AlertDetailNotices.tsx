@@ -1,0 +1,35 @@
+import type { Alert } from '@fpt/core/api';
+import { formatAge } from '@fpt/core/dates';
+import { useRouter } from 'expo-router';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { Notice } from '@/components/ui/Notice';
+import { OfflineNotice } from '@/components/ui/ProblemNotices';
+import { useAlertWarning } from '@/hooks/useAlertWarning';
+import { flightHref } from '@/lib/links';
+import { useUnseenDrop } from '@/lib/stores/drops';
+
+export function AlertDetailNotices({ alert, now }: { alert: Alert; now: number }) {
+  const router = useRouter();
+  const drop = useUnseenDrop(alert.id);
+  const warning = useAlertWarning(alert, now);
+  return (
+    <>
+      <OfflineNotice text="This is the last price seen. Changing the alert needs a connection." />
+      {warning && <Notice title={warning} />}
+      {drop && (
+        <Notice
+          tone="accent"
+          glyph={TrendingDown}
+          title={`New drop, ${formatAge(drop.created_at, now)}`}
+          text={drop.body}
+          actions={[
+            {
+              label: 'See the flight',
+              onPress: () => router.push(flightHref(drop.offer_id, { alertId: alert.id })),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { isRunning } from '@fpt/core/alerts';
+import type { Alert } from '@fpt/core/api';
+import { formatMoney } from '@fpt/core/money';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
+import { SampleFaresTag, Tag } from '@/components/ui/Tag';
+import { againstBudget, STATUS_TAGS, tripOptions, whyNoPrice } from '@/lib/alerts/wording';
+import { TripLine } from './TripLine';
+
+interface Props {
+  alert: Alert;
+  now: number;
+}
+
+function Price({ alert, now }: Props) {
+  const { last_price, last_price_approx, max_price, currency } = alert;
+  if (last_price === null) {
+    return (
+      <Column gap="xs">
+        <AppText variant="sheetTitle">{whyNoPrice(alert, now)}</AppText>
+        <AppText variant="secondary">
+          Your budget is {formatMoney(max_price, currency)} per person.
+          {alert.last_checked_at !== null && ' More days, more stops or nearby airports may find a flight.'}
+        </AppText>
+      </Column>
+    );
+  }
+  const standing = againstBudget(last_price, max_price, currency);
+  return (
+    <Column gap="xs">
+      <Row wrap style={styles.price}>
+        {last_price_approx && <AppText tone="muted">approx. </AppText>}
+        <AppText variant="headlinePrice" style={styles.amount}>
+          {formatMoney(last_price, currency)}
+        </AppText>
+        <AppText variant="secondary">
+          {alert.return_from ? 'per person, return' : 'per person, one way'}
+        </AppText>
+      </Row>
+      <AppText variant="row" tone={isRunning(alert.status) ? standing.tone : 'muted'}>
+        {standing.text}
+      </AppText>
+    </Column>
+  );
+}
+
+export function AlertHeadline({ alert, now }: Props) {
+  return (
+    <Column gap="md">
+      <Row wrap>
+        <Tag {...STATUS_TAGS[alert.status]} />
+        <SampleFaresTag />
+      </Row>
+      <Column gap="xs">
+        <TripLine trip={alert} now={now} variant="row" />
+        <AppText variant="secondary">{tripOptions(alert)}</AppText>
+      </Column>
+      <Price alert={alert} now={now} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { alignItems: 'baseline', rowGap: 0 },
+  amount: { maxWidth: '100%' },
+});

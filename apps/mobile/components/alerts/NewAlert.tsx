@@ -1,0 +1,45 @@
+import { FREE_ALERT_LIMIT, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
+import { useState } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { useNavigate } from '@/hooks/useNavigate';
+import { createAlert } from '@/lib/alerts/actions';
+import { hasRoomForAlert } from '@/lib/alerts/room';
+import { countEvent } from '@/lib/analytics';
+import { newId } from '@/lib/device/newId';
+import type { Draft } from '@/lib/links';
+import { useIsPremium } from '@/lib/stores/account';
+import { forgetStranded } from '@/lib/stores/alerts';
+import { AlertFormScreen } from './AlertFormScreen';
+
+interface Props {
+  draft: Draft;
+  via: CreatedVia;
+  /** The id of an alert kept only on this device, which this one stands in for. */
+  replaces?: string;
+}
+
+export function NewAlert({ draft, via, replaces }: Props) {
+  const { toAlerts } = useNavigate();
+  // One id for every try, so that a retry after a lost answer makes no second alert.
+  const [id] = useState(newId);
+  // Only a link or a reload leads here with no room: the app's own buttons open the Paywall.
+  const [hadRoom] = useState(hasRoomForAlert);
+  const isPremium = useIsPremium();
+
+  async function save(fields: AlertFields) {
+    await createAlert(id, fields, via);
+    if (replaces) forgetStranded(replaces);
+    countEvent('alert_saved');
+  }
+
+  return (
+    <AlertFormScreen draft={draft} onSave={save} onSaved={toAlerts}>
+      {!hadRoom && !isPremium && (
+        <Notice
+          title={`The free plan has room for ${FREE_ALERT_LIMIT} alerts`}
+          text="To save this one, delete another or get premium."
+        />
+      )}
+    </AlertFormScreen>
+  );
+}
