@@ -193,7 +193,7 @@ function namedDayAt(sentence: Sentence, at: number, today: string): CalendarTerm
     if (holiday) return dayTerm(holiday.end, day, month);
   }
   const christmas = sentence.match(at, CHRISTMAS);
-  return christmas && sentence.follows(at, BY_THE_DAY) ? dayTerm(christmas.end, 12, 25) : undefined;
+  return christmas && sentence.follows(at, BY_THE_DAY) ? dayTerm(christmas.end, 25, 12) : undefined;
 }
 
 function dayAloneAt(sentence: Sentence, at: number, today: string): CalendarTerm | undefined {
