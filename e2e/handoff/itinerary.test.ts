@@ -61,7 +61,7 @@ test('an awkward trip shows each notice, whole at 320 wide with text at 200%', a
       arrive_at: `2027-07-${arrive_at}`,
       ...changes,
     });
-  const awkward = offer(74, {
+  const awkward = offer(12345.67, {
     seller: 'Trips and More Worldwide Travel Agency',
     cabin: 'economy',
     self_transfer: true,
@@ -79,7 +79,7 @@ test('an awkward trip shows each notice, whole at 320 wide with text at 200%', a
   const { page, shown } = await textOfFlight({
     browser: SMALL_PHONE,
     offers: [awkward],
-    alert: { origin_nearby_km: 100, return_from: '2027-07-20', return_to: '2027-07-20' },
+    alert: { max_price: 20000, origin_nearby_km: 100, return_from: '2027-07-20', return_to: '2027-07-20' },
   });
   for (const part of [
     'Short connection Only 40 min',

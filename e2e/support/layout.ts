@@ -4,11 +4,14 @@ import type { Page } from 'playwright-core';
 export const doubleTextSize = (page: Page) =>
   page.evaluate(() => void (document.documentElement.style.fontSize = '200%'));
 
-/** Text that runs out of its box, or of any box around it. Text that ends in an ellipsis by design is left out. */
+/** Text that runs out of its box, or of any box around it. Words may end in an ellipsis by design; figures may not. */
 export const clippedText = (page: Page): Promise<string[]> =>
   page.evaluate(() =>
     [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
-      .filter((element) => element.checkVisibility() && getComputedStyle(element).textOverflow !== 'ellipsis')
+      .filter((element) => element.checkVisibility())
+      .filter(
+        (element) => getComputedStyle(element).textOverflow !== 'ellipsis' || /\d$/.test(element.innerText),
+      )
       .filter((element) => {
         const range = document.createRange();
         range.selectNodeContents(element);

@@ -1,4 +1,4 @@
-import { directionsOf, itineraryName, tripNotices } from '@fpt/core/itineraries';
+import { itineraryName, tripNotices } from '@fpt/core/itineraries';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useRef, type ComponentRef } from 'react';
@@ -77,9 +77,7 @@ export function FlightDetail({ flight, origin }: { flight: CachedFlight; origin:
           ))}
       </Column>
       {state === 'gone' && <Alternatives check={check} origin={origin} />}
-      {directionsOf(offer).map((direction) => (
-        <Timeline key={direction.name} direction={direction} />
-      ))}
+      <Timeline itinerary={offer} />
       <Section title="Fare">
         <DetailRows details={fareDetails(offer)} />
       </Section>

@@ -1,7 +1,6 @@
 import type { Alert } from '@fpt/core/api';
 import { MINUTE_MS } from '@fpt/core/dates';
-import { airlinesOf, priceEach } from '@fpt/core/itineraries';
-import { formatMoney } from '@fpt/core/money';
+import { airlinesOf } from '@fpt/core/itineraries';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
@@ -14,14 +13,14 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type Glyph } from '@/components/ui/Icon';
+import { LargePrice } from '@/components/ui/LargePrice';
 import { SampleFaresTag } from '@/components/ui/Tag';
 import { tintOf } from '@/constants/colors';
 import { radius, space } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToneColor } from '@/hooks/useTheme';
-import { againstBudget } from '@/lib/alerts/wording';
-import type { FareState, Standing } from '@/lib/handoff/standing';
-import { describeConversion, describePrice, describeStanding } from '@/lib/handoff/wording';
+import { isNoLongerSold, type FareState, type Standing } from '@/lib/handoff/standing';
+import { describeBudget, describeConversion, describePrice, describeStanding } from '@/lib/handoff/wording';
 
 const GLYPHS: Record<FareState, Glyph> = {
   checking: RefreshCw,
@@ -43,9 +42,8 @@ interface Props {
 export function PriceHeader({ standing, alert, now }: Props) {
   const { offer, state } = standing;
   const { text, tone } = describeStanding(standing, now);
-  const isOver = state === 'gone' || state === 'departed';
-  const budget =
-    alert && !isOver ? againstBudget(priceEach(offer), alert.max_price, offer.currency) : undefined;
+  const isOver = isNoLongerSold(standing);
+  const budget = alert && describeBudget(standing, alert.max_price);
   const conversion = describeConversion(offer);
   // A confirmation that is only growing older is not read out every minute.
   const isNews = state !== 'same' || now - standing.seenAt < MINUTE_MS;
@@ -60,15 +58,15 @@ export function PriceHeader({ standing, alert, now }: Props) {
           </AppText>
           <SampleFaresTag />
         </Row>
-        <AppText
+        <LargePrice
           variant="detailPrice"
+          amount={offer.price}
+          currency={offer.currency}
+          approx={offer.approx}
           tone={isOver ? 'muted' : 'text'}
+          isStruck={isOver}
           centered
-          style={isOver && styles.struck}
-        >
-          {offer.approx && <AppText tone="muted">approx. </AppText>}
-          {formatMoney(offer.price, offer.currency)}
-        </AppText>
+        />
         <AppText variant="secondary" centered>
           {describePrice(standing, now)}
         </AppText>
@@ -99,7 +97,6 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   airlines: { justifyContent: 'center', maxWidth: '100%' },
   shrinks: { flexShrink: 1 },
-  struck: { textDecorationLine: 'line-through' },
   line: {
     maxWidth: '100%',
     borderRadius: radius.sheet,

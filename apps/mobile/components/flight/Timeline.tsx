@@ -1,13 +1,15 @@
 import { formatDay, formatDuration } from '@fpt/core/dates';
 import {
   describeStops,
+  directionsOf,
   flightLabel,
   type Direction,
+  type Itinerary,
   type Layover,
   type TimelineFlight,
   type TimelinePoint,
 } from '@fpt/core/itineraries';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Section } from '@/components/ui/Card';
@@ -56,7 +58,7 @@ function LayoverStep({ layover: { minutes, arrival, departure } }: { layover: La
   );
 }
 
-export function Timeline({ direction }: { direction: Direction }) {
+function DirectionCard({ direction }: { direction: Direction }) {
   const { name, departure, minutes, stops, flights } = direction;
   return (
     <Section title={name}>
@@ -79,6 +81,12 @@ export function Timeline({ direction }: { direction: Direction }) {
     </Section>
   );
 }
+
+export const Timeline = memo(function Timeline({ itinerary }: { itinerary: Itinerary }) {
+  return directionsOf(itinerary).map((direction) => (
+    <DirectionCard key={direction.name} direction={direction} />
+  ));
+});
 
 const styles = StyleSheet.create({
   airport: { rowGap: 0, columnGap: space.md },

@@ -18,7 +18,7 @@ export function TimelineStep({ above, below, hasDot, children }: Props) {
   const { accent } = useTheme();
   const line = (rail?: Rail) => [
     styles.line,
-    rail && { backgroundColor: rail === 'air' ? accent : colors.thumb },
+    rail && { backgroundColor: rail === 'air' ? accent : colors.faint },
   ];
   return (
     <View style={styles.step}>

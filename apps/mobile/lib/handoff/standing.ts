@@ -65,6 +65,8 @@ export const isConfirmed = ({ state }: Standing): boolean =>
 export const isBookable = (standing: Standing): boolean =>
   isConfirmed(standing) || standing.state === 'checking' || standing.state === 'unconfirmed';
 
+export const isNoLongerSold = ({ state }: Standing): boolean => state === 'gone' || state === 'departed';
+
 export const isForAnotherParty = ({ offer, passengers }: Standing): boolean =>
   offer.passengers !== passengers;
 

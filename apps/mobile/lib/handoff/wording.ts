@@ -12,9 +12,10 @@ import {
 } from '@fpt/core/itineraries';
 import { formatMoney, subtractAmounts } from '@fpt/core/money';
 import { CABIN_NAMES, countOf } from '@fpt/core/trips';
+import { againstBudget } from '@/lib/alerts/wording';
 import { PRICES_UNAVAILABLE } from '@/lib/api/failure';
 import type { Tone } from '@/lib/tone';
-import { isConfirmed, isForAnotherParty, type Standing } from './standing';
+import { isConfirmed, isForAnotherParty, isNoLongerSold, type Standing } from './standing';
 
 const travellers = (count: number) => countOf(count, 'traveller');
 
@@ -56,6 +57,14 @@ export function describePrice(standing: Standing, now: number): string {
   return state === 'same' ? party : `${party} · ${age}`;
 }
 
+/** There in every state, so that the stepper under it stays put between two taps. */
+export function describeBudget(standing: Standing, budget: number): { text: string; tone: Tone } {
+  const { offer } = standing;
+  return isNoLongerSold(standing)
+    ? { text: `Your budget is ${formatMoney(budget, offer.currency)}`, tone: 'muted' }
+    : againstBudget(priceEach(offer), budget, offer.currency);
+}
+
 export function describeConversion(offer: Offer): string | null {
   const original = originalPrice(offer);
   return original && `Converted from ${original}`;
@@ -86,9 +95,9 @@ export const fareDetails = (offer: Offer): [label: string, value: string | null]
   ['Checked bags', describeBags(offer.bags?.checked)],
 ];
 
-export function textToShare({ offer, state }: Standing, url: string | undefined, isSample: boolean): string {
+export function textToShare(standing: Standing, url: string | undefined, isSample: boolean): string {
+  const { offer } = standing;
   const price = `${isSample ? 'Sample fare: ' : ''}${describePartyPrice(offer)}`;
-  const isOver = state === 'gone' || state === 'departed';
-  const ending = isOver ? [`${price}, no longer on sale`] : [price, ...(url ? [url] : [])];
+  const ending = isNoLongerSold(standing) ? [`${price}, no longer on sale`] : [price, ...(url ? [url] : [])];
   return [itineraryName(offer), ...describeFlights(offer), ...ending].join('\n');
 }
