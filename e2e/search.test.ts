@@ -79,8 +79,10 @@ describe('the Search form', () => {
     const { page, gateway } = await premiumApp(selling(offer(222, { return_segments: [flightBack()] })));
     await openWithDraft(page, '/search', { ...TRIP, return_from: '2027-07-20', return_to: '2027-07-21' });
     await page.getByRole('switch', { name: 'Include nearby airports at the origin' }).click();
+    await button(page, /^Cabin and stops/).click();
     await page.getByRole('radio', { name: 'Business' }).click();
     await page.getByRole('radio', { name: 'Direct' }).click();
+    await button(page, 'Done').click();
     await button(page, 'More travellers').click();
     await button(page, 'More travellers').click();
     await button(page, 'Search flights').click();

@@ -1,7 +1,7 @@
 import { laterDay } from '@fpt/core/dates';
+import { CabinAndStopsSheet } from '@/components/search/CabinAndStopsSheet';
 import { AirportPicker } from '@/components/trip/AirportPicker';
 import { BudgetField } from '@/components/trip/BudgetField';
-import { CabinAndStopsFields } from '@/components/trip/CabinAndStopsFields';
 import { CurrencySheet } from '@/components/trip/CurrencyField';
 import { DayRangeSheet } from '@/components/trip/DayRangeSheet';
 import { Button } from '@/components/ui/Button';
@@ -20,7 +20,6 @@ interface Props {
 
 /** The sheet that a chip opens. */
 export function ChipEditor({ chip: { name, error }, form, today, onChange, onClose }: Props) {
-  const done = <Button kind="secondary" label="Done" onPress={onClose} />;
   switch (name) {
     case 'From':
     case 'To':
@@ -62,16 +61,11 @@ export function ChipEditor({ chip: { name, error }, form, today, onChange, onClo
             error={error}
             onChange={(budget) => onChange({ budget })}
           />
-          {done}
+          <Button kind="secondary" label="Done" onPress={onClose} />
         </Sheet>
       );
     case 'Cabin':
     case 'Stops':
-      return (
-        <Sheet title="Cabin and stops" onClose={onClose}>
-          <CabinAndStopsFields trip={form} onChange={onChange} />
-          {done}
-        </Sheet>
-      );
+      return <CabinAndStopsSheet trip={form} onChange={onChange} onClose={onClose} />;
   }
 }

@@ -1,14 +1,17 @@
+import { CABIN_NAMES, STOP_LIMIT_NAMES } from '@fpt/core/trips';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
-import { CabinAndStopsFields } from '@/components/trip/CabinAndStopsFields';
+import { SheetRow } from '@/components/settings/SheetRow';
 import { DateFields } from '@/components/trip/DateFields';
 import { RouteFields } from '@/components/trip/RouteFields';
 import { Button } from '@/components/ui/Button';
+import { RowsCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { TravellersStepper } from '@/components/ui/TravellersStepper';
 import { useSearchForm } from '@/hooks/useSearchForm';
 import type { SearchParams } from '@/lib/browse/links';
 import { useIsOnline } from '@/lib/stores/device';
+import { CabinAndStopsSheet } from './CabinAndStopsSheet';
 
 export function SearchForm({ params, onRefused }: { params: SearchParams; onRefused: () => void }) {
   const { search, errors, change, openResults, openCalendar } = useSearchForm(params, onRefused);
@@ -20,8 +23,14 @@ export function SearchForm({ params, onRefused }: { params: SearchParams; onRefu
         <RouteFields {...fields} />
         <DateFields {...fields} />
         <TravellersStepper count={search.passengers} onChange={(passengers) => change({ passengers })} />
+        <RowsCard>
+          <SheetRow
+            title="Cabin and stops"
+            detail={`${CABIN_NAMES[search.cabin]} · ${STOP_LIMIT_NAMES[search.stops]}`}
+            sheet={(close) => <CabinAndStopsSheet trip={search} onChange={change} onClose={close} />}
+          />
+        </RowsCard>
       </Column>
-      <CabinAndStopsFields trip={search} onChange={change} />
       <Column>
         <Button label="Search flights" glyph={Search} disabled={!isOnline} onPress={openResults} />
         <Button
