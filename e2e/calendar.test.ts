@@ -15,6 +15,7 @@ import {
   tapDay,
 } from './support/app';
 import { appOnGateway, openWithDraft, seriousAxeFindings, SMALL_PHONE } from './support/browse';
+import { doubleTextSize } from './support/layout';
 
 const ROUTE = { origin_codes: ['LHR'], dest_codes: ['BCN'] };
 
@@ -138,10 +139,11 @@ describe('the Calendar', () => {
     ['JPY', [980, 12_340, 88_800], ['¥980', '12.3k', '88.8k']],
     ['KRW', [98_000, 999_600, 2_480_000], ['98k', '1M', '2.48M']],
     ['CHF', [74, 888, 1250], ['74', '888', '1.25k']],
-  ])('fits %s prices on a small phone', async (currency, prices, shown) => {
+  ])('fits %s prices on a small phone, with large text too', async (currency, prices, shown) => {
     const { page } = await appOnGateway(july(prices, currency), SMALL_PHONE);
     await openJuly(page, { currency });
     await sees(page, 'Cheapest shown');
+    await doubleTextSize(page);
     for (const price of shown) {
       const cell = button(page, /July 2027/).getByText(price, { exact: true });
       expect(await cell.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);

@@ -1,10 +1,11 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 import { offer } from '../apps/server/src/testing/offers';
 import { selling, status, type Responder } from '../apps/server/src/testing/peer';
 import { holdFirstCall } from '../apps/server/src/testing/watch';
 import { button, onboardedApp, openTab, pickAirport, sees, seesNo, startProduct } from './support/app';
-import { appOnGateway, restartWithPreferences, seriousAxeFindings } from './support/browse';
+import { appOnGateway, restartWithPreferences, seriousAxeFindings, SMALL_PHONE } from './support/browse';
+import { doubleTextSize } from './support/layout';
 
 const THREE_PLACES: Responder = () => ({
   destinations: [
@@ -102,6 +103,17 @@ describe('Explore', () => {
     await sees(page, 'Lisbon, 2 of 3');
     await seesNo(page, /^Live price/);
     expect(gateway.calls).toHaveLength(4);
+  });
+
+  it('grows its cards with large text', async () => {
+    const { page } = await exploring(THREE_PLACES, SMALL_PHONE);
+    await sees(page, 'Barcelona, 1 of 3');
+    await doubleTextSize(page);
+    const bottomOf = async (part: Locator) => part.boundingBox().then((box) => box!.y + box!.height);
+    const lastLine = card(page).getByText('See the price calendar');
+    await expect
+      .poll(async () => (await bottomOf(card(page))) - (await bottomOf(lastLine)))
+      .toBeGreaterThan(0);
   });
 
   it('shows loading, unavailable and empty', async () => {

@@ -2,11 +2,13 @@ import { BlurTargetView, BlurView } from 'expo-blur';
 import Star from 'lucide-react-native/icons/star';
 import { useRef, type ComponentRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { CappedText } from '@/components/ui/CappedText';
 import { radius, size, space } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
 const BLUR_INTENSITY = 18;
+/** Any more, and a price is cut short on a small phone. */
+const CELL_GROWTH = 1.15;
 
 export function CheapestMark({ width }: { width: number }) {
   const { accent } = useTheme();
@@ -20,14 +22,15 @@ export function CheapestMark({ width }: { width: number }) {
 export function DayPrice({ price, isCheapest }: { price: string; isCheapest?: boolean }) {
   return (
     <>
-      <AppText
+      <CappedText
+        mostGrowth={CELL_GROWTH}
         variant="cellPrice"
         tone={isCheapest ? 'accent' : 'muted'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
         {price}
-      </AppText>
+      </CappedText>
       {isCheapest && (
         <View style={styles.corner}>
           <CheapestMark width={size.dot} />

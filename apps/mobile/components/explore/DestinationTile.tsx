@@ -10,6 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { AppText } from '@/components/ui/AppText';
+import { CappedText } from '@/components/ui/CappedText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -22,6 +23,8 @@ import { describeCardDates, frontOf, type CardFace } from '@/lib/browse/explore'
 const PERSPECTIVE = 1200;
 /** Above it, between its two parts and below it. */
 const AROUND_THE_TEXT = 3 * space.card;
+/** Any more, and a name or a price breaks in the middle. */
+const HEADLINE_GROWTH = 1.3;
 const LONGEST_HEADLINE_PRICE = 8;
 
 interface Props {
@@ -41,9 +44,12 @@ function Fare({ label, price, note, noteTone }: CardFace) {
     <View aria-live="polite">
       <AppText variant="label">{label}</AppText>
       {price && (
-        <AppText variant={price.length > LONGEST_HEADLINE_PRICE ? 'detailPrice' : 'headlinePrice'}>
+        <CappedText
+          variant={price.length > LONGEST_HEADLINE_PRICE ? 'detailPrice' : 'headlinePrice'}
+          mostGrowth={HEADLINE_GROWTH}
+        >
           {price}
-        </AppText>
+        </CappedText>
       )}
       {note && (
         <AppText variant="cardTitle" tone={noteTone}>
@@ -84,7 +90,9 @@ export function DestinationTile({ origin, card, back, isCurrent, disabled, onPre
           <AppText variant="label" tone="text">
             {card.country}
           </AppText>
-          <AppText variant="tabTitle">{card.city}</AppText>
+          <CappedText variant="tabTitle" mostGrowth={HEADLINE_GROWTH}>
+            {card.city}
+          </CappedText>
           <AppText variant="rowPrice">
             {origin} → {card.dest_code}
           </AppText>

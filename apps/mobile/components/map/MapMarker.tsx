@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { CappedText } from '@/components/ui/CappedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { MARKER_SIZE, markerLabel, type Marker } from '@/lib/map/markers';
 
 /** A marker's room is fixed, so its text can grow only a little. */
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const ONE_LINE = { numberOfLines: 1, mostGrowth: 1.2 };
 
 export function MapMarker({ marker, onPress }: { marker: Marker; onPress: () => void }) {
   const { accent } = useTheme();
@@ -21,20 +21,20 @@ export function MapMarker({ marker, onPress }: { marker: Marker; onPress: () => 
     >
       {sites.length > 1 ? (
         <View style={[styles.cluster, { borderColor: accent }]}>
-          <AppText variant="cellPrice" {...ONE_LINE}>
+          <CappedText variant="cellPrice" {...ONE_LINE}>
             {sites.length}
-          </AppText>
+          </CappedText>
         </View>
       ) : (
         <View style={[styles.pin, { backgroundColor: scheduled ? accent : colors.muted }]}>
-          <AppText variant="tag" style={styles.code} {...ONE_LINE}>
+          <CappedText variant="tag" style={styles.code} {...ONE_LINE}>
             {code}
-          </AppText>
+          </CappedText>
         </View>
       )}
-      <AppText variant="tag" style={styles.city} {...ONE_LINE}>
+      <CappedText variant="tag" style={styles.city} {...ONE_LINE}>
         {city}
-      </AppText>
+      </CappedText>
     </Touchable>
   );
 }
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   },
   pin: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.pill },
   code: { color: colors.canvas },
-  city: { maxWidth: '100%' },
+  city: { maxWidth: '100%', flexShrink: 0 },
 });

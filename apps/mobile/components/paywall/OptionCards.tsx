@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
@@ -19,7 +19,7 @@ interface Props<Option extends { id: string | number; name: string }> {
   onChoose: (option: Option) => void;
 }
 
-/** One choice among cards, three to a row. */
+/** One choice among cards, three to a row while their text allows. */
 export function OptionCards<Option extends { id: string | number; name: string }>(props: Props<Option>) {
   const { label, options, chosenId, disabled, pictureOf, captionOf, onChoose } = props;
   const { accent } = useTheme();
@@ -28,24 +28,25 @@ export function OptionCards<Option extends { id: string | number; name: string }
       {options.map((option) => {
         const isChosen = option.id === chosenId;
         return (
-          <TouchableCard
-            key={option.id}
-            role="radio"
-            aria-checked={isChosen}
-            disabled={disabled}
-            onPress={() => onChoose(option)}
-            style={[styles.card, isChosen && { borderColor: accent, backgroundColor: tintOf(accent) }]}
-          >
-            {pictureOf?.(option)}
-            <AppText variant="cardTitle" tone={isChosen ? 'accent' : 'text'} centered>
-              {option.name}
-            </AppText>
-            {captionOf && (
-              <AppText variant="secondary" centered>
-                {captionOf(option)}
+          <View key={option.id} style={styles.cell}>
+            <TouchableCard
+              role="radio"
+              aria-checked={isChosen}
+              disabled={disabled}
+              onPress={() => onChoose(option)}
+              style={[styles.card, isChosen && { borderColor: accent, backgroundColor: tintOf(accent) }]}
+            >
+              {pictureOf?.(option)}
+              <AppText variant="cardTitle" tone={isChosen ? 'accent' : 'text'} centered>
+                {option.name}
               </AppText>
-            )}
-          </TouchableCard>
+              {captionOf && (
+                <AppText variant="secondary" centered>
+                  {captionOf(option)}
+                </AppText>
+              )}
+            </TouchableCard>
+          </View>
         );
       })}
     </Row>
@@ -53,11 +54,10 @@ export function OptionCards<Option extends { id: string | number; name: string }
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch' },
+  grid: { alignItems: 'stretch', gap: 0, margin: -space.xs },
+  cell: { minWidth: '33.3%', maxWidth: '100%', padding: space.xs },
   card: {
-    flexBasis: '28%',
     flexGrow: 1,
-    maxWidth: '33%',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.xs,
