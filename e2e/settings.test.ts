@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 import { THEMES } from '../apps/mobile/constants/colors';
 import { bringToFront, button, onboardedApp, openTab, sees, seesNo, startProduct } from './support/app';
+import { seriousAxeFindings } from './support/browse';
 
 async function openSettings(options?: Parameters<typeof onboardedApp>[1]) {
   const scene = await onboardedApp(await startProduct(), options);
@@ -18,13 +18,6 @@ async function choose(page: Page, row: string, option: string) {
 }
 
 const favicon = (page: Page) => page.locator('link[rel~="icon"]').getAttribute('href');
-
-async function seriousFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join('\n')}`);
-}
 
 describe('Settings', () => {
   it('keeps every choice over a reload, and copies them to the account', async () => {
@@ -113,10 +106,10 @@ describe('axe', () => {
   it.each(THEMES)('finds nothing serious on Settings or the Paywall in $name', async ({ name }) => {
     const { page } = await openSettings();
     await choose(page, 'Theme', name);
-    expect(await seriousFaults(page)).toEqual([]);
+    expect(await seriousAxeFindings(page)).toEqual([]);
     await button(page, /^Free plan/).click();
     await page.getByRole('radio', { name: 'Year' }).waitFor();
-    expect(await seriousFaults(page)).toEqual([]);
+    expect(await seriousAxeFindings(page)).toEqual([]);
   });
 
   it('finds nothing serious in the sheets of Settings', async () => {
@@ -124,7 +117,7 @@ describe('axe', () => {
     for (const row of [/^Theme/, /^App icon/, /^Data credits/]) {
       await button(page, row).click();
       await page.getByRole('dialog').waitFor();
-      expect(await seriousFaults(page)).toEqual([]);
+      expect(await seriousAxeFindings(page)).toEqual([]);
       await button(page, 'Close').click();
     }
   });
