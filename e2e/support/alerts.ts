@@ -72,6 +72,12 @@ export async function cutOffServer(page: Page) {
   return () => page.context().unroute(isApiCall);
 }
 
+/** The next load of the page finds a device in airplane mode, with the app's files already on it. */
+export async function startNextOffline(page: Page) {
+  await cutOffServer(page);
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+}
+
 /** Drags with a finger, from the middle of `target`. The context needs `hasTouch`. */
 export async function drag(page: Page, target: Locator, right: number, down: number) {
   const box = (await target.boundingBox())!;
