@@ -4,6 +4,7 @@ import type * as Api from '@fpt/core/api';
 import type { Offer } from '@fpt/core/itineraries';
 import type { Currency } from '@fpt/core/money';
 import type { SearchRequest, Trip } from '@fpt/core/trips';
+import { unreachable } from './failure';
 import { sendAsUser } from './session';
 import { send } from './transport';
 
@@ -16,6 +17,13 @@ const post = <Reply>(url: string, data?: object, timeout?: number) =>
   sendAsUser<Reply>({ method: 'POST', url, data, timeout });
 const patch = <Reply>(url: string, data: object) => sendAsUser<Reply>({ method: 'PATCH', url, data });
 
+/** For replies that are cached: other JSON at the server's address must not replace what the device has. */
+async function having<Reply extends object>(field: keyof Reply, request: Promise<Reply>): Promise<Reply> {
+  const reply = await request;
+  if (reply?.[field] === undefined) throw unreachable();
+  return reply;
+}
+
 const alertUrl = (id: string) => `/alerts/${encodeURIComponent(id)}`;
 const offerUrl = (id: string) => `/offers/${encodeURIComponent(id)}`;
 
@@ -23,24 +31,30 @@ type LowestQuery = Pick<Trip, 'origin_codes' | 'dest_codes' | 'depart_from' | 'd
   Partial<Pick<Trip, 'return_from' | 'return_to' | 'cabin' | 'stops'>>;
 
 export const api = {
-  health: () => send<Api.Health>({ url: '/health' }),
+  health: () => having('demo', send<Api.Health>({ url: '/health' })),
   events: (events: { name: string; screen?: string }[]) =>
     send<void>({ method: 'POST', url: '/events', data: { events } }),
 
-  me: () => get<Api.User>('/me'),
+  me: () => having('is_premium', get<Api.User>('/me')),
   changeMe: (change: UserChange) => patch<Api.User>('/me', change),
   purchase: (plan_id: PlanId) => post<Api.User>('/billing/purchase', { plan_id }),
   restorePurchases: () => post<Api.User>('/billing/restore'),
 
-  alerts: async () => (await get<{ alerts: Api.Alert[] }>('/alerts')).alerts,
-  alert: (id: string) => get<Api.AlertDetail>(alertUrl(id)),
-  createAlert: (alert: NewAlert) => post<Api.Alert>('/alerts', alert),
-  changeAlert: (id: string, change: AlertChange) => patch<Api.Alert>(alertUrl(id), change),
+  alerts: async () => (await having('alerts', get<{ alerts: Api.Alert[] }>('/alerts'))).alerts,
+  alert: (id: string) => having('history', get<Api.AlertDetail>(alertUrl(id))),
+  createAlert: (alert: NewAlert) => having('max_price', post<Api.Alert>('/alerts', alert)),
+  changeAlert: (id: string, change: AlertChange) =>
+    having('max_price', patch<Api.Alert>(alertUrl(id), change)),
   deleteAlert: (id: string) => sendAsUser<void>({ method: 'DELETE', url: alertUrl(id) }),
   notifications: async (since?: string) =>
-    (await get<{ notifications: Api.DropNotification[] }>('/notifications', { since })).notifications,
+    (
+      await having(
+        'notifications',
+        get<{ notifications: Api.DropNotification[] }>('/notifications', { since }),
+      )
+    ).notifications,
 
-  offer: (id: string) => get<Offer>(offerUrl(id)),
+  offer: (id: string) => having('segments', get<Offer>(offerUrl(id))),
   confirm: (id: string, request: { alert_id?: string; passengers: number }) =>
     post<Api.Confirmation>(`${offerUrl(id)}/confirm`, request, FARE_TIMEOUT_MS),
 

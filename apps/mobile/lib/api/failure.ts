@@ -14,14 +14,16 @@ export class ApiFailure extends Error {
   }
 }
 
+/** No answer, or one from something else at the server's address. */
+export const unreachable = () =>
+  new ApiFailure('unreachable', "Can't reach the server. Try again in a moment.");
+
 export function toFailure(error: unknown): ApiFailure {
   if (error instanceof ApiFailure) return error;
   if (!isAxiosError<Partial<ErrorBody>>(error))
     return new ApiFailure('internal', 'Something went wrong. Try again.');
   const refusal = error.response?.data?.error;
-  return refusal?.code
-    ? new ApiFailure(refusal.code, refusal.message, refusal.field)
-    : new ApiFailure('unreachable', "Can't reach the server. Try again in a moment.");
+  return refusal?.code ? new ApiFailure(refusal.code, refusal.message, refusal.field) : unreachable();
 }
 
 export const failedWith = (error: unknown, ...codes: ApiFailure['code'][]): boolean =>
