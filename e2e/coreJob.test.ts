@@ -1,24 +1,48 @@
 import { expect, test } from 'vitest';
+import { appWithFares, card, fillLondonBarcelona, refresh } from './support/alerts';
 import {
+  bringToFront,
   button,
   onboardedApp,
-  pickAirport,
-  pickDays,
   raisedNotifications,
   sees,
   startProduct,
   tapNotification,
 } from './support/app';
 
-test('a budget is set, the fare drops, and one notification leads to Book', async () => {
+test('on real fares, a budget of 80 is set, the fare falls to 74, and one notification opens that flight', async () => {
+  const { page, fareBecomes } = await appWithFares();
+  await button(page, 'Create alert').click();
+  await fillLondonBarcelona(page);
+  await button(page, 'Save').click();
+  await sees(card(page), '€90');
+
+  await fareBecomes(74);
+  await fareBecomes(74);
+  await bringToFront(page);
+  await sees(card(page), '€74');
+  await refresh(page);
+  await expect
+    .poll(() => raisedNotifications(page))
+    .toEqual([
+      {
+        title: 'London to Barcelona: €74',
+        body: '€74 per person, London Heathrow (LHR) to Barcelona El Prat (BCN) on Fri 9 Jul. Your budget is €80.',
+      },
+    ]);
+  await tapNotification(page);
+  await sees(page, 'XY412');
+  await button(page, /^Book for €74/).waitFor();
+});
+
+test('in demo mode, a budget is set, the fare drops, and one notification leads to Book', async () => {
   const server = await startProduct();
   const { page } = await onboardedApp(server);
   await button(page, 'Create alert').click();
-  await pickAirport(page, 'To', 'barc', 'Barcelona El Prat');
-  await pickDays(page, 'Depart from', '1 July 2027', '15 July 2027');
-  await page.getByRole('textbox', { name: /Budget/ }).fill('80');
+  await fillLondonBarcelona(page);
   await button(page, 'Save').click();
   await sees(page, 'Active');
+  await sees(page, 'Sample fares');
   await button(page, /^London to Barcelona €/).click();
   await button(page, 'Simulate a drop').click();
   await sees(page, 'Triggered');
