@@ -249,6 +249,29 @@ const FOURTH_SET = labelled(`
   heathrow or gatwick to rome fri 19 feb til mon 22 feb max £110 | LHR LGW > FCO+ | 02-19..02-22 | 110 GBP
 `);
 
+const FIFTH_SET = labelled(`
+  hen party benidorm.. well alicante, from liverpool, 4-7 june, £90 | LPL+ > ALC+ | 06-04..06-07 | 90 GBP
+  Portland to Maui sometime in april, hoping for under $450 | PDX+ > OGG+ | 04-01..04-30 | 450 USD
+  rt nyc to denver feb 12-15 $250 | JFK+ > DEN+ | 02-12 | back 02-15 | 250 USD
+  tell me when dusseldorf to antalya is cheaper than 120 euro in october | DUS+ > AYT+ | 10-01..10-31 | 120 EUR
+  Delhi to Toronto, one way, 25 August, max 55000 rupees | DEL+ > YYZ+ | 08-25 | 55000 INR
+  going to budapest from eindhoven on the 3rd of april, home on the 6th | EIN+ > BUD+ | 04-03 | back 04-06
+  Nonstop only please. Atlanta to Paris. June. $800. | ATL+ > CDG+ | 06-01..06-30 | 800 USD | direct
+  manila to cebu day after tomorrow | MNL+ > CEB+ | 01-08
+  glasgow - tenerife - november - £140 | GLA+ > TFS+ | 11-01..11-30 | 140 GBP
+  business class to Doha from Manchester, late Feb, under 2k gbp | MAN+ > DOH+ | 02-21..02-28 | 2000 GBP | business
+  can i get from Riga to Dublin for 60 eur in march | RIX+ > DUB+ | 03-01..03-31 | 60 EUR
+  Wellington to Sydney 2 may for 10 days NZ$450 | WLG+ > SYD+ | 05-02 | back 05-12 | 450 NZD
+  msp to phx march 6th thru 10th less than 200 dollars | MSP > PHX | 03-06..03-10 | 200 USD
+  Seville in April from London, 70 quid, dont mind a stop | LHR+ > SVQ+ | 04-01..04-30 | 70 GBP | any
+  Bologna to Catania 8-22 August at most 1 stop €110 | BLQ+ > CTA+ | 08-08..08-22 | 110 EUR | one
+  watch fares san diego to tokyo for october, my limit is $750 | SAN+ > HND+ | 10-01..10-31 | 750 USD
+  split to oslo, start of september | SPU+ > OSL+ | 09-01..09-10
+  Cairo to Jeddah next week economy 200 usd | CAI+ > JED+ | 01-11..01-17 | 200 USD | economy
+  Marseille → Algiers, july 10 to july 31, €180 max | MRS+ > ALG+ | 07-10..07-31 | 180 EUR
+  flights from narnia to edinburgh in august | > EDI+ | 08-01..08-31 | ?narnia
+`);
+
 /** More of the kinds that the fourth set showed up. */
 const VARIATIONS = labelled(`
   Oslo to Rome W/O layovers | OSL+ > FCO+ | direct
@@ -265,7 +288,7 @@ const VARIATIONS = labelled(`
 `);
 
 describe('sentences as travellers type them', () => {
-  it.each([...FIRST_SET, ...SECOND_SET, ...THIRD_SET, ...FOURTH_SET, ...VARIATIONS])(
+  it.each([...FIRST_SET, ...SECOND_SET, ...THIRD_SET, ...FOURTH_SET, ...FIFTH_SET, ...VARIATIONS])(
     '$text',
     ({ text, fields }) => {
       expect(fieldsOf(parseSentence(text, { today: '2027-01-06' }))).toEqual(fields);
