@@ -35,15 +35,14 @@ const LATER_CODE = ['AirportMap', 'DestinationDeck', 'ruleParser'];
 
 /** Waits until the browser has fetched all of the app. */
 export async function fullyDownloaded(page: Page) {
-  async function fetchedSinceLoad() {
+  async function sizeFetched(name: string) {
     const requests = await page.requests();
     const sinceLoad = requests.slice(requests.findLastIndex((request) => request.isNavigationRequest()));
-    return sinceLoad
-      .filter((request) => request.timing().responseEnd >= 0)
-      .map((request) => request.url())
-      .join();
+    const response = await sinceLoad.find((request) => request.url().includes(`/${name}-`))?.response();
+    return (await response?.body())?.length ?? 0;
   }
-  for (const name of LATER_CODE) await expect.poll(fetchedSinceLoad).toContain(`/${name}-`);
+  for (const name of LATER_CODE)
+    await expect.poll(() => sizeFetched(name), { message: name }).toBeGreaterThan(0);
 }
 
 export async function seriousAxeFindings(page: Page): Promise<string[]> {
