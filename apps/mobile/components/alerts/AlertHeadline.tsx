@@ -62,6 +62,6 @@ export function AlertHeadline({ alert, now }: Props) {
 }
 
 const styles = StyleSheet.create({
-  price: { alignItems: 'baseline', rowGap: 0 },
+  price: { alignItems: 'baseline' },
   amount: { maxWidth: '100%' },
 });

@@ -26,7 +26,7 @@ export function MissingAlert({ id }: { id: string }) {
       <EmptyState
         glyph={BellOff}
         title="This alert isn't here"
-        text="It was deleted, or it was made on another device."
+        text="It may have been deleted, or made on another device."
       >
         <Button label="See your alerts" onPress={toAlerts} />
       </EmptyState>

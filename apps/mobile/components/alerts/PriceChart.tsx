@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { colors, GLOW_OPACITY, tintOf } from '@/constants/colors';
-import { size, space } from '@/constants/spacing';
+import { radius, size, space } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import { plotPrices, type Reading } from '@/lib/alerts/chart';
 
@@ -27,9 +27,6 @@ export function PriceChart({ readings, budget, budgetLabel }: Props) {
     budgetY,
   } = plotPrices(readings, budget, { ...FRAME, right });
   const path = `M${line.join('L')}`;
-  const startsUnderBudget = (readings[0]?.price ?? budget) < budget;
-  // The label keeps to the side of its line where the price does not start.
-  const labelPlace = startsUnderBudget ? { bottom: size.chart - budgetY } : { top: budgetY + space.xs };
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.edgeToEdge}>
       <Svg width={width} height={size.chart}>
@@ -52,14 +49,24 @@ export function PriceChart({ readings, budget, budgetLabel }: Props) {
         <Circle cx={endX} cy={endY} r={size.dot} fill={tintOf(accent)} />
         <Circle cx={endX} cy={endY} r={size.dot / 2} fill={accent} />
       </Svg>
-      <AppText variant="tag" tone="muted" style={[styles.budgetLabel, labelPlace]}>
-        {budgetLabel}
-      </AppText>
+      <View style={[styles.budgetLabel, { top: budgetY }]}>
+        <AppText variant="tag" tone="muted">
+          {budgetLabel}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -space.lg },
-  budgetLabel: { position: 'absolute', left: space.lg },
+  budgetLabel: {
+    position: 'absolute',
+    left: space.lg,
+    transform: [{ translateY: '-50%' }],
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.raised,
+  },
 });

@@ -28,7 +28,7 @@ function Underside({ shift }: { shift: SharedValue<number> }) {
 
 /** A card that a swipe to the left deletes. */
 export function SwipeableCard({ onPress, onDelete, children }: Props) {
-  // A mouse drag ends in a press too.
+  // A mouse drag ends in a press too, which comes just after the card is let go.
   const wasDragged = useRef(false);
   return (
     <Swipeable
@@ -39,16 +39,11 @@ export function SwipeableCard({ onPress, onDelete, children }: Props) {
         wasDragged.current = true;
       }}
       onSwipeableWillOpen={onDelete}
-      onSwipeableClose={() => {
-        wasDragged.current = false;
-      }}
+      onSwipeableWillClose={() => void setTimeout(() => (wasDragged.current = false))}
     >
       <TouchableCard
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-        onPressIn={() => {
-          wasDragged.current = false;
-        }}
         onPress={() => {
           if (!wasDragged.current) onPress();
         }}

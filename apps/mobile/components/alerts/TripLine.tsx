@@ -2,7 +2,6 @@ import type { Trip } from '@fpt/core/trips';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
-import { space } from '@/constants/spacing';
 import type { TextVariant } from '@/constants/typography';
 import { routeTags, tripDates } from '@/lib/alerts/wording';
 
@@ -11,7 +10,7 @@ export function TripLine({ trip, now, variant }: { trip: Trip; now: number; vari
   return (
     <Row wrap style={styles.line}>
       <AppText variant={variant} style={styles.part}>
-        {routeTags(trip)} ·
+        {routeTags(trip)} ·&nbsp;
       </AppText>
       <AppText variant={variant} style={styles.part}>
         {tripDates(trip, now)}
@@ -20,4 +19,4 @@ export function TripLine({ trip, now, variant }: { trip: Trip; now: number; vari
   );
 }
 
-const styles = StyleSheet.create({ line: { columnGap: space.xs, rowGap: 0 }, part: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ line: { gap: 0 }, part: { maxWidth: '100%' } });

@@ -48,7 +48,7 @@ export function ChipChoice<Value extends string>({ label, options, value, onChan
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 1, minWidth: '45%', alignItems: 'center' },
+  choice: { flexGrow: 1, flexBasis: '45%', alignItems: 'center' },
   chip: {
     minHeight: size.touch,
     maxWidth: '100%',

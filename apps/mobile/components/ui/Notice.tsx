@@ -67,6 +67,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: size.hairline,
   },
-  actions: { marginTop: -space.xs, marginBottom: -space.md, columnGap: space.xl, rowGap: 0 },
-  action: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center', flexShrink: 1 },
+  actions: { marginTop: -space.xs, marginBottom: -space.md, gap: 0 },
+  action: {
+    marginRight: space.xl,
+    minHeight: size.touch,
+    minWidth: size.touch,
+    justifyContent: 'center',
+    flexShrink: 1,
+  },
 });

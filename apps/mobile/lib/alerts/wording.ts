@@ -94,7 +94,7 @@ export function alertWarning(
     Date.parse(alert.watching_since),
   );
   if (asOf - quietSince <= MISSED_CYCLES_TO_WARN * checkIntervalMinutes * MINUTE_MS) return null;
-  return alert.last_checked_at === null
-    ? 'Not checked yet: prices have been unavailable.'
-    : `Not checked lately: this price is from ${formatAge(alert.last_checked_at, now)}.`;
+  if (alert.last_checked_at === null) return 'Not checked yet: prices have been unavailable.';
+  const what = alert.last_price === null ? 'the last check was' : 'this price is from';
+  return `Not checked lately: ${what} ${formatAge(alert.last_checked_at, now)}.`;
 }
