@@ -11,6 +11,7 @@ import {
   sees,
   seesNo,
   startProduct,
+  text,
 } from './support/app';
 
 const titles = async (page: Page) => (await raisedNotifications(page)).map(({ title }) => title);
@@ -87,7 +88,9 @@ describe('a drop', () => {
 
 describe('a tap with the app closed', () => {
   it("in a phone's browser opens that flight, with Alerts as the way back", async () => {
-    const { page, fareBecomes } = await appWithAlert();
+    const { page, fareBecomes, addAlert } = await appWithAlert();
+    // Two drops at once, which both have to wait for the worker to start.
+    await addAlert('Barcelona(?=.*€75)', { max_price: 75 });
     // Phone browsers refuse the constructor, and show notifications only through a service worker.
     await page.evaluate(() => {
       window.Notification = new Proxy(Notification, {
@@ -95,18 +98,17 @@ describe('a tap with the app closed', () => {
           throw new TypeError('Illegal constructor');
         },
       });
+      const shown: object[] = ((window as any).shown = []);
+      const { showNotification } = ServiceWorkerRegistration.prototype;
+      ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+        await showNotification.call(this, title, options);
+        shown.push({ title, address: options?.data });
+      };
     });
     await fareBecomes(74);
     await bringToFront(page);
-    const shown = () =>
-      page.evaluate(async () => {
-        const worker = await navigator.serviceWorker.getRegistration('/app/');
-        return ((await worker?.getNotifications()) ?? []).map(({ title, data }) => ({
-          title,
-          address: data,
-        }));
-      });
-    await expect.poll(shown).toMatchObject([{ title: AT_74 }]);
+    const shown = () => page.evaluate(() => (window as any).shown);
+    await expect.poll(shown).toMatchObject([{ title: AT_74 }, { title: AT_74 }]);
     const [{ address }] = await shown();
 
     const opened = await page.context().newPage();
@@ -115,7 +117,7 @@ describe('a tap with the app closed', () => {
     await button(opened, /^Book for €74/).waitFor();
     await button(opened, 'Back').click();
     await sees(card(opened), 'Triggered');
-    await seesNo(opened, 'New drop');
+    await expect.poll(() => text(opened, 'New drop').count()).toBe(1);
   });
 });
 

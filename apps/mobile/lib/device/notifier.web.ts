@@ -23,11 +23,16 @@ const claim = (dropId: string) =>
       .catch(() => answer(true));
   });
 
+/** Ends also when the worker fails to start, so that nothing waits on it for ever. */
+async function started(registration: ServiceWorkerRegistration) {
+  const starting = registration.installing ?? registration.waiting;
+  while (starting && !registration.active && starting.state !== 'redundant')
+    await new Promise((resolve) => starting.addEventListener('statechange', resolve, { once: true }));
+}
+
 async function raiseThroughWorker({ id, title, body, offer_id, alert_id }: DropMessage) {
   const worker = await navigator.serviceWorker.register(`${BASE_PATH}/notifications.js`);
-  const starting = worker.installing ?? worker.waiting;
-  if (starting)
-    await new Promise((resolve) => (starting.onstatechange = () => worker.active && resolve(null)));
+  await started(worker);
   await worker.showNotification(title, {
     body,
     tag: id,
