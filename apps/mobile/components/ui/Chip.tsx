@@ -14,7 +14,7 @@ export function Chip({ label, tone, style, ...props }: TouchableProps & { label:
       {...props}
       style={[styles.chip, tone && { borderColor: color, backgroundColor: tintOf(color) }, style]}
     >
-      <AppText variant="row" tone={tone}>
+      <AppText variant="row" tone={tone} centered>
         {label}
       </AppText>
     </Touchable>
@@ -48,7 +48,7 @@ export function ChipChoice<Value extends string>({ label, options, value, onChan
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 1, flexBasis: '45%', alignItems: 'center' },
+  choice: { flexGrow: 1, flexBasis: '45%', alignSelf: 'stretch' },
   chip: {
     minHeight: size.touch,
     maxWidth: '100%',
