@@ -158,8 +158,16 @@ describe('the budget', () => {
       ['9000', 9000],
     ] as const) {
       await button(page, 'Edit').click();
-      await budgetField(page).clear();
-      await budgetField(page).pressSequentially(typed);
+      await budgetField(page).click();
+      // A tap selects the old amount, so that typing replaces it.
+      await expect
+        .poll(() =>
+          budgetField(page).evaluate(
+            (field: HTMLInputElement) => field.selectionEnd! - field.selectionStart! === field.value.length,
+          ),
+        )
+        .toBe(true);
+      await page.keyboard.type(typed);
       await button(page, 'Save').click();
       await button(page, 'Edit').waitFor();
       expect((await alert.read()).max_price, typed).toBe(amount);
