@@ -40,8 +40,6 @@ export async function openApp(server: TestServer, options: BrowserContextOptions
   await context.addInitScript(recordNotifications);
   const page = await context.newPage();
   page.on('pageerror', (error) => errors.push(error));
-  // Playwright fills in the timing of `page.requests()` only for requests that end while something listens.
-  page.on('requestfinished', () => {});
   await page.goto('/');
   return page;
 }
