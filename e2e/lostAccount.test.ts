@@ -45,6 +45,19 @@ describe('after a 401', () => {
     expect((await tablesOf(server)).users).toHaveLength(1);
   });
 
+  it('a drop already told is not told again, and a deeper one is', async () => {
+    const { page, server, user, fareBecomes } = await appWithAlert();
+    await fareBecomes(74);
+    await refresh(page);
+    await sees(card(page), 'Triggered');
+    await loseAccount(server, user.id);
+    await bringToFront(page);
+    const renewed = await newUserOf(page, server, user.id);
+    await expect.poll(() => renewed.get('/alerts')).toMatchObject({ alerts: [{ status: 'triggered' }] });
+    expect((await fareBecomes(74)).pushes_sent).toBe(0);
+    expect((await fareBecomes(73)).pushes_sent).toBe(1);
+  });
+
   it('met by Save, both the new alert and the cached one are kept', async () => {
     const { page, server, user } = await appWithAlert();
     await openWithDraft(page, '/alert/new', { ...LONDON_BARCELONA, dest_codes: ['MAD'] });

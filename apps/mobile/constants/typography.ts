@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 // On the web only rem follows the reader's text size. Phones scale points themselves.
 const scalable = (points: number) =>
@@ -14,7 +14,7 @@ const face = (fontFamily: string, points: number, lineHeight: number, extra?: Te
 const figures = (points: number, letterSpacing = 0) =>
   face('Inter800', points, Math.round(points * 1.25), { fontVariant: ['tabular-nums'], letterSpacing });
 
-export const typography = {
+export const typography = StyleSheet.create({
   tabTitle: face('Jakarta800', 32, 40, { letterSpacing: -0.8 }),
   sheetTitle: face('Jakarta800', 22, 28, { letterSpacing: -0.4 }),
   section: face('Jakarta800', 20, 26, { letterSpacing: -0.3 }),
@@ -30,6 +30,6 @@ export const typography = {
   cardPrice: figures(18, -0.2),
   rowPrice: figures(14),
   cellPrice: figures(11),
-} as const;
+});
 
 export type TextVariant = keyof typeof typography;

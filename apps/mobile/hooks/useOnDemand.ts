@@ -21,12 +21,12 @@ export function useOnDemand<Code>(name: string, load: () => Promise<Code>) {
  * Has the browser fetch the code once the first screen is up, so that its first use works offline too.
  * The map's outlines and the Copilot's tables are still unpacked only on that first use.
  */
-export function useDownloadAhead(load: () => Promise<unknown>, delayMs = AFTER_FIRST_SCREEN_MS): void {
+export function useDownloadAhead(load: () => Promise<unknown>): void {
   const isOnline = useIsOnline();
   useEffect(() => {
     if (Platform.OS !== 'web' || !isOnline) return;
     // Its first use tries again, and reports a failure.
-    const timer = setTimeout(() => load().catch(() => {}), delayMs);
+    const timer = setTimeout(() => load().catch(() => {}), AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
-  }, [load, delayMs, isOnline]);
+  }, [load, isOnline]);
 }

@@ -5,6 +5,7 @@ import { routeName } from '@fpt/core/trips';
 import { useRouter } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
@@ -47,7 +48,7 @@ function Footnote({ glyph, tone, text }: { glyph: Glyph; tone: Tone; text: strin
   );
 }
 
-export function AlertCard({ alert, now }: Props) {
+export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
   const router = useRouter();
   const drop = useUnseenDrop(alert.id);
   const warning = useAlertWarning(alert, now);
@@ -82,7 +83,7 @@ export function AlertCard({ alert, now }: Props) {
       {warning && <Footnote glyph={Clock} tone="warning" text={warning} />}
     </SwipeableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },

@@ -4,6 +4,7 @@ import { formatMoney } from '@fpt/core/money';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
+import { LargePrice } from '@/components/ui/LargePrice';
 import { SampleFaresTag, Tag } from '@/components/ui/Tag';
 import { againstBudget, STATUS_TAGS, tripOptions, whyNoPrice } from '@/lib/alerts/wording';
 import { TripLine } from './TripLine';
@@ -30,10 +31,12 @@ function Price({ alert, now }: Props) {
   return (
     <Column gap="xs">
       <Row wrap style={styles.price}>
-        {last_price_approx && <AppText tone="muted">approx. </AppText>}
-        <AppText variant="headlinePrice" style={styles.amount}>
-          {formatMoney(last_price, currency)}
-        </AppText>
+        <LargePrice
+          variant="headlinePrice"
+          amount={last_price}
+          currency={currency}
+          approx={last_price_approx}
+        />
         <AppText variant="secondary">
           {alert.return_from ? 'per person, return' : 'per person, one way'}
         </AppText>
@@ -63,5 +66,4 @@ export function AlertHeadline({ alert, now }: Props) {
 
 const styles = StyleSheet.create({
   price: { alignItems: 'baseline' },
-  amount: { maxWidth: '100%' },
 });

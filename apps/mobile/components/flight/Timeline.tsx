@@ -1,5 +1,6 @@
 import { formatDay, formatDuration } from '@fpt/core/dates';
 import {
+  airportLabel,
   describeStops,
   directionsOf,
   flightLabel,
@@ -26,7 +27,7 @@ function AirportStep({ point, above, below }: { point: TimelinePoint; above?: Ra
           {point.dayMark !== '' && <AppText variant="rowPrice" tone="warning">{` ${point.dayMark}`}</AppText>}
         </AppText>
         <View style={styles.place}>
-          <AppText variant="row">{`${point.name} (${point.code})`}</AppText>
+          <AppText variant="row">{airportLabel(point.code)}</AppText>
           {point.dayMark !== '' && <AppText variant="secondary">{formatDay(point.day)}</AppText>}
         </View>
       </Row>

@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { LazyAirportMap, loadAirportMap } from '@/components/map/LazyAirportMap';
+import { LazyAirportMap } from '@/components/map/LazyAirportMap';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,7 +13,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
-import { useDownloadAhead } from '@/hooks/useOnDemand';
 import { countEvent } from '@/lib/analytics';
 
 interface Props {
@@ -34,7 +33,6 @@ export function AirportPicker({ title, isSingleAirport, onPick, onClose }: Props
   useEffect(() => countEvent('screen_view', 'airport_picker'), []);
   // The first search builds the index, which would hold up the first keystroke.
   useEffect(() => void searchPlaces('london'), []);
-  useDownloadAhead(loadAirportMap, 0);
 
   function pick({ codes }: Pick<Place, 'codes'>) {
     onPick(codes);

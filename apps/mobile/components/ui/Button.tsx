@@ -29,6 +29,11 @@ export function Button({
   const color = { primary: colors.canvas, secondary: colors.text, quiet: accent, danger: colors.danger }[
     kind
   ];
+  const mark = isBusy ? (
+    <ActivityIndicator color={color} />
+  ) : (
+    Drawing && <Drawing size={size.smallIcon} color={color} />
+  );
   return (
     <Touchable
       {...props}
@@ -41,13 +46,7 @@ export function Button({
         style,
       ]}
     >
-      <View aria-hidden={Boolean(isBusy || Drawing)} style={!isBusy && !Drawing && styles.absent}>
-        {isBusy ? (
-          <ActivityIndicator color={color} />
-        ) : (
-          Drawing && <Drawing size={size.smallIcon} color={color} />
-        )}
-      </View>
+      {mark && <View aria-hidden>{mark}</View>}
       <View style={styles.words}>
         <AppText variant={kind === 'primary' ? 'button' : 'row'} centered style={{ color }}>
           {label}
@@ -87,7 +86,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   outlined: { borderWidth: size.hairline, borderColor: colors.thumb },
-  absent: { display: 'none' },
   words: { flexShrink: 1 },
   round: {
     width: size.touch,

@@ -8,12 +8,16 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'sm', fill, style, ...props }: Props) {
-  return <View {...props} style={[{ gap: space[gap] }, fill && styles.fill, style]} />;
+  return <View {...props} style={[gaps[gap], fill && styles.fill, style]} />;
 }
 
 export function Row({ wrap, spread, style, ...props }: Props & { wrap?: boolean; spread?: boolean }) {
   return <Column {...props} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -7,9 +7,9 @@ import { size, space } from '@/constants/spacing';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useScreenView } from '@/hooks/useScreenView';
 import type { ScreenName } from '@/lib/analytics';
-import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
+import { CappedText } from './CappedText';
 import { Row } from './Flex';
 
 /** How far the top of the floating tab bar is from the bottom of the screen. */
@@ -47,14 +47,15 @@ export function Screen({ name, kind, title, accessory, footer, hasOwnList, scrol
       {kind !== 'bare' && (
         <Row gap="md" style={[styles.header, kind === 'tab' && styles.tabHeader]}>
           {kind === 'page' && <IconButton glyph={ArrowLeft} label="Back" onPress={back} />}
-          <AppText
+          <CappedText
+            mostGrowth={1.3}
             variant={kind === 'tab' ? 'tabTitle' : 'sheetTitle'}
             role="heading"
             numberOfLines={2}
-            style={styles.fill}
+            style={styles.title}
           >
             {title}
-          </AppText>
+          </CappedText>
           {accessory}
         </Row>
       )}
@@ -74,6 +75,7 @@ export function Screen({ name, kind, title, accessory, footer, hasOwnList, scrol
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   header: { paddingHorizontal: space.lg, paddingVertical: space.md },
   tabHeader: { paddingTop: space.xl },
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.xl },

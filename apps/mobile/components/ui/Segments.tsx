@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { colors } from '@/constants/colors';
 import { timing } from '@/constants/motion';
 import { radius, size, space } from '@/constants/spacing';
-import { AppText } from './AppText';
+import { CappedText } from './CappedText';
 import type { ChoiceProps } from './Chip';
 import { Touchable } from './Touchable';
 
@@ -23,9 +23,9 @@ export function Segments<Value extends string>({ label, options, value, onChange
           onPress={() => onChange(option)}
           style={styles.segment}
         >
-          <AppText variant="row" tone={option === value ? 'text' : 'muted'} centered>
+          <CappedText mostGrowth={1.3} variant="row" tone={option === value ? 'text' : 'muted'} centered>
             {options[option]}
-          </AppText>
+          </CappedText>
         </Touchable>
       ))}
     </View>

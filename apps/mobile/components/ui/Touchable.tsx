@@ -25,7 +25,7 @@ export function Touchable({ onPress, style, role = 'button', ...props }: Touchab
         style,
         pressed && styles.dimmed,
         pressed && !isStill && styles.shrunk,
-        props.disabled && styles.disabled,
+        props.disabled && !props['aria-busy'] && styles.disabled,
       ]}
     />
   );

@@ -3,6 +3,7 @@ import type { Alert } from '@fpt/core/api';
 import { countEvent } from '@/lib/analytics';
 import { api } from '@/lib/api/endpoints';
 import { endUndo, receiveAlert, receiveDetail, useAlerts } from '@/lib/stores/alerts';
+import { pause } from '@/lib/pause';
 import { sync } from '@/lib/sync/sync';
 import { sendDeletes } from '@/lib/sync/syncAlerts';
 
@@ -24,7 +25,7 @@ async function awaitFirstPrice(saved: Alert) {
   let alert = saved;
   for (const wait of FIRST_PRICE_WAITS_MS) {
     if (alert.last_checked_at !== null) return;
-    await new Promise((resolve) => setTimeout(resolve, wait));
+    await pause(wait);
     alert = await refreshDetail(alert.id);
   }
 }

@@ -35,10 +35,12 @@ async function restoreStranded() {
     .stranded.flatMap(({ alert, refusal }) => (refusal === null ? [alert] : []));
   waiting.reverse().sort((a, b) => Number(isRunning(b.status)) - Number(isRunning(a.status)));
   for (const alert of waiting) {
-    const { id, created_via } = alert;
+    const { id, created_via, last_notified_price: already_notified_price } = alert;
     try {
       const status = alert.status === 'paused' ? 'paused' : 'active';
-      receiveAlert(await api.createAlert({ ...fieldsFromToday(alert), id, created_via, status }));
+      receiveAlert(
+        await api.createAlert({ ...fieldsFromToday(alert), id, created_via, status, already_notified_price }),
+      );
       forgetStranded(id);
     } catch (error) {
       if (!failedWith(error, 'alert_limit', 'invalid')) throw error;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   alertProblems,
+  decimalsProblems,
   editEffects,
   FREE_ALERT_LIMIT,
   hasRoomToHold,
@@ -10,6 +11,7 @@ import {
   type AlertStatus,
   type newAlertSchema,
 } from '@fpt/core/alerts';
+import { toMinor } from '@fpt/core/money';
 import type * as z from 'zod';
 import { hasPremium } from '../billing/premium';
 import type { AlertRow, Database } from '../db/schema';
@@ -42,9 +44,13 @@ export const newAlertRow = (userId: string, request: z.output<typeof newAlertSch
   ...columnsOf(request),
   ...NO_PRICE,
   ...REARMED,
+  last_notified_price: request.already_notified_price
+    ? toMinor(request.already_notified_price, request.currency)
+    : null,
   id: request.id ?? randomUUID(),
   user_id: userId,
-  status: request.status,
+  status:
+    request.status === 'active' && request.already_notified_price ? ('triggered' as const) : request.status,
   paused_reason: null,
   created_via: request.created_via,
   created_at: now,
@@ -68,7 +74,10 @@ export function createAlert(
         throw new ApiError('invalid', 'That id cannot be used. Make a new one.', 'id');
       return { alert: earlier, hasNewTrip: false };
     }
-    refuseProblems(alertProblems(request, now));
+    refuseProblems([
+      ...alertProblems(request, now),
+      ...decimalsProblems('already_notified_price', request.already_notified_price ?? 0, request.currency),
+    ]);
     await requireRoom(trx, userId, now, hasRoomToHold);
     if ((await statusesOf(trx, userId, now)).length >= MAX_ALERTS_PER_USER) {
       throw new ApiError(

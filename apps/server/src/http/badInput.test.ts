@@ -72,6 +72,7 @@ const BAD_ALERTS = [
     status: ['triggered', 'expired', null],
     last_price: [1],
     last_notified_price: [74],
+    already_notified_price: [0, 73.999],
     created_via: ['api'],
     id: ['1'],
   }),

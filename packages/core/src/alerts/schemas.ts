@@ -19,6 +19,8 @@ export const newAlertSchema = tripRequestSchema.extend({
   id: z.uuid('The id must be a UUID.').toLowerCase().optional(),
   created_via: createdViaSchema.default('form'),
   status: chosenStatusSchema.default('active'),
+  /** For an alert saved again under a new account, so that a drop it told of is not told twice. */
+  already_notified_price: budgetSchema.nullish(),
 });
 export type NewAlert = z.input<typeof newAlertSchema>;
 

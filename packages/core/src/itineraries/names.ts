@@ -4,12 +4,11 @@ import { AIRCRAFT_NAMES } from './aircraft';
 import { AIRLINE_NAMES } from './airlines';
 import { allSegments, type Itinerary, type Segment } from './offer';
 
-export const airportName = (code: string): string => findAirport(code)?.name ?? code;
-
-/** "Barcelona El Prat (BCN)" */
+/** "Barcelona El Prat (BCN)", or "New York JFK", which has its code already. */
 export function airportLabel(code: string): string {
   const airport = findAirport(code);
-  return airport ? `${airport.name} (${code})` : code;
+  if (!airport) return code;
+  return airport.name.endsWith(` ${code}`) ? airport.name : `${airport.name} (${code})`;
 }
 
 export const airlineByCode = (codeOrName: string): string => AIRLINE_NAMES.get(codeOrName) ?? codeOrName;

@@ -1,10 +1,9 @@
 import { clockOf, dayOf, daysBetween, minutesBetween } from '../dates';
-import { aircraftName, airlineByCode, airlineName, airportName } from './names';
+import { aircraftName, airlineByCode, airlineName } from './names';
 import { endsOf, type Itinerary, type Segment } from './offer';
 
 export interface TimelinePoint {
   code: string;
-  name: string;
   clock: string;
   day: string;
   /** "+1", "+2" or "-1" against the day this direction leaves, else empty. */
@@ -42,7 +41,7 @@ function directionOf(name: Direction['name'], segments: readonly Segment[]): Dir
   const point = (code: string, localTime: string): TimelinePoint => {
     const days = daysBetween(dayOf(first.depart_at), dayOf(localTime));
     const dayMark = days === 0 ? '' : `${days > 0 ? '+' : ''}${days}`;
-    return { code, name: airportName(code), clock: clockOf(localTime), day: dayOf(localTime), dayMark };
+    return { code, clock: clockOf(localTime), day: dayOf(localTime), dayMark };
   };
   const flights = segments.map((segment, index): TimelineFlight => {
     const next = segments[index + 1];
