@@ -39,6 +39,7 @@ export function Backdrop() {
       <Animated.View style={[styles.bottom, lift]}>
         <LinearGradient
           colors={fading(glow)}
+          locations={[0, 0.8]}
           start={{ x: 0, y: 0.9 }}
           end={{ x: 0.4, y: 0.4 }}
           style={styles.fill}
