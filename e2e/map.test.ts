@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 import { button, openApp, sees, startProduct } from './support/app';
 import { seriousAxeFindings } from './support/browse';
@@ -91,7 +91,10 @@ describe('the airport map', () => {
     expect(await clusterAround(page, 'London').count()).toBe(0);
   });
 
-  it('picks nothing when a drag starts on a pin', async () => {
+  it.each<[string, (pin: Locator) => Promise<void>]>([
+    ['a key', (pin) => pin.press('Enter')],
+    ['a tap', (pin) => pin.click()],
+  ])('picks nothing when a drag starts on a pin, and picks it with %s afterwards', async (_, pick) => {
     const page = await onMap();
     await zoomToHeathrow(page);
     const heathrow = button(map(page), /^LHR /);
@@ -99,7 +102,7 @@ describe('the airport map', () => {
     await drag(page, before, 0, 80);
     await expect.poll(async () => (await centreOf(page, heathrow)).y).toBeGreaterThan(before.y + 50);
 
-    await heathrow.press('Enter');
+    await pick(heathrow);
     await button(page, /^Home airport: .*LHR/).waitFor();
   });
 

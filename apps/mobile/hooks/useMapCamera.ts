@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { usePanGesture, usePinchGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -15,7 +16,7 @@ export function useMapCamera(start: Camera, { width, height }: Size) {
   const lon = useSharedValue(start.lon);
   const lat = useSharedValue(start.lat);
   const zoom = useSharedValue(start.zoom);
-  const isDragging = useSharedValue(false);
+  const lastTouchDragged = useSharedValue(false);
 
   const live = (): Camera => {
     'worklet';
@@ -36,19 +37,18 @@ export function useMapCamera(start: Camera, { width, height }: Size) {
   const pan = usePanGesture({
     minDistance: DRAG_DISTANCE,
     averageTouches: true,
+    onBegin: () => {
+      'worklet';
+      lastTouchDragged.set(false);
+    },
     onActivate: () => {
       'worklet';
-      isDragging.set(true);
+      lastTouchDragged.set(true);
       scheduleOnRN(setTarget, null);
     },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
       jumpTo(panned(live(), changeX, changeY));
-    },
-    onDeactivate: () => {
-      'worklet';
-      // In a browser, a drag that began on a marker ends with a click on it, before this timer runs.
-      setTimeout(() => isDragging.set(false), 0);
     },
   });
   const pinch = usePinchGesture({
@@ -73,7 +73,8 @@ export function useMapCamera(start: Camera, { width, height }: Size) {
     camera,
     isGliding: target !== null && target.zoom !== camera.zoom,
     gesture: useSimultaneousGestures(pan, pinch),
-    isDragging: () => isDragging.get(),
+    // In a browser, a drag that began on a marker ends with a click on it. A key's click has a `detail` of 0.
+    endsDrag: (press: GestureResponderEvent) => 'detail' in press && !!press.detail && lastTouchDragged.get(),
     glideTo,
     // From where a glide will end, so that quick taps add up.
     zoomBy: (levels: number) => glideTo(zoomed(target ?? camera, levels, 0, 0)),

@@ -29,7 +29,7 @@ const EUROPE = { lon: 10, lat: 46 };
 export function AirportMap({ onPick }: AirportMapProps) {
   const { lon, lat } = findAirport(usePreferences().home_airport_code ?? '') ?? EUROPE;
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
-  const { camera, isGliding, gesture, isDragging, glideTo, zoomBy } = useMapCamera(
+  const { camera, isGliding, gesture, endsDrag, glideTo, zoomBy } = useMapCamera(
     { lon, lat, zoom: 0 },
     frame,
   );
@@ -37,7 +37,6 @@ export function AirportMap({ onPick }: AirportMapProps) {
   useEffect(() => countEvent('screen_view', 'map'), []);
 
   function press(marker: Marker) {
-    if (isDragging()) return;
     if (marker.sites.length > 1) return glideTo(cameraInto(marker, camera, frame));
     countEvent('map_airport_picked');
     onPick(marker.sites[0].airport.code);
@@ -60,7 +59,12 @@ export function AirportMap({ onPick }: AirportMapProps) {
             </Svg>
           </View>
           {markersIn(view).map((marker) => (
-            <MapMarker key={marker.sites[0].airport.code} marker={marker} onPress={() => press(marker)} />
+            <MapMarker
+              key={marker.sites[0].airport.code}
+              marker={marker}
+              onPress={() => press(marker)}
+              ignores={endsDrag}
+            />
           ))}
         </View>
       </GestureDetector>

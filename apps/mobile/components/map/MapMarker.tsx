@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CappedText } from '@/components/ui/CappedText';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,16 +9,16 @@ import { MARKER_SIZE, markerLabel, type Marker } from '@/lib/map/markers';
 /** A marker's room is fixed, so its text can grow only a little. */
 const ONE_LINE = { numberOfLines: 1, mostGrowth: 1.2 };
 
-export function MapMarker({ marker, onPress }: { marker: Marker; onPress: () => void }) {
+interface Props extends Pick<TouchableProps, 'onPress' | 'ignores'> {
+  marker: Marker;
+}
+
+export function MapMarker({ marker, ...touch }: Props) {
   const { accent } = useTheme();
   const { x, y, sites } = marker;
   const { code, city, scheduled } = sites[0].airport;
   return (
-    <Touchable
-      aria-label={markerLabel(marker)}
-      onPress={onPress}
-      style={[styles.marker, { left: x, top: y }]}
-    >
+    <Touchable aria-label={markerLabel(marker)} {...touch} style={[styles.marker, { left: x, top: y }]}>
       {sites.length > 1 ? (
         <View style={[styles.cluster, { borderColor: accent }]}>
           <CappedText variant="cellPrice" {...ONE_LINE}>

@@ -1,23 +1,33 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DISABLED_OPACITY, press } from '@/constants/motion';
 import { feelTap } from '@/lib/device/haptics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
+  /** Tells a press that was not meant as one. */
+  ignores?: (event: GestureResponderEvent) => boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** Everything that can be tapped. */
-export function Touchable({ onPress, style, role = 'button', ...props }: TouchableProps) {
+export function Touchable({ onPress, ignores, style, role = 'button', ...props }: TouchableProps) {
   const isStill = useReducedMotion();
   return (
     <Pressable
       {...props}
       role={role}
-      onPress={() => {
+      onPress={(event) => {
+        if (ignores?.(event)) return;
         onPress();
         if (!isStill) feelTap();
       }}
