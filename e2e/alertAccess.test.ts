@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { appWithAlert, card, fillLondonBarcelona } from './support/alerts';
 import { bringToFront, button, openApp, pickAirport, sees, startProduct } from './support/app';
 import { seriousAxeFindings, SMALL_PHONE } from './support/browse';
+import { doubleTextSize } from './support/layout';
 
-/** Text that runs past a side of the screen. */
-const clippedText = (page: Page) =>
+const textOffScreen = (page: Page) =>
   page.evaluate(() =>
     [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
       .filter((element) => element.checkVisibility())
@@ -18,8 +18,8 @@ const clippedText = (page: Page) =>
 
 async function expectAccessible(page: Page, screen: string) {
   expect(await seriousAxeFindings(page), screen).toEqual([]);
-  await page.evaluate(() => void (document.documentElement.style.fontSize = '200%'));
-  await expect.poll(() => clippedText(page), { message: `${screen} at 200%` }).toEqual([]);
+  await doubleTextSize(page);
+  await expect.poll(() => textOffScreen(page), { message: `${screen} at 200%` }).toEqual([]);
   await page.evaluate(() => void (document.documentElement.style.fontSize = ''));
 }
 

@@ -1,9 +1,8 @@
+import { HOUR_MS } from '@fpt/core/dates';
 import { test } from 'vitest';
 import { saveAlert } from '../../apps/server/src/testing/watch';
 import { card } from '../support/alerts';
 import { bringToFront, button, onboardedApp, sees, startProduct, tapNotification } from '../support/app';
-
-const HALF_A_DAY_MS = 12 * 3_600_000;
 
 test("the README's pictures, on sample fares", async () => {
   const server = await startProduct();
@@ -18,7 +17,7 @@ test("the README's pictures, on sample fares", async () => {
   await saveAlert(server, user, { dest_codes: ['JFK'], max_price: 450, ...returning });
   await saveAlert(server, user, { stops: 'direct' });
   for (let cycle = 0; cycle < 20; cycle++) {
-    server.advanceClock(HALF_A_DAY_MS);
+    server.advanceClock(12 * HOUR_MS);
     await server.check();
   }
   await page.context().clock.setSystemTime(server.now());

@@ -1,4 +1,3 @@
-import { CABIN_NAMES, STOP_LIMIT_NAMES } from '@fpt/core/trips';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import { SheetRow } from '@/components/settings/SheetRow';
@@ -9,6 +8,7 @@ import { RowsCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { TravellersStepper } from '@/components/ui/TravellersStepper';
 import { useSearchForm } from '@/hooks/useSearchForm';
+import { tripOptions } from '@/lib/alerts/wording';
 import type { SearchParams } from '@/lib/browse/links';
 import { useIsOnline } from '@/lib/stores/device';
 import { CabinAndStopsSheet } from './CabinAndStopsSheet';
@@ -26,7 +26,7 @@ export function SearchForm({ params, onRefused }: { params: SearchParams; onRefu
         <RowsCard>
           <SheetRow
             title="Cabin and stops"
-            detail={`${CABIN_NAMES[search.cabin]} · ${STOP_LIMIT_NAMES[search.stops]}`}
+            detail={tripOptions(search)}
             sheet={(close) => <CabinAndStopsSheet trip={search} onChange={change} onClose={close} />}
           />
         </RowsCard>
