@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 import { usePanGesture, usePinchGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -73,8 +72,7 @@ export function useMapCamera(start: Camera, { width, height }: Size) {
     camera,
     isGliding: target !== null && target.zoom !== camera.zoom,
     gesture: useSimultaneousGestures(pan, pinch),
-    // In a browser, a drag that began on a marker ends with a click on it. A key's click has a `detail` of 0.
-    endsDrag: (press: GestureResponderEvent) => 'detail' in press && !!press.detail && lastTouchDragged.get(),
+    wasDragged: () => lastTouchDragged.get(),
     glideTo,
     // From where a glide will end, so that quick taps add up.
     zoomBy: (levels: number) => glideTo(zoomed(target ?? camera, levels, 0, 0)),

@@ -28,25 +28,25 @@ function Underside({ shift }: { shift: SharedValue<number> }) {
 
 /** A card that a swipe to the left deletes. */
 export function SwipeableCard({ onPress, onDelete, children }: Props) {
-  // A mouse drag ends in a press too, which comes just after the card is let go.
-  const wasDragged = useRef(false);
+  const lastTouchDragged = useRef(false);
   return (
     <Swipeable
       renderRightActions={(_, shift) => <Underside shift={shift} />}
       rightThreshold={size.drag}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => {
-        wasDragged.current = true;
+        lastTouchDragged.current = true;
       }}
       onSwipeableWillOpen={onDelete}
-      onSwipeableWillClose={() => void setTimeout(() => (wasDragged.current = false))}
     >
       <TouchableCard
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-        onPress={() => {
-          if (!wasDragged.current) onPress();
+        onPointerDown={() => {
+          lastTouchDragged.current = false;
         }}
+        wasDragged={() => lastTouchDragged.current}
+        onPress={onPress}
         style={styles.card}
       >
         {children}

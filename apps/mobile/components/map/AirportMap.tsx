@@ -29,7 +29,7 @@ const EUROPE = { lon: 10, lat: 46 };
 export function AirportMap({ onPick }: AirportMapProps) {
   const { lon, lat } = findAirport(usePreferences().home_airport_code ?? '') ?? EUROPE;
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
-  const { camera, isGliding, gesture, endsDrag, glideTo, zoomBy } = useMapCamera(
+  const { camera, isGliding, gesture, wasDragged, glideTo, zoomBy } = useMapCamera(
     { lon, lat, zoom: 0 },
     frame,
   );
@@ -63,7 +63,7 @@ export function AirportMap({ onPick }: AirportMapProps) {
               key={marker.sites[0].airport.code}
               marker={marker}
               onPress={() => press(marker)}
-              ignores={endsDrag}
+              wasDragged={wasDragged}
             />
           ))}
         </View>

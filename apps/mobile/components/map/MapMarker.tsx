@@ -9,7 +9,7 @@ import { MARKER_SIZE, markerLabel, type Marker } from '@/lib/map/markers';
 /** A marker's room is fixed, so its text can grow only a little. */
 const ONE_LINE = { numberOfLines: 1, mostGrowth: 1.2 };
 
-interface Props extends Pick<TouchableProps, 'onPress' | 'ignores'> {
+interface Props extends Pick<TouchableProps, 'onPress' | 'wasDragged'> {
   marker: Marker;
 }
 

@@ -13,21 +13,24 @@ import { feelTap } from '@/lib/device/haptics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
-  /** Tells a press that was not meant as one. */
-  ignores?: (event: GestureResponderEvent) => boolean;
+  /** Whether the last touch was a drag. In a browser a drag ends with a click, which is no tap. */
+  wasDragged?: () => boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
+/** A key's click has a `detail` of 0, and a phone's press has none. */
+const isPointerClick = (event: GestureResponderEvent) => 'detail' in event && Boolean(event.detail);
+
 /** Everything that can be tapped. */
-export function Touchable({ onPress, ignores, style, role = 'button', ...props }: TouchableProps) {
+export function Touchable({ onPress, wasDragged, style, role = 'button', ...props }: TouchableProps) {
   const isStill = useReducedMotion();
   return (
     <Pressable
       {...props}
       role={role}
       onPress={(event) => {
-        if (ignores?.(event)) return;
+        if (wasDragged?.() && isPointerClick(event)) return;
         onPress();
         if (!isStill) feelTap();
       }}
