@@ -1,13 +1,13 @@
 import { pino, destination, stdTimeFunctions, type Logger } from 'pino';
 import { openDatabase } from './db/open';
 import type { Database } from './db/schema';
-import { createCallQueue } from './fares/callQueue';
-import { createFareDesk, type FareDesk } from './fares/fareDesk';
-import { createHttpProvider } from './fares/httpProvider';
-import { createStandIn, type StandIn } from './fares/standIn/standIn';
-import { createLocalSender } from './push/localSender';
-import type { PushSender } from './push/sender';
-import { createWebhookSender } from './push/webhookSender';
+import { createCallQueue } from './source/callQueue';
+import { createFareDesk, type FareDesk } from './source/fareDesk';
+import { createHttpProvider } from './source/httpProvider';
+import { createStandIn, type StandIn } from './demo/sampleFares/standIn';
+import { createLocalSender } from './delivery/localSender';
+import type { PushSender } from './delivery/sender';
+import { createWebhookSender } from './delivery/webhookSender';
 import type { Settings } from './settings';
 
 export interface Services {

@@ -1,7 +1,7 @@
 import { addDays, DAY_MS } from '@fpt/core/dates';
 import { todayAt } from '@fpt/core/trips';
 import Sqlite from 'better-sqlite3';
-import { setPremium } from '../../../apps/server/src/billing/premium';
+import { setPremium } from '../../../apps/server/src/accounts/premium';
 import { flight, LONDON_BARCELONA, offer } from '../../../apps/server/src/testing/offers';
 import { startPeer, type Responder } from '../../../apps/server/src/testing/peer';
 import { clientOf, startServer } from '../../../apps/server/src/testing/server';

@@ -2,7 +2,7 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { UserChange } from '@fpt/core/accounts';
 import type { Session, User } from '@fpt/core/api';
 import { toInstant } from '@fpt/core/dates';
-import { hasPremium, lapseIfDue } from '../billing/premium';
+import { hasPremium, lapseIfDue } from './premium';
 import type { Database, UserRow } from '../db/schema';
 
 // The token is 256 random bits, so a fast hash is enough.

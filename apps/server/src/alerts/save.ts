@@ -13,7 +13,7 @@ import {
 } from '@fpt/core/alerts';
 import { toMinor } from '@fpt/core/money';
 import type * as z from 'zod';
-import { hasPremium } from '../billing/premium';
+import { hasPremium } from '../accounts/premium';
 import type { AlertRow, Database } from '../db/schema';
 import { ApiError, refuseProblems } from '../errors';
 import { alertsOfUser, requireOwnAlert } from './queries';

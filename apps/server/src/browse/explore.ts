@@ -1,7 +1,7 @@
 import { findAirport } from '@fpt/core/airports';
 import type { DestinationCard } from '@fpt/core/api';
 import { todayAt } from '@fpt/core/trips';
-import type { ExploreQuery } from '../fares/provider';
+import type { ExploreQuery } from '../source/provider';
 import type { Services } from '../services';
 
 const MAX_CARDS = 50;

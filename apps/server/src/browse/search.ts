@@ -4,7 +4,7 @@ import { isFailure } from '@fpt/core/alerts';
 import type { LowestPrice, SearchResult } from '@fpt/core/api';
 import { tripProblems, type SearchRequest, type Trip } from '@fpt/core/trips';
 import { pricesUnavailable, refuseProblems } from '../errors';
-import { searchTrip } from '../fares/searchTrip';
+import { searchTrip } from '../source/searchTrip';
 import { distinctFares, offerOf, storeFares } from '../offers/store';
 import type { Services } from '../services';
 

@@ -2,15 +2,15 @@ import { isFailure, OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
 import type { CycleReport } from '@fpt/core/api';
 import type { Route } from '@fpt/core/trips';
 import { createBatcher } from '../db/batcher';
-import { resultFor, type Answer } from '../fares/answer';
-import { queryFor, type PlannedCall } from '../fares/planCalls';
-import { createCourier } from '../push/courier';
+import { resultFor, type Answer } from '../source/answer';
+import { queryFor, type PlannedCall } from '../source/planCalls';
+import { createCourier } from '../delivery/courier';
 import type { Services } from '../services';
 import type { Demand, Watcher } from './demand';
 import { createGauge } from './gauge';
 import { jobsOf, type Job } from './jobs';
 import { createOutageWatch } from './outage';
-import { storeResults, type Outcome } from './storeResults';
+import { storeResults, type Outcome } from '../alerts/storeResults';
 
 /** A write blocks the event loop, so its size sets how long a request may wait. */
 const WRITES = { size: 100, lingerMs: 40 };

@@ -1,5 +1,5 @@
 import type { CycleReport } from '@fpt/core/api';
-import { lapseAllDue } from '../billing/premium';
+import { lapseAllDue } from '../accounts/premium';
 import { writeState } from '../db/serverState';
 import { pruneOffers } from '../offers/prune';
 import type { Services } from '../services';

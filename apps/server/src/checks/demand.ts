@@ -3,8 +3,8 @@ import { dayNumber } from '@fpt/core/dates';
 import { todayAt, TRIP_FIELDS, type DaySpan, type Trip } from '@fpt/core/trips';
 import { splitList } from '../alerts/rows';
 import type { AlertRow } from '../db/schema';
-import type { Terms } from '../fares/planCalls';
-import type { AlertRef } from './storeResults';
+import type { Terms } from '../source/planCalls';
+import type { AlertRef } from '../alerts/storeResults';
 
 export const DEMAND_COLUMNS = ['seq', 'trip_version', ...TRIP_FIELDS] as const;
 type DemandRow = Pick<AlertRow, (typeof DEMAND_COLUMNS)[number]>;

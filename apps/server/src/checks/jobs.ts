@@ -2,7 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { routeOf, type Route } from '@fpt/core/trips';
-import { overlap, pairsOf, planCalls, type PlannedCall, type Terms } from '../fares/planCalls';
+import { overlap, pairsOf, planCalls, type PlannedCall, type Terms } from '../source/planCalls';
 import type { Crowd, Demand, Watcher } from './demand';
 
 const STEPS_PER_TURN = 500;

@@ -1,4 +1,4 @@
-import type { Answer } from '../fares/answer';
+import type { Answer } from '../source/answer';
 import type { Services } from '../services';
 import type { Job } from './jobs';
 

@@ -1,9 +1,9 @@
 import { OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
 import { tripOf } from '../alerts/rows';
 import type { AlertRow } from '../db/schema';
-import { searchTrip } from '../fares/searchTrip';
+import { searchTrip } from '../source/searchTrip';
 import type { Services } from '../services';
-import { storeResultFor } from './storeResults';
+import { storeResultFor } from '../alerts/storeResults';
 
 /** Fetches an alert's price in the background, so that its card need not wait for the next cycle. */
 export function refreshPrice(services: Services, alert: AlertRow): void {

@@ -2,7 +2,7 @@ import { eachDay } from '@fpt/core/dates';
 import type { DaySpan } from '@fpt/core/trips';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { planCalls, type Need } from '../fares/planCalls';
+import { planCalls, type Need } from '../source/planCalls';
 import { otherOffer } from '../testing/offers';
 import { grantPremium, saveAlert, startWithPeers } from '../testing/watch';
 

@@ -1,5 +1,5 @@
 import { DAY_MS, toInstant } from '@fpt/core/dates';
-import { endPremium, setPremium } from '../billing/premium';
+import { endPremium, setPremium } from '../accounts/premium';
 import { OperatorError } from '../errors';
 import type { Services } from '../services';
 

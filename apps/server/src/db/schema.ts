@@ -1,106 +1,16 @@
-import type { AlertStatus, CreatedVia } from '@fpt/core/alerts';
-import type { Currency } from '@fpt/core/money';
-import type { Cabin, StopLimit } from '@fpt/core/trips';
-import type { Generated, Kysely, Selectable } from 'kysely';
+import type { Kysely } from 'kysely';
+import type { AccountTables } from './tables/accounts';
+import type { AlertTables } from './tables/alerts';
+import type { DeliveryTables } from './tables/delivery';
+import type { OfferTables } from './tables/offers';
 
-// Times are milliseconds since 1970, prices are minor units, and lists are joined by commas.
-type Flag = number;
+export type * from './tables/accounts';
+export type * from './tables/alerts';
+export type * from './tables/delivery';
+export type * from './tables/offers';
 
-export interface UserRow {
-  id: string;
-  token_hash: string;
-  created_at: number;
-  home_airport_code: string | null;
-  currency: Currency;
-  theme_id: number;
-  icon_id: number;
-  animated_bg: Flag;
-  is_premium: Flag;
-  premium_expires_at: number | null;
-  /** The end of the operator's own grant. Premium past it was bought, for nothing, in demo mode. */
-  granted_until: number | null;
-  push_token: string | null;
-  push_platform: string | null;
-}
-
-interface AlertTable {
-  seq: Generated<number>;
-  id: string;
-  user_id: string;
-  origin_codes: string;
-  dest_codes: string;
-  origin_nearby_km: number | null;
-  dest_nearby_km: number | null;
-  depart_from: string;
-  depart_to: string;
-  return_from: string | null;
-  return_to: string | null;
-  currency: Currency;
-  cabin: Cabin;
-  stops: StopLimit;
-  max_price: number;
-  status: AlertStatus;
-  paused_reason: 'premium_lapsed' | null;
-  created_via: CreatedVia;
-  created_at: number;
-  watching_since: number;
-  expires_at: number;
-  /** Rises with each edit of the trip, so a result asked for an older trip is thrown away. */
-  trip_version: number;
-  last_price: number | null;
-  last_price_approx: Flag;
-  last_checked_at: number | null;
-  /** When the stored price was asked for. */
-  asked_at: number | null;
-  offer_ids: string;
-  /** When its offers leave the cache unless they are pinned first. Null when there is nothing to pin. */
-  offers_kept_until: number | null;
-  last_notified_price: number | null;
-  /** Rises whenever a push would be about another drop. It goes into the notification's id. */
-  drop_serial: number;
-  /** The notification that some process is sending now. */
-  claim_id: string | null;
-  claimed_until: number | null;
-}
-export type AlertRow = Selectable<AlertTable>;
-
-export interface PricePointRow {
-  seq: Generated<number>;
-  alert_seq: number;
-  checked_at: number;
-  price: number;
-  offer_id: string;
-}
-
-export interface OfferRow {
-  id: string;
-  /** JSON of everything that the id stands for. */
-  facts: string;
-  booking_url: string | null;
-  fetched_at: number;
-  departs_at: number;
-  keep_until: number;
-}
-
-export interface NotificationRow {
-  id: string;
-  user_id: string;
-  alert_id: string;
-  offer_id: string;
-  title: string;
-  body: string;
-  created_at: number;
-  pushed: Flag;
-}
-
-export interface Tables {
-  users: UserRow;
-  alerts: AlertTable;
-  price_points: PricePointRow;
-  offers: OfferRow;
-  notifications: NotificationRow;
+export interface Tables extends AccountTables, AlertTables, DeliveryTables, OfferTables {
   event_counts: { day: string; name: string; screen: string; count: number };
-  sample_changes: { itinerary: string; change: string; expires_at: number };
   server_state: { name: string; value: string };
 }
 

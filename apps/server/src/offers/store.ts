@@ -5,7 +5,7 @@ import { toMinor } from '@fpt/core/money';
 import { sql } from 'kysely';
 import type { Database, OfferRow } from '../db/schema';
 import { ApiError } from '../errors';
-import type { Fare, OfferFacts } from '../fares/fare';
+import type { Fare, OfferFacts } from '../source/fare';
 
 /** How long an offer that nothing names stays readable. */
 export const OFFER_CACHE_MS = 6 * HOUR_MS;

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { setPremium } from '../billing/premium';
+import { setPremium } from '../accounts/premium';
 import type { Tables } from '../db/schema';
 import { LONDON_BARCELONA, offer } from './offers';
 import { selling, startPeer, type Responder } from './peer';

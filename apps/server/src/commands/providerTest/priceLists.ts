@@ -3,7 +3,7 @@ import { addDays, dayFromNumber } from '@fpt/core/dates';
 import { CURRENCY_CODES } from '@fpt/core/money';
 import { todayAt } from '@fpt/core/trips';
 import type * as z from 'zod';
-import { MAX_RATE_AGE_DAYS, priceIn, ratesAreCurrent, readRates } from '../../fares/rates';
+import { MAX_RATE_AGE_DAYS, priceIn, ratesAreCurrent, readRates } from '../../source/rates';
 import {
   calendarReplySchema,
   describeIssues,
@@ -11,7 +11,7 @@ import {
   readReply,
   sourceDaySchema,
   sourceDestinationSchema,
-} from '../../fares/replies';
+} from '../../source/replies';
 import type { Findings, Probe } from './probe';
 
 const currency = 'EUR';

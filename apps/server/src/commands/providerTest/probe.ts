@@ -1,8 +1,8 @@
 import { messageOf } from '../../errors';
-import { createCallQueue } from '../../fares/callQueue';
-import { createHttpProvider } from '../../fares/httpProvider';
-import { SlowDownError, type FareProvider } from '../../fares/provider';
-import type { Rates } from '../../fares/rates';
+import { createCallQueue } from '../../source/callQueue';
+import { createHttpProvider } from '../../source/httpProvider';
+import { SlowDownError, type FareProvider } from '../../source/provider';
+import type { Rates } from '../../source/rates';
 import type { Settings } from '../../settings';
 
 const MAX_LINES_A_QUESTION = 10;

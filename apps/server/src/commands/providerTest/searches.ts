@@ -1,9 +1,9 @@
 import { addDays, dayFromNumber } from '@fpt/core/dates';
 import { formatMoney, toMajor } from '@fpt/core/money';
 import { countOf, daySpan, journeyFits, MAX_RANGE_DAYS, routeOf, type Journey } from '@fpt/core/trips';
-import { readAnswer } from '../../fares/answer';
-import type { Fare } from '../../fares/fare';
-import type { FareQuery } from '../../fares/provider';
+import { readAnswer } from '../../source/answer';
+import type { Fare } from '../../source/fare';
+import type { FareQuery } from '../../source/provider';
 import type { Findings, Probe } from './probe';
 
 interface Fitting {

@@ -1,0 +1,9 @@
+import type { Migration } from 'kysely';
+import { createTables } from './001_tables';
+import { addGrantedUntil } from './002_granted_until';
+
+/** A released migration never changes: add the next one. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001_tables': { up: createTables },
+  '002_granted_until': { up: addGrantedUntil },
+};

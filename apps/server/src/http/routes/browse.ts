@@ -1,0 +1,91 @@
+import {
+  calendarDaySchema,
+  destinationCardSchema,
+  lowestPriceSchema,
+  searchResultSchema,
+} from '@fpt/core/api';
+import {
+  airportCodeSchema,
+  airportCodesSchema,
+  currencySchema,
+  daySchema,
+  searchRequestSchema,
+  tripRequestSchema,
+} from '@fpt/core/trips';
+import * as z from 'zod';
+import { hasPremium } from '../../accounts/premium';
+import type { Routes } from '../routeTypes';
+import { monthOfPrices } from '../../browse/calendar';
+import { destinationsFrom } from '../../browse/explore';
+import { lowestPrice, searchOffers } from '../../browse/search';
+
+const exploreQuery = z.object({ origin: airportCodeSchema, currency: currencySchema });
+
+const calendarQuery = exploreQuery.extend({
+  dest: airportCodeSchema,
+  month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Give a month as YYYY-MM.'),
+});
+
+const codeList = z
+  .string()
+  .transform((list) => list.split(','))
+  .pipe(airportCodesSchema);
+const lowestQuery = z.object({
+  ...tripRequestSchema.pick({ currency: true, cabin: true, stops: true, return_from: true, return_to: true })
+    .shape,
+  origin: codeList,
+  dest: codeList,
+  from: daySchema,
+  to: daySchema,
+});
+
+export const browseRoutes: Routes = (app, services, limits) => {
+  const preHandler = limits.fareLookup;
+
+  app.post(
+    '/search',
+    { preHandler, schema: { body: searchRequestSchema, response: { 200: searchResultSchema } } },
+    ({ body, user }) => searchOffers(services, body, hasPremium(user, services.now())),
+  );
+
+  app.get(
+    '/calendar',
+    {
+      preHandler,
+      schema: {
+        querystring: calendarQuery,
+        response: { 200: z.object({ days: z.array(calendarDaySchema) }) },
+      },
+    },
+    async ({ query, user }) => ({
+      days: await monthOfPrices(services, query, hasPremium(user, services.now())),
+    }),
+  );
+
+  app.get(
+    '/lowest',
+    { preHandler, schema: { querystring: lowestQuery, response: { 200: lowestPriceSchema } } },
+    ({ query: { origin, dest, from, to, ...terms } }) =>
+      lowestPrice(services, {
+        ...terms,
+        origin_codes: origin,
+        dest_codes: dest,
+        origin_nearby_km: null,
+        dest_nearby_km: null,
+        depart_from: from,
+        depart_to: to,
+      }),
+  );
+
+  app.get(
+    '/explore',
+    {
+      preHandler,
+      schema: {
+        querystring: exploreQuery,
+        response: { 200: z.object({ destinations: z.array(destinationCardSchema) }) },
+      },
+    },
+    async ({ query }) => ({ destinations: await destinationsFrom(services, query) }),
+  );
+};
