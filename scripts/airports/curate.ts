@@ -1,5 +1,6 @@
 import type { Airport } from '../../packages/core/src/airports/catalog';
 import { RANK } from '../../packages/core/src/airports/packed';
+import { FORMER_CODES } from '../../packages/core/src/airports/renamed';
 import { COUNTRY_NAMES, LEFT_OUT, NOT_SCHEDULED, SCHEDULED } from './corrections';
 import { CITIES, NAMES } from './labels';
 import { cleanCity, extraKeywords, shortName } from './naming';
@@ -37,7 +38,7 @@ function rankOf({ code, name, type = '', scheduled }: SourceAirport): number {
 /** Applies the corrections, and gives each airport its rank and the name that travellers use. */
 export function curate(sources: SourceAirport[]): CuratedAirport[] {
   const open = sources
-    .filter(({ code, name }) => !LEFT_OUT.has(code) && !CLOSED.test(name))
+    .filter(({ code, name }) => !LEFT_OUT.has(code) && !FORMER_CODES.has(code) && !CLOSED.test(name))
     .map((source) => {
       const city = CITIES[source.code] ?? cleanCity(source.city);
       return { source, city, cityId: `${source.country_code} ${city}`, rank: rankOf(source) };

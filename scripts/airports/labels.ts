@@ -238,7 +238,6 @@ export const NAMES: Record<string, string> = {
   PAC: 'Panama City Albrook',
   PAE: 'Everett Paine Field',
   PBG: 'Plattsburgh',
-  PBI: 'Palm Beach',
   PIE: 'St. Pete Clearwater',
   PKR: 'Pokhara Domestic',
   PMF: 'Parma',

@@ -25,6 +25,10 @@ describe('the airport list', () => {
     });
   });
 
+  it('has Noida, near Delhi', () => {
+    expect(findAirport('DXN')).toMatchObject({ city: 'Noida', time_zone: 'Asia/Kolkata', scheduled: true });
+  });
+
   it('gives every airport a code, names and a position', () => {
     const unsound = allAirports().filter(
       (airport) =>

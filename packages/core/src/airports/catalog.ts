@@ -1,6 +1,7 @@
 import generated from './airports.generated.json';
 import { lazy } from './lazy';
 import { CITY_MARK, RANK, SEPARATOR, STEPS_PER_DEGREE, type PackedAirports } from './packed';
+import { currentAirportCode } from './renamed';
 
 export interface Airport {
   code: string;
@@ -58,9 +59,9 @@ const airportsByCode = lazy(() => {
   return byCode;
 });
 
-/** Takes the upper-case IATA code. */
+/** Takes the upper-case IATA code, current or former. */
 export function findAirport(code: string): Airport | undefined {
-  return airportsByCode().get(code);
+  return airportsByCode().get(currentAirportCode(code));
 }
 
 /** The airports of those codes that are known, in the same order. */

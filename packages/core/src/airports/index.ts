@@ -4,4 +4,5 @@ export { AIRPORT_CREDITS } from './credits';
 export { foldText } from './fold';
 export { distanceKm, withNearby } from './nearby';
 export { placeName, placeTag, searchPlaces, type Place } from './places';
+export { currentAirportCode, FORMER_CODES } from './renamed';
 export { searchAirports } from './search';

@@ -1,5 +1,6 @@
 import { findAirports, scheduledAirports, type Airport } from './catalog';
 import { lazy } from './lazy';
+import { currentAirportCode } from './renamed';
 
 interface Point {
   lat: number;
@@ -50,7 +51,7 @@ function neighboursWithin(centre: Airport, radiusKm: number): Neighbour[] {
 
 /** The picked codes, then every scheduled airport within the radius of any of them, nearest first. */
 export function withNearby(codes: readonly string[], radiusKm: number | null | undefined): string[] {
-  const covered = new Set(codes);
+  const covered = new Set(codes.map(currentAirportCode));
   if (!radiusKm) return [...covered];
 
   let neighbours: Neighbour[] = [];

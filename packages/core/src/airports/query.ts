@@ -1,4 +1,5 @@
 import { ABBREVIATIONS, foldText, nameKey } from './fold';
+import { currentAirportCode } from './renamed';
 
 export interface Query {
   /** Folded words, each with a space before it, so that `includes` finds only the start of a word. */
@@ -37,7 +38,7 @@ function toQuery(words: string[], inCapitals: boolean): Query {
   return {
     wordStarts: [...new Set(wordStarts)],
     key: nameKey(phrase),
-    code: phrase.length === 3 ? phrase.toUpperCase() : undefined,
+    code: phrase.length === 3 ? currentAirportCode(phrase.toUpperCase()) : undefined,
     inCapitals,
   };
 }

@@ -10,7 +10,7 @@ const AIRPORTS_BY_REGION: Readonly<Record<string, string>> = {
   'Colorado, CO': 'DEN COS ASE GJT EGE DRO',
   'Connecticut, CT': 'BDL HVN',
   'Delaware, DE': 'ILG',
-  'Florida, FL': 'MIA MCO FLL TPA RSW PBI DJT JAX SRQ SFB PNS PIE EYW ECP TLH MLB DAB VPS GNV',
+  'Florida, FL': 'MIA MCO FLL TPA RSW DJT JAX SRQ SFB PNS PIE EYW ECP TLH MLB DAB VPS GNV',
   'Georgia, GA': 'ATL SAV AGS CSG ABY',
   'Hawaii, HI': 'HNL OGG KOA LIH ITO',
   'Idaho, ID': 'BOI IDA LWS',
