@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { findAirport } from '../airports';
+import { currentAirportCode, findAirport } from '../airports';
 import { CURRENCY_CODES } from '../money';
 
 export const MAX_PICKED_AIRPORTS = 10;
@@ -24,7 +24,8 @@ export const airportCodeSchema = upperCased
   .length(3, { error: 'An airport code has 3 letters.', abort: true })
   .refine((code) => findAirport(code) !== undefined, {
     error: (issue) => `No airport has the code ${String(issue.input)}.`,
-  });
+  })
+  .overwrite(currentAirportCode);
 
 export const airportCodesSchema = z
   .array(airportCodeSchema)
