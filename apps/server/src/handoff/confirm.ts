@@ -4,11 +4,11 @@ import { fitsTrip, flightsKey, movedFlights, priceEach } from '@fpt/core/itinera
 import type { Trip } from '@fpt/core/trips';
 import { tripOf } from '../alerts/rows';
 import type { AlertRow } from '../db/schema';
-import type { Fare } from '../source/fare';
+import { distinctFares, type Fare } from '../source/fare';
 import { searchTrip } from '../source/searchTrip';
 import type { Services } from '../services';
 import { correctAlert, faresForAlert, type Sighting } from './correctAlert';
-import { distinctFares, offerOf, rowOf, storeFares } from '../offers/store';
+import { offerOf, rowOf, storeFares } from '../offers/store';
 
 const MAX_ALTERNATIVES = 3;
 

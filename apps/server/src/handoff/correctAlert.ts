@@ -6,9 +6,9 @@ import { splitList, tripOf } from '../alerts/rows';
 import { storeResultFor } from '../alerts/storeResults';
 import type { AlertRow } from '../db/schema';
 import { cheapestFirst, type TripResult } from '../source/answer';
-import type { Fare } from '../source/fare';
+import { distinctFares, type Fare } from '../source/fare';
 import type { Services } from '../services';
-import { distinctFares, loadFares, rowOf } from '../offers/store';
+import { loadFares, rowOf } from '../offers/store';
 
 /** What a search found, with the trip that it speaks for. */
 export interface Sighting extends TripResult {

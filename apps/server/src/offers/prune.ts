@@ -1,4 +1,3 @@
-import { splitList } from '../alerts/rows';
 import { pages } from '../db/bulk';
 import type { Database } from '../db/schema';
 import { pinOffers } from './store';
@@ -29,7 +28,7 @@ async function pinOffersOfIdleAlerts(db: Database, now: number, stopping?: Abort
         .execute();
       await pinOffers(
         trx,
-        pinned.flatMap(({ offer_ids }) => splitList(offer_ids)),
+        pinned.flatMap(({ offer_ids }) => offer_ids.split(',')),
       );
     });
   }

@@ -1,47 +1,34 @@
-import { hash } from 'node:crypto';
 import { DAY_MS, HOUR_MS, toInstant } from '@fpt/core/dates';
 import { journeyOf, SAMPLE_SELLER_PATH, type Offer } from '@fpt/core/itineraries';
 import { toMinor } from '@fpt/core/money';
 import { sql } from 'kysely';
 import type { Database, OfferRow } from '../db/schema';
 import { ApiError } from '../errors';
-import type { Fare, OfferFacts } from '../source/fare';
+import { distinctFares, offerIdOf, type Fare, type OfferFacts } from '../source/fare';
 
 /** How long an offer that nothing names stays readable. */
 export const OFFER_CACHE_MS = 6 * HOUR_MS;
 const KEPT_AFTER_DEPARTURE_MS = 2 * DAY_MS;
 
-export function rowOf(fare: Fare): OfferRow {
-  if (fare.row) return fare.row;
-  const facts = JSON.stringify(fare.facts);
-  return (fare.row = {
-    // The route comes first so that one batch of a cycle writes to few pages of the index.
-    id: `${fare.origin}${fare.dest}-${hash('sha256', facts, 'base64url').slice(0, 18)}`,
-    facts,
-    booking_url: fare.link,
-    fetched_at: fare.fetchedAt,
-    departs_at: fare.departsAt,
-    keep_until: fare.fetchedAt + OFFER_CACHE_MS,
-  });
-}
+export const rowOf = (fare: Fare): OfferRow => ({
+  id: offerIdOf(fare),
+  facts: JSON.stringify(fare.facts),
+  booking_url: fare.link,
+  fetched_at: fare.fetchedAt,
+  departs_at: fare.departsAt,
+  keep_until: fare.fetchedAt + OFFER_CACHE_MS,
+});
 
 export function fareOf(row: OfferRow): Fare {
   const facts = JSON.parse(row.facts) as OfferFacts;
   const price = toMinor(facts.price, facts.currency);
-  return { ...journeyOf(facts), price, facts, link: row.booking_url, fetchedAt: row.fetched_at, row };
+  return { ...journeyOf(facts), price, facts, link: row.booking_url, fetchedAt: row.fetched_at, id: row.id };
 }
 
 export function offerOf(fare: Fare): Offer {
-  const { id } = rowOf(fare);
+  const id = offerIdOf(fare);
   const booking_url = fare.link === SAMPLE_SELLER_PATH ? `${SAMPLE_SELLER_PATH}/${id}` : fare.link;
   return { id, ...fare.facts, booking_url, fetched_at: toInstant(fare.fetchedAt) };
-}
-
-/** One fare an id, the first winning: a source may list an offer twice. */
-export function distinctFares(fares: Iterable<Fare>): Fare[] {
-  const byId = new Map<string, Fare>();
-  for (const fare of fares) if (!byId.has(rowOf(fare).id)) byId.set(rowOf(fare).id, fare);
-  return [...byId.values()];
 }
 
 export async function storeFares(db: Database, fares: Iterable<Fare>): Promise<void> {

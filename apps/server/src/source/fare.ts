@@ -1,6 +1,6 @@
+import { hash } from 'node:crypto';
 import type { Offer } from '@fpt/core/itineraries';
 import type { Journey } from '@fpt/core/trips';
-import type { OfferRow } from '../db/schema';
 
 /** Everything that an offer's id stands for. */
 export type OfferFacts = Omit<Offer, 'id' | 'booking_url' | 'fetched_at'>;
@@ -11,6 +11,23 @@ export interface Fare extends Journey {
   facts: OfferFacts;
   link: string | null;
   fetchedAt: number;
-  /** Built when first stored, since most fares never are. */
-  row?: OfferRow;
+  /** Set on a fare read from storage, which keeps the id that it was given. */
+  id?: string;
+}
+
+/** Two offers are the same when their ids are. The route comes first, so a batch writes to few index pages. */
+export const offerIdOf = ({ id, origin, dest, facts }: Fare): string =>
+  id ?? `${origin}${dest}-${hash('sha256', JSON.stringify(facts), 'base64url').slice(0, 18)}`;
+
+/** Each offer once, the first winning: a source may list one twice. */
+export function distinctFares(fares: Iterable<Fare>): Fare[] {
+  const byPrice = new Map<number, Fare | Set<string>>();
+  return [...fares].filter((fare) => {
+    // An id is costly, and only fares at one price can share one.
+    const earlier = byPrice.get(fare.price);
+    if (!earlier) return byPrice.set(fare.price, fare);
+    const ids = earlier instanceof Set ? earlier : new Set([offerIdOf(earlier)]);
+    byPrice.set(fare.price, ids);
+    return ids.size < ids.add(offerIdOf(fare)).size;
+  });
 }

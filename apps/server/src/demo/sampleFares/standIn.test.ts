@@ -1,6 +1,6 @@
 import { allAirports, findAirport } from '@fpt/core/airports';
-import { DAY_MS, timeInZone } from '@fpt/core/dates';
-import { allSegments } from '@fpt/core/itineraries';
+import { clockOf, DAY_MS, dayOf, timeInZone } from '@fpt/core/dates';
+import { allSegments, flightsKey, type Offer } from '@fpt/core/itineraries';
 import { CURRENCY_CODES } from '@fpt/core/money';
 import { CABINS } from '@fpt/core/trips';
 import fc from 'fast-check';
@@ -24,9 +24,10 @@ async function startDemo(env?: Record<string, string>) {
 }
 
 describe('sample fares', () => {
-  it("exist for any route, cabin and currency, on each airport's own clock", async () => {
+  it("exist for any route with scheduled flights, any cabin and currency, on each airport's own clock", async () => {
     const { search } = await startDemo();
-    const code = fc.nat(allAirports().length - 1).map((index) => allAirports()[index]!.code);
+    const served = allAirports().filter(({ scheduled }) => scheduled);
+    const code = fc.nat(served.length - 1).map((index) => served[index]!.code);
     const trips = fc.record({
       codes: fc.uniqueArray(code, { minLength: 2, maxLength: 2 }),
       cabin: fc.constantFrom(...CABINS),
@@ -49,6 +50,43 @@ describe('sample fares', () => {
     await fc.assert(holds, { seed: 1, numRuns: 100 });
   });
 
+  it('do not exist to or from an airport with no scheduled flights', async () => {
+    const { user, search } = await startDemo();
+    const { code } = allAirports().find(({ scheduled }) => !scheduled)!;
+    expect([await search({ dest_codes: [code] }), await search({ origin_codes: [code] })]).toEqual([[], []]);
+    expect(await user.get(`/explore?origin=${code}&currency=EUR`)).toMatchObject({ destinations: [] });
+  });
+
+  it('come several to a flight, and differ in bags, sellers, hours and tickets', async () => {
+    const offers: Offer[] = await (await startDemo()).search();
+    const valuesOf = (read: (offer: Offer) => unknown) => new Set(offers.map(read));
+    expect(valuesOf(flightsKey).size).toBeLessThanOrEqual(offers.length / 2);
+    expect(valuesOf(({ bags }) => bags?.checked)).toEqual(new Set([0, 1]));
+    expect(valuesOf(({ seller }) => seller).size).toBe(2);
+    expect(valuesOf(({ self_transfer }) => self_transfer)).toContain(true);
+    expect(valuesOf(({ segments }) => clockOf(segments[0]!.depart_at) < '09:00').size).toBe(2);
+  });
+
+  it('come back after any number of nights', async () => {
+    const offers: Offer[] = await (
+      await startDemo()
+    ).search({
+      stops: 'direct',
+      return_from: '2027-07-11',
+      return_to: '2027-07-18',
+    });
+    expect(new Set(offers.map((each) => dayOf(each.return_segments![0]!.depart_at))).size).toBe(8);
+  });
+
+  it('take as long as SAMPLE_FARE_DELAY_MS says', async () => {
+    const { server, user } = await startDemo({
+      SAMPLE_FARE_DELAY_MS: '60000',
+      FARE_PROVIDER_TIMEOUT_MS: '50',
+    });
+    await saveAlert(server, user);
+    expect(await server.check()).toMatchObject({ failed: 1 });
+  });
+
   it('are the same on any server at one time, and move as days pass', async () => {
     const [first, second] = [await startDemo(), await startDemo()];
     const idsAt = async ({ search }: typeof first) => (await search()).map(({ id }: { id: string }) => id);
@@ -66,6 +104,9 @@ describe('sample fares', () => {
       expect(await lowest(dearer)).toBeGreaterThan(base);
     }
     expect(await lowest({ passengers: 3 })).toBe(3 * base);
+    const total = async (passengers: number) =>
+      pricesOf(await search({ passengers })).reduce((a, b) => a + b);
+    expect(await total(9)).toBeGreaterThan(9 * (await total(1)));
   });
 
   it('agree between Explore, the calendar, the lowest price and a search', async () => {
@@ -98,9 +139,9 @@ describe('a script', () => {
     expect((await user.get('/notifications')).notifications).toMatchObject([{ pushed: false }]);
   });
 
-  it.each([{ fails: true }, { delayMs: 60_000 }])('of %j fails the check', async (trouble) => {
-    const { server, user, script } = await startDemo({ FARE_PROVIDER_TIMEOUT_MS: '50' });
-    Object.assign(script, trouble);
+  it('that fails, fails the check', async () => {
+    const { server, user, script } = await startDemo();
+    script.fails = true;
     await saveAlert(server, user);
     expect(await server.check()).toMatchObject({ failed: 1 });
   });
