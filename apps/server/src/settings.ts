@@ -39,6 +39,7 @@ const settingsSchema = z
     FARE_PROVIDER_TOKEN: bearerToken.optional(),
     FARE_PROVIDER_CONCURRENCY: wholeNumber(1, 1000).default(10),
     FARE_PROVIDER_TIMEOUT_MS: wholeNumber(1, 600_000).default(20_000),
+    SAMPLE_FARE_DELAY_MS: wholeNumber(0, 600_000).default(0),
     PUSH_WEBHOOK_URL: webAddress.optional(),
     PUSH_WEBHOOK_TOKEN: bearerToken.optional(),
     CHECK_INTERVAL_MINUTES: z.coerce

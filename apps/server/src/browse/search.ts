@@ -5,7 +5,8 @@ import type { LowestPrice, SearchResult } from '@fpt/core/api';
 import { tripProblems, type SearchRequest, type Trip } from '@fpt/core/trips';
 import { pricesUnavailable, refuseProblems } from '../errors';
 import { searchTrip } from '../source/searchTrip';
-import { distinctFares, offerOf, storeFares } from '../offers/store';
+import { offerOf, storeFares } from '../offers/store';
+import { distinctFares } from '../source/fare';
 import type { Services } from '../services';
 
 const MAX_RESULTS = 200;
