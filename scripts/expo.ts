@@ -5,17 +5,18 @@ import { APP_DIR } from './paths';
 
 export const fromApp = createRequire(join(APP_DIR, 'package.json'));
 
-/** Expo's command line, kept from calling any hosted service. */
+/** Expo's command line, with its telemetry off. */
 export const spawnExpo = (args: string[], env: NodeJS.ProcessEnv, stdio: StdioOptions): ChildProcess =>
   spawn(process.execPath, [fromApp.resolve('expo/bin/cli'), ...args], {
     cwd: APP_DIR,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
     stdio,
   });
 
-/** Quiet unless it fails. */
+/** Quiet unless it fails. It calls no hosted service. */
 export function exportApp(args: string[], env: NodeJS.ProcessEnv = {}): Promise<void> {
-  const expo = spawnExpo(['export', ...args], { NODE_ENV: 'production', ...env }, ['ignore', 'pipe', 'pipe']);
+  const settings = { NODE_ENV: 'production', EXPO_OFFLINE: '1', ...env };
+  const expo = spawnExpo(['export', ...args], settings, ['ignore', 'pipe', 'pipe']);
   let output = '';
   for (const stream of [expo.stdout, expo.stderr])
     stream?.on('data', (chunk: Buffer) => (output += chunk.toString()));

@@ -63,7 +63,9 @@ ${drawQrCode(appAddress)}
 
 With the phone on the same network as this computer:
   In Expo Go for SDK ${sdk}: scan the code, or enter ${appAddress}
-  In the phone's browser: http://${host}:${port}
+    Android needs no account. To keep Expo off the internet: npm run phone -- --offline
+    An iPhone needs Expo Go and \`npx expo login\` signed in to the same Expo account, and no --offline.
+  In the phone's browser, with no account and no notifications: http://${host}:${port}
 If ${host} is not this computer's address there, set REACT_NATIVE_PACKAGER_HOSTNAME.
 Anyone on that network can use the server. Ctrl-C stops it and Metro.`);
 }
