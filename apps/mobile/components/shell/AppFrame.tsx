@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { colors } from '@/constants/colors';
 import { size } from '@/constants/spacing';
 import { queryClient } from '@/lib/api/queryClient';
@@ -20,11 +21,12 @@ export function AppFrame({ children }: { children: ReactNode }) {
           <View style={styles.column}>{children}</View>
         </ThemeProvider>
       </QueryClientProvider>
+      <TapGuard />
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: 'center', backgroundColor: colors.canvas },
+  window: { flex: 1, overflow: 'hidden', alignItems: 'center', backgroundColor: colors.canvas },
   column: { flex: 1, width: '100%', maxWidth: size.column },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useScreenView } from '@/hooks/useScreenView';
+import { useGuardOnAppearing } from '@/hooks/useTapGuard';
 import type { ScreenName } from '@/lib/analytics';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
@@ -17,7 +19,8 @@ export const useTabBarTop = () => useSafeAreaInsets().bottom + space.md + size.t
 
 /** The padding of a screen's content, for a screen that brings its own list. */
 export function useContentStyle(kind: Props['kind']) {
-  const [tabBarTop, insets] = [useTabBarTop(), useSafeAreaInsets()];
+  const tabBarTop = useTabBarTop();
+  const insets = useSafeAreaInsets();
   return [styles.content, { paddingBottom: (kind === 'tab' ? tabBarTop : insets.bottom) + space.xl }];
 }
 
@@ -38,6 +41,7 @@ interface Props {
 
 export function Screen({ name, kind, title, accessory, footer, hasOwnList, scrollRef, children }: Props) {
   useScreenView(name);
+  useGuardOnAppearing(useIsFocused());
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle(kind);
   const { back } = useNavigate();

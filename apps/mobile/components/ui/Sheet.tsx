@@ -1,15 +1,18 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
-import { timing } from '@/constants/motion';
 import { radius, size, space } from '@/constants/spacing';
+import { useSheetDrag } from '@/hooks/useSheetDrag';
+import { useGuardOnAppearing, useTapGuard } from '@/hooks/useTapGuard';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Flex';
+import { TapGuard } from './TapGuard';
 
 interface Props {
   title: string;
@@ -19,12 +22,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, isTall, children }: Props) {
+function OpenSheet({ title, onClose, isTall, children }: Props) {
+  useGuardOnAppearing(true);
+  const counts = useTapGuard();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue<number>(size.row);
-  useEffect(() => drop.set(withTiming(0, timing.settle)), [drop]);
-  const rise = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const { gesture, position } = useSheetDrag(onClose);
   const content = [styles.content, { paddingBottom: insets.bottom + space.lg }];
 
   return (
@@ -36,19 +38,29 @@ export function Sheet({ title, onClose, isTall, children }: Props) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <Pressable
+          aria-hidden
+          focusable={false}
+          tabIndex={-1}
+          onPress={(event) => counts(event) && onClose()}
+          style={styles.scrim}
+        />
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.frame, { paddingTop: insets.top + space.xl }]}
         >
-          <Animated.View style={[styles.sheet, isTall && styles.fill, rise]}>
-            <View style={styles.handle} />
-            <Row style={styles.header}>
-              <AppText variant="sheetTitle" role="heading" style={styles.fill}>
-                {title}
-              </AppText>
-              <IconButton glyph={X} label="Close" onPress={onClose} />
-            </Row>
+          <Animated.View style={[styles.sheet, isTall && styles.fill, position]}>
+            <GestureDetector gesture={gesture}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+                <Row style={styles.header}>
+                  <AppText variant="sheetTitle" role="heading" style={styles.fill}>
+                    {title}
+                  </AppText>
+                  <IconButton glyph={X} label="Close" onPress={onClose} />
+                </Row>
+              </View>
+            </GestureDetector>
             {isTall ? (
               <View style={[content, styles.fill]}>{children}</View>
             ) : (
@@ -58,9 +70,15 @@ export function Sheet({ title, onClose, isTall, children }: Props) {
             )}
           </Animated.View>
         </KeyboardAvoidingView>
+        <TapGuard />
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/** Open for as long as it is rendered. It waits out of sight while another screen is in front of its own. */
+export function Sheet(props: Props) {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DISABLED_OPACITY, press } from '@/constants/motion';
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { feelTap } from '@/lib/device/haptics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -25,12 +26,14 @@ const isPointerClick = (event: GestureResponderEvent) => 'detail' in event && Bo
 /** Everything that can be tapped. */
 export function Touchable({ onPress, wasDragged, style, role = 'button', ...props }: TouchableProps) {
   const isStill = useReducedMotion();
+  const counts = useTapGuard();
   return (
     <Pressable
       {...props}
       role={role}
       onPress={(event) => {
         if (wasDragged?.() && isPointerClick(event)) return;
+        if (!counts(event)) return;
         onPress();
         if (!isStill) feelTap();
       }}
