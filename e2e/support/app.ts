@@ -90,9 +90,10 @@ export async function userOf(page: Page, server: TestServer) {
 /** Goes through onboarding with Heathrow as home and euros, and ends on the Alerts tab. */
 export async function onboard(page: Page) {
   await pickAirport(page, 'Home airport', 'LHR', 'London Heathrow');
-  await button(page, 'Continue').click();
+  // By key, since a second tap on the same spot would wait for the tap guard.
+  await button(page, 'Continue').press('Enter');
   await button(page, /^Currency:/).waitFor();
-  await button(page, 'Continue').click();
+  await button(page, 'Continue').press('Enter');
   await button(page, 'Turn on notifications').click();
   await page.getByRole('tab', { name: 'Alerts' }).waitFor();
 }

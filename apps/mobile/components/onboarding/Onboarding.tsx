@@ -13,7 +13,7 @@ import { OnboardingStep } from './OnboardingStep';
 
 export function Onboarding() {
   const { step, goOn, goBack, home, setHome, currency, setCurrency, finish } = useOnboarding();
-  const next = <Button label="Continue" disabled={home.length === 0} onPress={goOn} />;
+  const next = <Button key={step} label="Continue" disabled={home.length === 0} onPress={goOn} />;
 
   const steps = [
     {
