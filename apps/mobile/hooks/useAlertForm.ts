@@ -1,6 +1,6 @@
 import type { AlertFields } from '@fpt/core/alerts';
 import type { Currency } from '@fpt/core/money';
-import type { DepartureRange } from '@fpt/core/trips';
+import type { Trip } from '@fpt/core/trips';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { Draft } from '@/lib/links';
@@ -8,10 +8,10 @@ import { usePreferences } from '@/lib/stores/account';
 import { alertFormOf, budgetIn, errorsToShow, resolveAlertForm, type AlertForm } from '@/lib/trips/form';
 
 /** The state of Create and Edit. An edit passes the `saved` days, which may stay though they have passed. */
-export function useAlertForm(draft: Draft, saved?: DepartureRange) {
+export function useAlertForm(draft: Draft, saved?: Trip) {
   const { control, setValue, trigger, handleSubmit, formState } = useForm<
     AlertForm,
-    { saved?: DepartureRange },
+    { saved?: Trip },
     AlertFields
   >({ defaultValues: alertFormOf(draft, usePreferences()), resolver: resolveAlertForm, context: { saved } });
   const form = useWatch({ control }) as AlertForm;

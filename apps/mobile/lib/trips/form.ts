@@ -1,13 +1,6 @@
 import { alertProblems, budgetSchema, type AlertFields } from '@fpt/core/alerts';
 import { amountAtPosition, formatAmount, parseAmount, rescaleAmount, type Currency } from '@fpt/core/money';
-import {
-  pickTrip,
-  tripProblems,
-  tripSchema,
-  type DepartureRange,
-  type Problem,
-  type Trip,
-} from '@fpt/core/trips';
+import { pickTrip, tripProblems, tripSchema, TRIP_DEFAULTS, type Problem, type Trip } from '@fpt/core/trips';
 import type { Resolver } from 'react-hook-form';
 import type { Draft } from '@/lib/links';
 import type { Preferences } from '@/lib/stores/account';
@@ -18,17 +11,12 @@ const STARTING_SLIDER_POSITION = 100;
 /** In a form, a list or a day that is not chosen yet is empty. */
 export const tripFormOf = (draft: Draft, { home_airport_code, currency }: Preferences): Trip =>
   pickTrip({
+    ...TRIP_DEFAULTS,
     origin_codes: home_airport_code ? [home_airport_code] : [],
     dest_codes: [],
-    origin_nearby_km: null,
-    dest_nearby_km: null,
     depart_from: '',
     depart_to: '',
-    return_from: null,
-    return_to: null,
     currency,
-    cabin: 'economy',
-    stops: 'any',
     ...draft,
   });
 
@@ -70,7 +58,7 @@ export const tripErrors = (trip: Trip, now: number): FormErrors =>
 export function readAlertForm(
   form: AlertForm,
   now: number,
-  saved?: DepartureRange,
+  saved?: Trip,
 ): { fields?: AlertFields; errors: FormErrors } {
   const typed = parseAmount(form.budget, form.currency);
   const fields = { ...pickTrip(form), max_price: 'amount' in typed ? typed.amount : 0 };
@@ -85,10 +73,7 @@ export function readAlertForm(
 }
 
 /** Has react-hook-form judge the form by those rules, and submit the fields that the API takes. */
-export const resolveAlertForm: Resolver<AlertForm, { saved?: DepartureRange }, AlertFields> = (
-  form,
-  context,
-) => {
+export const resolveAlertForm: Resolver<AlertForm, { saved?: Trip }, AlertFields> = (form, context) => {
   const { fields, errors } = readAlertForm(form, Date.now(), context?.saved);
   if (fields) return { values: fields, errors: {} };
   const byField = Object.entries(errors).map(([field, message]) => [field, { type: 'validate', message }]);

@@ -62,7 +62,7 @@ it('a premium user holds 1,000 alerts', async () => {
   const rows = Array.from({ length: MAX_ALERTS_PER_USER - 1 }, () =>
     newAlertRow(user.id, request, server.now()),
   );
-  await server.services.db.insertInto('alerts').values(rows).execute();
+  for (const row of rows) await server.services.db.insertInto('alerts').values(row).execute();
   expect(await user.send('POST', '/alerts', LONDON_BARCELONA)).toMatchObject({ status: 201 });
   expect(await user.send('POST', '/alerts', LONDON_BARCELONA)).toMatchObject(AT_LIMIT);
 });

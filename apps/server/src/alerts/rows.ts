@@ -4,6 +4,7 @@ import { toInstant } from '@fpt/core/dates';
 import { toMajor, toMinor } from '@fpt/core/money';
 import { pickTrip, TRIP_FIELDS, type Trip } from '@fpt/core/trips';
 import type { AlertRow } from '../db/schema';
+import type { TripColumns } from '../db/tables/alerts';
 
 export const splitList = (list: string): string[] => (list ? list.split(',') : []);
 
@@ -23,18 +24,23 @@ export const REARMED = {
   claimed_until: null,
 } satisfies Partial<AlertRow>;
 
-export const tripOf = (row: Pick<AlertRow, keyof Trip>): Trip => ({
-  origin_codes: splitList(row.origin_codes),
-  dest_codes: splitList(row.dest_codes),
-  origin_nearby_km: row.origin_nearby_km,
-  dest_nearby_km: row.dest_nearby_km,
-  depart_from: row.depart_from,
-  depart_to: row.depart_to,
-  return_from: row.return_from,
-  return_to: row.return_to,
-  currency: row.currency,
-  cabin: row.cabin,
-  stops: row.stops,
+export const tripOf = (row: TripColumns): Trip =>
+  pickTrip({
+    ...row,
+    origin_codes: splitList(row.origin_codes),
+    dest_codes: splitList(row.dest_codes),
+    depart_weekdays: row.depart_weekdays === null ? null : splitList(row.depart_weekdays).map(Number),
+    checked_bag: row.checked_bag === 1,
+    no_self_transfer: row.no_self_transfer === 1,
+  });
+
+export const tripColumnsOf = (trip: Trip): TripColumns => ({
+  ...pickTrip(trip),
+  origin_codes: trip.origin_codes.join(),
+  dest_codes: trip.dest_codes.join(),
+  depart_weekdays: trip.depart_weekdays?.join() ?? null,
+  checked_bag: trip.checked_bag ? 1 : 0,
+  no_self_transfer: trip.no_self_transfer ? 1 : 0,
 });
 
 export const fieldsOf = (row: Pick<AlertRow, keyof AlertFields>): AlertFields => ({
@@ -43,9 +49,7 @@ export const fieldsOf = (row: Pick<AlertRow, keyof AlertFields>): AlertFields =>
 });
 
 export const columnsOf = (fields: AlertFields) => ({
-  ...pickTrip(fields),
-  origin_codes: fields.origin_codes.join(),
-  dest_codes: fields.dest_codes.join(),
+  ...tripColumnsOf(fields),
   max_price: toMinor(fields.max_price, fields.currency),
   expires_at: expiryOf(fields),
 });

@@ -11,6 +11,7 @@ import {
   type AlertStatus,
   type newAlertSchema,
 } from '@fpt/core/alerts';
+import { DAY_MS } from '@fpt/core/dates';
 import { toMinor } from '@fpt/core/money';
 import type * as z from 'zod';
 import { hasPremium } from '../accounts/premium';
@@ -74,18 +75,19 @@ export function createAlert(
         throw new ApiError('invalid', 'That id cannot be used. Make a new one.', 'id');
       return { alert: earlier, hasNewTrip: false };
     }
+    const judgedAt = request.restored ? Math.min(now, Date.parse(request.depart_from) - DAY_MS) : now;
     refuseProblems([
-      ...alertProblems(request, now),
+      ...alertProblems(request, judgedAt),
       ...decimalsProblems('already_notified_price', request.already_notified_price ?? 0, request.currency),
     ]);
-    await requireRoom(trx, userId, now, hasRoomToHold);
+    const row = newAlertRow(userId, request, now);
+    if (statusOf(row, now) !== 'expired') await requireRoom(trx, userId, now, hasRoomToHold);
     if ((await statusesOf(trx, userId, now)).length >= MAX_ALERTS_PER_USER) {
       throw new ApiError(
         'alert_limit',
         `An account holds at most ${MAX_ALERTS_PER_USER} alerts. Delete one first.`,
       );
     }
-    const row = newAlertRow(userId, request, now);
     return {
       alert: await trx.insertInto('alerts').values(row).returningAll().executeTakeFirstOrThrow(),
       hasNewTrip: true,

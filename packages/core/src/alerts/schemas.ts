@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { CURRENCIES, fitsDecimals, formatAmount, MAX_BUDGET, type Currency } from '../money';
-import { tripProblems, tripRequestSchema, tripSchema, type DepartureRange, type Problem } from '../trips';
+import { tripProblems, tripRequestSchema, tripSchema, type Problem, type Trip } from '../trips';
 
 export const budgetSchema = z
   .number('The budget must be a number.')
@@ -19,6 +19,8 @@ export const newAlertSchema = tripRequestSchema.extend({
   id: z.uuid('The id must be a UUID.').toLowerCase().optional(),
   created_via: createdViaSchema.default('form'),
   status: chosenStatusSchema.default('active'),
+  /** True for an alert that existed under another account, whose dates may have begun or passed since. */
+  restored: z.boolean().optional(),
   /** For an alert saved again under a new account, so that a drop it told of is not told twice. */
   already_notified_price: budgetSchema.nullish(),
 });
@@ -34,7 +36,7 @@ export const decimalsProblems = (field: string, amount: number, currency: Curren
     ? []
     : [{ field, message: `${currency} has ${CURRENCIES[currency].decimals || 'no'} decimals.` }];
 
-export const alertProblems = (fields: AlertFields, now: number, saved?: DepartureRange): Problem[] => [
+export const alertProblems = (fields: AlertFields, now: number, saved?: Trip): Problem[] => [
   ...tripProblems(fields, now, saved),
   ...decimalsProblems('max_price', fields.max_price, fields.currency),
 ];

@@ -1,24 +1,27 @@
 import * as z from 'zod';
 import { ALERT_STATUSES } from '../alerts';
 import { offerSchema } from '../itineraries';
-import { CABINS, STOP_LIMITS } from '../trips';
-import { currency, day, instant, price } from './values';
+import { CHOICES, tripSchema } from '../trips';
+import { currency, instant, price } from './values';
+
+/** When fares exist and none fits: the choices that ruled them out, and the cheapest price without those. */
+export const ruledOutSchema = z.object({
+  choices: z.array(z.enum(CHOICES)),
+  /** Per person. */
+  price,
+  approx: z.boolean(),
+});
+export type RuledOut = z.output<typeof ruledOutSchema>;
 
 export const alertSchema = z.object({
   id: z.string(),
   user_id: z.string(),
+  ...tripSchema.shape,
+  // A stored code may since have left the airport list.
   origin_codes: z.array(z.string()),
   dest_codes: z.array(z.string()),
-  origin_nearby_km: z.int().nullable(),
-  dest_nearby_km: z.int().nullable(),
-  depart_from: day,
-  depart_to: day,
-  return_from: day.nullable(),
-  return_to: day.nullable(),
+  /** Per person, as `last_price` and `last_notified_price` are. */
   max_price: price,
-  currency,
-  cabin: z.enum(CABINS),
-  stops: z.enum(STOP_LIMITS),
   status: z.enum(ALERT_STATUSES),
   paused_reason: z.literal('premium_lapsed').nullable(),
   last_price: price.nullable(),

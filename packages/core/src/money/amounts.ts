@@ -21,8 +21,21 @@ export const fitsDecimals = (amount: number, currency: Currency): boolean =>
 export const subtractAmounts = (from: number, amount: number, currency: Currency): number =>
   toMajor(toMinor(from, currency) - toMinor(amount, currency), currency);
 
+/**
+ * One traveller's share of a party's fare or budget, in minor units. It is rounded up, so a fare is within a
+ * budget per person exactly when the party's total is within that budget times the party.
+ */
+export const perPersonMinor = (total: number, passengers: number): number => Math.ceil(total / passengers);
+
 export const perPerson = (total: number, passengers: number, currency: Currency): number =>
-  toMajor(Math.round(toMinor(total, currency) / passengers), currency);
+  toMajor(perPersonMinor(toMinor(total, currency), passengers), currency);
+
+/** A budget per person, for the whole party. It undoes the rounding of a round sum: 3 × 333.34 reads 1,000. */
+export function partyBudget(each: number, passengers: number, currency: Currency): number {
+  const total = toMinor(each, currency) * passengers;
+  const excess = total % 100;
+  return toMajor(excess < passengers ? total - excess : total, currency);
+}
 
 function toFraction(value: number): [numerator: bigint, denominator: bigint] {
   const [mantissa = '', exponent] = value.toExponential().split('e');

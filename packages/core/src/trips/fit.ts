@@ -1,6 +1,5 @@
-import { withNearby } from '../airports';
-import { dayNumber } from '../dates';
-import type { Cabin, StopLimit, Trip } from './schemas';
+import { isWithin, weekdayOf, type DaySpan, type Route } from './route';
+import type { Cabin } from './schemas';
 
 /** What decides whether an offer answers a trip. Days are day numbers, at the departure airport. */
 export interface Journey {
@@ -9,55 +8,95 @@ export interface Journey {
   day: number;
   departsAt: number;
   returnDay: number | null;
+  /** `HH:MM` at the airport that each direction leaves from. */
+  clock: string;
+  returnClock: string | null;
   /** Of the direction that has more. */
   stops: number;
+  /** Of the direction that takes longer. */
+  minutes: number;
   cabin: Cabin;
+  /** These two are true only when the fare says so. */
+  hasCheckedBag: boolean;
+  isSelfTransfer: boolean;
 }
 
-/** A trip without its departure days, with the nearby airports filled in. */
-export interface Route {
-  origins: ReadonlySet<string>;
-  dests: ReadonlySet<string>;
-  returnDays: DaySpan | null;
-  maxStops: number;
-  cabin: Cabin;
-}
+/** The parts of a trip that a source may ignore, so that a fare which it returns can be ruled out by them. */
+export const CHOICES = [
+  'nights',
+  'weekdays',
+  'departure_times',
+  'max_hours',
+  'checked_bag',
+  'no_self_transfer',
+] as const;
+export type Choice = (typeof CHOICES)[number];
 
-export interface DaySpan {
-  from: number;
-  to: number;
-}
+const leavesInTime = (clock: string | null, { earliest_departure, latest_departure }: Route) =>
+  clock === null || (clock >= (earliest_departure ?? clock) && clock <= (latest_departure ?? clock));
 
-export const MAX_STOPS: Record<StopLimit, number> = { direct: 0, one: 1, any: Infinity };
-
-export const daySpan = (from: string, to: string): DaySpan => ({ from: dayNumber(from), to: dayNumber(to) });
-
-export const routeOf = (trip: Omit<Trip, 'depart_from' | 'depart_to'>): Route => ({
-  origins: new Set(withNearby(trip.origin_codes, trip.origin_nearby_km)),
-  dests: new Set(withNearby(trip.dest_codes, trip.dest_nearby_km)),
-  returnDays: trip.return_from && trip.return_to ? daySpan(trip.return_from, trip.return_to) : null,
-  maxStops: MAX_STOPS[trip.stops],
-  cabin: trip.cabin,
-});
-
-const within = (day: number, span: DaySpan) => day >= span.from && day <= span.to;
+const MEETS: Record<Choice, (journey: Journey, route: Route) => boolean> = {
+  nights: ({ day, returnDay }, { nights }) =>
+    !nights || (returnDay !== null && isWithin(returnDay - day, nights)),
+  weekdays: ({ day }, { weekdays }) => !weekdays || weekdays.includes(weekdayOf(day)),
+  departure_times: ({ clock, returnClock }, route) =>
+    leavesInTime(clock, route) && leavesInTime(returnClock, route),
+  max_hours: ({ minutes }, { max_hours }) => max_hours === null || minutes <= max_hours * 60,
+  checked_bag: ({ hasCheckedBag }, { checked_bag }) => !checked_bag || hasCheckedBag,
+  no_self_transfer: ({ isSelfTransfer }, { no_self_transfer }) => !no_self_transfer || !isSelfTransfer,
+};
 
 /** Whether it is on the route's pairs and days, as far as those could be read. */
 export const mayBeOnRoute = ({ origin, dest, day }: Partial<Journey>, route: Route, days: DaySpan): boolean =>
-  (day === undefined || within(day, days)) &&
+  (day === undefined || isWithin(day, days)) &&
   (origin === undefined || route.origins.has(origin)) &&
   (dest === undefined || route.dests.has(dest));
 
-export function journeyFits(journey: Journey, route: Route, days: DaySpan, now: number): boolean {
-  const { returnDay } = journey;
-  return (
-    mayBeOnRoute(journey, route, days) &&
-    journey.origin !== journey.dest &&
-    journey.departsAt > now &&
-    journey.stops <= route.maxStops &&
-    journey.cabin === route.cabin &&
-    (route.returnDays === null
-      ? returnDay === null
-      : returnDay !== null && within(returnDay, route.returnDays))
-  );
+function returnsAsAsked({ returnDay }: Journey, { returnDays, nights }: Route): boolean {
+  if (returnDay === null) return !returnDays && !nights;
+  return returnDays ? isWithin(returnDay, returnDays) : nights !== null;
+}
+
+const fitsButForChoices = (journey: Journey, route: Route, days: DaySpan, now: number) =>
+  mayBeOnRoute(journey, route, days) &&
+  journey.origin !== journey.dest &&
+  journey.departsAt > now &&
+  journey.stops <= route.maxStops &&
+  journey.cabin === route.cabin &&
+  returnsAsAsked(journey, route);
+
+export const journeyFits = (journey: Journey, route: Route, days: DaySpan, now: number): boolean =>
+  fitsButForChoices(journey, route, days, now) && CHOICES.every((choice) => MEETS[choice](journey, route));
+
+/** The choices that keep a journey from fitting. None when it fits, or when it is another trip altogether. */
+export const choicesRulingOut = (journey: Journey, route: Route, days: DaySpan, now: number): Choice[] =>
+  fitsButForChoices(journey, route, days, now)
+    ? CHOICES.filter((choice) => !MEETS[choice](journey, route))
+    : [];
+
+/** A fare that would fit if `choices` were given up. */
+export interface NearMiss<Fare> {
+  fare: Fare;
+  choices: Choice[];
+}
+
+/**
+ * What to show when no fare fits: of those that the fewest choices rule out, the cheapest.
+ * The nearest miss of many replies is the nearest miss among the nearest of each.
+ */
+export function nearestMiss<Fare extends Journey & { price: number }>(
+  fares: Iterable<Fare>,
+  route: Route,
+  days: DaySpan,
+  now: number,
+): NearMiss<Fare> | null {
+  let nearest: NearMiss<Fare> | null = null;
+  for (const fare of fares) {
+    const choices = choicesRulingOut(fare, route, days, now);
+    if (choices.length === 0) continue;
+    if (!nearest || (choices.length - nearest.choices.length || fare.price - nearest.fare.price) < 0) {
+      nearest = { fare, choices };
+    }
+  }
+  return nearest;
 }

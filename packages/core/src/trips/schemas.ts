@@ -5,7 +5,10 @@ import { CURRENCY_CODES } from '../money';
 export const MAX_PICKED_AIRPORTS = 10;
 export const MAX_AIRPORTS_WITH_NEARBY = 100;
 export const MAX_RANGE_DAYS = 60;
+export const MAX_MONTHS_AHEAD = { departure: 18, return: 30 };
 export const MAX_PASSENGERS = 9;
+export const MAX_NIGHTS = 90;
+export const MAX_HOURS = 72;
 export const NEARBY_KM = { min: 25, max: 300 };
 
 export const CABINS = ['economy', 'premium_economy', 'business', 'first'] as const;
@@ -43,13 +46,42 @@ export const currencySchema = upperCased.pipe(z.enum(CURRENCY_CODES)).meta({ enu
 export const cabinSchema = snakeCased.pipe(z.enum(CABINS)).meta({ enum: CABINS });
 export const stopLimitSchema = snakeCased.pipe(z.enum(STOP_LIMITS)).meta({ enum: STOP_LIMITS });
 
-const partyProblem = `A party is 1 to ${MAX_PASSENGERS} passengers.`;
-export const passengersSchema = z.int(partyProblem).min(1, partyProblem).max(MAX_PASSENGERS, partyProblem);
+const wholeNumber = (min: number, max: number, problem: string) =>
+  z.int(problem).min(min, problem).max(max, problem);
 
-const radiusProblem = `The radius is a whole number from ${NEARBY_KM.min} to ${NEARBY_KM.max} km.`;
-const radiusSchema = z.int(radiusProblem).min(NEARBY_KM.min, radiusProblem).max(NEARBY_KM.max, radiusProblem);
+export const passengersSchema = wholeNumber(
+  1,
+  MAX_PASSENGERS,
+  `A party is 1 to ${MAX_PASSENGERS} passengers.`,
+);
+const nightsSchema = wholeNumber(0, MAX_NIGHTS, `A stay is 0 to ${MAX_NIGHTS} nights.`);
+const hoursSchema = wholeNumber(
+  1,
+  MAX_HOURS,
+  `The longest journey is a whole number from 1 to ${MAX_HOURS} hours.`,
+);
+const radiusSchema = wholeNumber(
+  NEARBY_KM.min,
+  NEARBY_KM.max,
+  `The radius is a whole number from ${NEARBY_KM.min} to ${NEARBY_KM.max} km.`,
+);
 
-/** Each field's own rules. Those between fields are in `tripProblems`. */
+const weekdaysSchema = z
+  .array(wholeNumber(1, 7, 'A weekday is 1 (Monday) to 7 (Sunday).'))
+  .min(1, 'Pick a weekday, or leave the list out for any day.')
+  .overwrite((weekdays) => [...new Set(weekdays)].sort());
+
+const clockProblem = 'Give a time from 00:00 to 23:59, as HH:MM.';
+const clockSchema = z
+  .string(clockProblem)
+  .trim()
+  .overwrite((text) => text.replace(/^\d:/, '0$&'))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, clockProblem);
+
+/**
+ * A trip's fields, each with its own rules. Requests, replies, stored alerts, links and forms derive from it.
+ * The rules between fields are in `tripProblems`.
+ */
 export const tripSchema = z.strictObject({
   origin_codes: airportCodesSchema,
   dest_codes: airportCodesSchema,
@@ -57,11 +89,20 @@ export const tripSchema = z.strictObject({
   dest_nearby_km: radiusSchema.nullable(),
   depart_from: daySchema,
   depart_to: daySchema,
+  depart_weekdays: weekdaysSchema.nullable(),
   return_from: daySchema.nullable(),
   return_to: daySchema.nullable(),
+  nights_min: nightsSchema.nullable(),
+  nights_max: nightsSchema.nullable(),
+  passengers: passengersSchema,
   currency: currencySchema,
   cabin: cabinSchema,
   stops: stopLimitSchema,
+  earliest_departure: clockSchema.nullable(),
+  latest_departure: clockSchema.nullable(),
+  max_hours: hoursSchema.nullable(),
+  checked_bag: z.boolean('Give true or false.'),
+  no_self_transfer: z.boolean('Give true or false.'),
 });
 export type Trip = z.output<typeof tripSchema>;
 
@@ -70,15 +111,37 @@ export const TRIP_FIELDS = tripSchema.keyof().options;
 export const pickTrip = (source: Trip): Trip =>
   Object.fromEntries(TRIP_FIELDS.map((field) => [field, source[field]])) as Trip;
 
-/** A trip as a request states it, where the options may be left out. */
-export const tripRequestSchema = tripSchema.extend({
-  origin_nearby_km: tripSchema.shape.origin_nearby_km.default(null),
-  dest_nearby_km: tripSchema.shape.dest_nearby_km.default(null),
-  return_from: tripSchema.shape.return_from.default(null),
-  return_to: tripSchema.shape.return_to.default(null),
-  cabin: cabinSchema.default('economy'),
-  stops: stopLimitSchema.default('any'),
-});
+type RequiredField = 'origin_codes' | 'dest_codes' | 'depart_from' | 'depart_to' | 'currency';
+export type TripOptions = Omit<Trip, RequiredField>;
 
-export const searchRequestSchema = tripRequestSchema.extend({ passengers: passengersSchema.default(1) });
-export type SearchRequest = z.output<typeof searchRequestSchema>;
+/** What each option is when it is not chosen. Spread it under the required fields to make a trip. */
+export const TRIP_DEFAULTS: TripOptions = {
+  origin_nearby_km: null,
+  dest_nearby_km: null,
+  depart_weekdays: null,
+  return_from: null,
+  return_to: null,
+  nights_min: null,
+  nights_max: null,
+  passengers: 1,
+  cabin: 'economy',
+  stops: 'any',
+  earliest_departure: null,
+  latest_departure: null,
+  max_hours: null,
+  checked_bag: false,
+  no_self_transfer: false,
+};
+
+const optionsWithDefaults = Object.fromEntries(
+  Object.entries(TRIP_DEFAULTS).map(([field, value]) => {
+    const schema: z.ZodType = tripSchema.shape[field as keyof TripOptions];
+    return [field, schema.default(value)];
+  }),
+) as { [Field in keyof TripOptions]: z.ZodDefault<(typeof tripSchema.shape)[Field]> };
+
+/** A trip as a request states it, where the options may be left out. */
+export const tripRequestSchema = tripSchema.extend(optionsWithDefaults);
+
+export const searchRequestSchema = tripRequestSchema;
+export type SearchRequest = Trip;

@@ -9,6 +9,7 @@ import {
   journeyFits,
   routeOf,
   todayAt,
+  TRIP_DEFAULTS,
   tripProblems,
   tripRequestSchema,
   type Journey,
@@ -31,9 +32,7 @@ it('tidies a request and fills in its options', () => {
   const typed = { origin_codes: [' lhr', 'LHR'], currency: 'eur', cabin: 'Premium Economy' };
   expect(tripRequestSchema.parse({ ...REQUEST, ...typed })).toEqual({
     ...REQUEST,
-    ...returning(null, null),
-    origin_nearby_km: null,
-    dest_nearby_km: null,
+    ...TRIP_DEFAULTS,
     cabin: 'premium_economy',
     stops: 'any',
   });
@@ -101,7 +100,12 @@ describe('a journey', () => {
     day,
     departsAt: NOW + 1,
     returnDay: null,
+    clock: '09:00',
+    returnClock: null,
     stops: 1,
+    minutes: 300,
+    hasCheckedBag: false,
+    isSelfTransfer: false,
     cabin: 'economy',
   };
 

@@ -1,24 +1,17 @@
 import type { AlertStatus, CreatedVia } from '@fpt/core/alerts';
-import type { Currency } from '@fpt/core/money';
-import type { Cabin, StopLimit } from '@fpt/core/trips';
+import type { Trip } from '@fpt/core/trips';
 import type { Generated, Selectable } from 'kysely';
 import type { Flag } from './values';
 
-interface AlertTable {
+/** A list is stored as text with commas between its items, and true or false as 1 or 0. */
+type Stored<Value> = Value extends unknown[] ? string : Value extends boolean ? Flag : Value;
+export type TripColumns = { [Field in keyof Trip]: Stored<Trip[Field]> };
+
+interface AlertTable extends TripColumns {
   seq: Generated<number>;
   id: string;
   user_id: string;
-  origin_codes: string;
-  dest_codes: string;
-  origin_nearby_km: number | null;
-  dest_nearby_km: number | null;
-  depart_from: string;
-  depart_to: string;
-  return_from: string | null;
-  return_to: string | null;
-  currency: Currency;
-  cabin: Cabin;
-  stops: StopLimit;
+  /** Per person, as `last_price` and `last_notified_price` are. */
   max_price: number;
   status: AlertStatus;
   paused_reason: 'premium_lapsed' | null;
