@@ -1,4 +1,5 @@
 import type { Alert, DropNotification, User } from '@fpt/core/api';
+import { TRIP_DEFAULTS } from '@fpt/core/trips';
 import { offerWith } from '../../../packages/core/src/itineraries/testing/offers';
 
 export const NOW = '2027-03-10T12:00:00.000Z';
@@ -19,19 +20,14 @@ export const USER: Omit<User, 'id'> = {
 };
 
 export const ALERT: Omit<Alert, 'user_id'> = {
+  ...TRIP_DEFAULTS,
   id: 'alert-1',
   origin_codes: ['LHR'],
   dest_codes: ['BCN'],
-  origin_nearby_km: null,
-  dest_nearby_km: null,
   depart_from: '2027-07-01',
   depart_to: '2027-07-15',
-  return_from: null,
-  return_to: null,
   max_price: 80,
   currency: 'EUR',
-  cabin: 'economy',
-  stops: 'any',
   status: 'active',
   paused_reason: null,
   last_price: OFFER.price,

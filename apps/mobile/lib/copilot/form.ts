@@ -1,7 +1,7 @@
 import type { CopilotDraft } from '@fpt/core/copilot';
 import { addDays } from '@fpt/core/dates';
 import { formatAmount, parseAmount, type Currency } from '@fpt/core/money';
-import { MAX_RANGE_DAYS, pickTrip, todayAt, type Trip } from '@fpt/core/trips';
+import { MAX_RANGE_DAYS, pickTrip, todayAt, type Trip, TRIP_DEFAULTS } from '@fpt/core/trips';
 import type { Draft } from '@/lib/links';
 import { tripErrors, type AlertForm } from '@/lib/trips/form';
 
@@ -23,10 +23,9 @@ export type ChipName = keyof typeof CHIP_FIELDS;
 export function formOfSentence(said: CopilotDraft | undefined, ownCurrency: Currency): AlertForm {
   const currency = said?.currency ?? ownCurrency;
   return {
+    ...TRIP_DEFAULTS,
     origin_codes: said?.origin_codes ?? [],
     dest_codes: said?.dest_codes ?? [],
-    origin_nearby_km: null,
-    dest_nearby_km: null,
     depart_from: said?.date_from ?? '',
     depart_to: said?.date_to ?? '',
     return_from: said?.return_from ?? null,

@@ -1,7 +1,7 @@
 /** Turns the demand into jobs: which alerts wait for which fare calls. */
 import { randomInt } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { routeOf, type Route } from '@fpt/core/trips';
+import { routeOf, type Route, TRIP_DEFAULTS } from '@fpt/core/trips';
 import { overlap, pairsOf, planCalls, type PlannedCall, type Terms } from '../source/planCalls';
 import type { Crowd, Demand, Watcher } from './demand';
 
@@ -22,7 +22,7 @@ function createLoopSharer() {
   return () => (++steps % STEPS_PER_TURN === 0 ? nextTurn() : undefined);
 }
 
-const routeOfCrowd = ({ terms, places }: Crowd) => routeOf({ ...terms, ...places });
+const routeOfCrowd = ({ terms, places }: Crowd) => routeOf({ ...TRIP_DEFAULTS, ...terms, ...places });
 
 /** Splits crowds into the sets that share airport pairs, by union-find. */
 async function linkedByPairs(crowds: Crowd[], shareLoop: () => unknown): Promise<Crowd[][]> {

@@ -1,7 +1,7 @@
 import type { Confirmation } from '@fpt/core/api';
 import { dayFromNumber, toInstant } from '@fpt/core/dates';
 import { fitsTrip, flightsKey, movedFlights, priceEach } from '@fpt/core/itineraries';
-import type { Trip } from '@fpt/core/trips';
+import { type Trip, TRIP_DEFAULTS } from '@fpt/core/trips';
 import { tripOf } from '../alerts/rows';
 import type { AlertRow } from '../db/schema';
 import { distinctFares, type Fare } from '../source/fare';
@@ -16,10 +16,9 @@ function tripOfFare(fare: Fare): Trip {
   const day = dayFromNumber(fare.day);
   const returnDay = fare.returnDay === null ? null : dayFromNumber(fare.returnDay);
   return {
+    ...TRIP_DEFAULTS,
     origin_codes: [fare.origin],
     dest_codes: [fare.dest],
-    origin_nearby_km: null,
-    dest_nearby_km: null,
     depart_from: day,
     depart_to: day,
     return_from: returnDay,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { dayNumber, dayOf } from '../dates';
+import { clockOf, dayNumber, dayOf } from '../dates';
 import { CURRENCY_CODES } from '../money';
 import { CABINS, daySpan, journeyFits, routeOf, type Journey, type Trip } from '../trips';
 
@@ -64,7 +64,7 @@ export const flightsKey = (itinerary: Itinerary): string =>
     .map((flight) => `${flight.flight_no}/${flight.from_code}/${flight.to_code}/${dayOf(flight.depart_at)}`)
     .join(' ');
 
-export function journeyOf(offer: Itinerary & Pick<Offer, 'cabin'>): Journey {
+export function journeyOf(offer: Omit<Offer, 'id' | 'booking_url' | 'fetched_at'>): Journey {
   const { first, last } = endsOf(offer.segments);
   const homeward = offer.return_segments?.[0];
   return {
@@ -74,7 +74,12 @@ export function journeyOf(offer: Itinerary & Pick<Offer, 'cabin'>): Journey {
     departsAt: departureTime(offer),
     returnDay: homeward ? dayNumber(dayOf(homeward.depart_at)) : null,
     stops: Math.max(offer.segments.length, offer.return_segments?.length ?? 0) - 1,
+    clock: clockOf(first.depart_at),
+    returnClock: homeward ? clockOf(homeward.depart_at) : null,
+    minutes: Math.max(offer.total_minutes, offer.return_total_minutes ?? 0),
     cabin: offer.cabin,
+    hasCheckedBag: Boolean(offer.bags?.checked),
+    isSelfTransfer: offer.self_transfer === true,
   };
 }
 

@@ -1,6 +1,14 @@
 import { addDays, dayFromNumber } from '@fpt/core/dates';
 import { formatMoney, toMajor } from '@fpt/core/money';
-import { countOf, daySpan, journeyFits, MAX_RANGE_DAYS, routeOf, type Journey } from '@fpt/core/trips';
+import {
+  countOf,
+  daySpan,
+  journeyFits,
+  MAX_RANGE_DAYS,
+  routeOf,
+  type Journey,
+  TRIP_DEFAULTS,
+} from '@fpt/core/trips';
 import { readAnswer } from '../../source/answer';
 import type { Fare } from '../../source/fare';
 import type { FareQuery } from '../../source/provider';
@@ -22,13 +30,10 @@ const describe = (fare: Journey) =>
 
 function fitsQuery(query: FareQuery): (journey: Journey) => boolean {
   const route = routeOf({
-    return_from: null,
-    return_to: null,
+    ...TRIP_DEFAULTS,
     ...query,
     origin_codes: query.origins,
     dest_codes: query.dests,
-    origin_nearby_km: null,
-    dest_nearby_km: null,
   });
   return (journey) => journeyFits(journey, route, daySpan(query.depart_from, query.depart_to), Date.now());
 }

@@ -11,6 +11,7 @@ import {
   daySchema,
   searchRequestSchema,
   tripRequestSchema,
+  TRIP_DEFAULTS,
 } from '@fpt/core/trips';
 import * as z from 'zod';
 import { hasPremium } from '../../accounts/premium';
@@ -67,11 +68,10 @@ export const browseRoutes: Routes = (app, services, limits) => {
     { preHandler, schema: { querystring: lowestQuery, response: { 200: lowestPriceSchema } } },
     ({ query: { origin, dest, from, to, ...terms } }) =>
       lowestPrice(services, {
+        ...TRIP_DEFAULTS,
         ...terms,
         origin_codes: origin,
         dest_codes: dest,
-        origin_nearby_km: null,
-        dest_nearby_km: null,
         depart_from: from,
         depart_to: to,
       }),
