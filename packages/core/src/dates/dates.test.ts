@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import moment from 'moment-timezone';
 import { afterEach, describe, expect, it, vi } from 'vitest';
+import { allAirports } from '../airports';
 import {
   addDays,
   daysBetween,
@@ -12,7 +14,10 @@ import {
   MINUTE_MS,
   timeInZone,
   timeOfClock,
+  timesOfClock,
+  zoneOffset,
 } from './index';
+import generated from './zones.generated.json';
 
 const RUNS = { seed: 1, numRuns: 1000 };
 
@@ -51,6 +56,8 @@ describe('zones', () => {
     ['Europe/London', '2027-03-28T01:00Z', '2027-03-28T02:00+01:00'],
     ['America/Los_Angeles', '2027-03-20T01:12Z', '2027-03-19T18:12-07:00'],
     ['America/St_Johns', '2027-01-01T03:30Z', '2027-01-01T00:00-03:30'],
+    ['America/Vancouver', '2027-02-10T16:00Z', '2027-02-10T09:00-07:00'],
+    ['Europe/London', '2040-07-01T00:00Z', '2040-07-01T01:00+01:00'],
     ['Asia/Kathmandu', '2027-07-09T00:00Z', '2027-07-09T05:45+05:45'],
     ['Pacific/Kiritimati', '2027-12-31T10:00Z', '2028-01-01T00:00+14:00'],
   ])('%s at %s reads %s', (zone, instant, local) => {
@@ -64,20 +71,16 @@ describe('zones', () => {
     expect(timeOfClock('Europe/London', Date.parse(clock))).toBe(Date.parse(local));
   });
 
-  it('agree with Intl, from an instant to a clock and back', () => {
-    const zones = [
-      'Europe/Madrid',
-      'America/Santiago',
-      'Australia/Lord_Howe',
-      'Africa/Casablanca',
-      'Pacific/Chatham',
-    ];
-    const holds = fc.property(fc.constantFrom(...zones), fc.nat(2 * 525_600), (timeZone, minutes) => {
-      const time = Date.UTC(2027, 0) + minutes * MINUTE_MS;
-      const clock = new Date(time).toLocaleString('sv', { timeZone }).replace(' ', 'T').slice(0, 16);
+  it('are those of the installed moment-timezone (if not, run scripts/build-zones.ts)', () => {
+    expect(generated.version).toBe(moment.tz.dataVersion);
+    for (const { time_zone } of allAirports()) zoneOffset(time_zone, 0);
+    const minutes = fc.integer({ min: Date.UTC(2015, 0) / MINUTE_MS, max: Date.UTC(2099, 11) / MINUTE_MS });
+    const holds = fc.property(fc.constantFrom(...moment.tz.names()), minutes, (timeZone, minute) => {
+      const time = minute * MINUTE_MS;
+      const clock = moment.tz(time, timeZone).format('YYYY-MM-DDTHH:mm');
       expect(timeInZone(timeZone, time).slice(0, 16)).toBe(clock);
       expect(Date.parse(timeInZone(timeZone, time))).toBe(time);
-      expect(timeInZone(timeZone, timeOfClock(timeZone, Date.parse(`${clock}Z`))).slice(0, 16)).toBe(clock);
+      expect(timesOfClock(timeZone, Date.parse(`${clock}Z`))).toContain(time);
     });
     fc.assert(holds, RUNS);
   });

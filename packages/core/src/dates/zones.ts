@@ -1,51 +1,48 @@
+/** Time zones come from bundled rules, since those of a phone or of Node may be years old or missing. */
 import { DAY_MS, MINUTE_MS } from './days';
+import generated from './zones.generated.json';
 
-const MAX_REMEMBERED_DAYS = 2000;
-const zones = new Map<string, { format: Intl.DateTimeFormat; offsetByDay: Map<number, number> }>();
+/** In order of time. The first has always held. */
+type Periods = { from: number; offset: number }[];
 
-function zoneNamed(timeZone: string) {
-  let zone = zones.get(timeZone);
-  if (!zone) {
-    const format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-    zones.set(timeZone, (zone = { format, offsetByDay: new Map() }));
+const periodsByZone = new Map<string, Periods>();
+
+function periodsOf(timeZone: string): Periods {
+  const known = periodsByZone.get(timeZone);
+  if (known) return known;
+  const zone = generated.zones.find(({ names }) => names.split(' ').includes(timeZone));
+  if (!zone) throw new RangeError(`No time zone is named ${timeZone}.`);
+  const [offset, ...changes] = zone.rule.split(' ').map(Number);
+  const periods = [{ from: -Infinity, offset: offset! }];
+  for (let index = 0, from = 0; index < changes.length; index += 2) {
+    from += changes[index]! * MINUTE_MS;
+    periods.push({ from, offset: changes[index + 1]! });
   }
-  return zone;
+  periodsByZone.set(timeZone, periods);
+  return periods;
 }
 
-function askOffset(format: Intl.DateTimeFormat, time: number): number {
-  const [month = 1, day, year = 0, hour = 0, minute] = (format.format(time).match(/\d+/g) ?? []).map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute) / MINUTE_MS - Math.floor(time / MINUTE_MS);
-}
-
-/** Minutes east of UTC. Intl is slow, so it is asked again only on days when the clocks change. */
+/** Minutes east of UTC. */
 export function zoneOffset(timeZone: string, time: number): number {
-  const { format, offsetByDay } = zoneNamed(timeZone);
-  const day = Math.floor(time / DAY_MS);
-  const known = offsetByDay.get(day);
-  if (known !== undefined) return known;
-  const atStart = askOffset(format, day * DAY_MS);
-  if (atStart !== askOffset(format, (day + 1) * DAY_MS)) return askOffset(format, time);
-  if (offsetByDay.size >= MAX_REMEMBERED_DAYS) offsetByDay.clear();
-  offsetByDay.set(day, atStart);
-  return atStart;
+  const periods = periodsOf(timeZone);
+  let index = 0;
+  while (index + 1 < periods.length && periods[index + 1]!.from <= time) index++;
+  return periods[index]!.offset;
 }
 
-/** The instant at which a zone's clocks read `clock`, itself given as if it were UTC. */
-export function timeOfClock(timeZone: string, clock: number): number {
+/**
+ * The instants at which a zone's clocks read `clock`, itself given as if it were UTC.
+ * A repeated hour has two, earliest first, and a skipped one means the hour after.
+ */
+export function timesOfClock(timeZone: string, clock: number): [number, ...number[]] {
   const before = clock - zoneOffset(timeZone, clock - DAY_MS) * MINUTE_MS;
   const after = clock - zoneOffset(timeZone, clock + DAY_MS) * MINUTE_MS;
   const reads = (time: number) => time + zoneOffset(timeZone, time) * MINUTE_MS === clock;
-  // A repeated hour means its first pass, and a skipped one the hour after.
-  return !reads(before) && reads(after) ? after : before;
+  if (before === after || !reads(after)) return [before];
+  return reads(before) ? [before, after] : [after];
 }
+
+export const timeOfClock = (timeZone: string, clock: number): number => timesOfClock(timeZone, clock)[0];
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
