@@ -1,11 +1,11 @@
 import { judgeResult, notifiesAt } from '@fpt/core/alerts';
-import type { Insertable } from 'kysely';
 import { updateAlerts } from '../db/bulk';
 import type { AlertRow, Database, PricePointRow } from '../db/schema';
 import type { TripResult } from '../source/answer';
 import type { Fare } from '../source/fare';
 import { rowOf, storeFares } from '../offers/store';
 import type { Services } from '../services';
+import { addToHistories, trendWith } from './history';
 
 /** An alert as it was when its fares were asked for. */
 export type AlertRef = Pick<AlertRow, 'seq' | 'trip_version'>;
@@ -22,6 +22,7 @@ const PRICE_COLUMNS = [
   'asked_at',
   'offer_ids',
   'offers_kept_until',
+  'trend',
   'drop_serial',
 ] as const;
 
@@ -42,7 +43,7 @@ export function storeResults(db: Database, outcomes: readonly Outcome[], now: nu
       .execute();
     const rowBySeq = new Map(rows.map((row) => [row.seq, row]));
     const changed: typeof rows = [];
-    const points: Insertable<PricePointRow>[] = [];
+    const points: Omit<PricePointRow, 'seq'>[] = [];
     const named = new Set<Fare>();
 
     const hasDrop = outcomes.map(({ alert, result }) => {
@@ -61,6 +62,7 @@ export function storeResults(db: Database, outcomes: readonly Outcome[], now: nu
       for (const fare of fares) named.add(fare);
       if (verdict.addsHistory) {
         points.push({ alert_seq: row.seq, checked_at: now, price: fares[0]!.price, offer_id: offers[0]!.id });
+        row.trend = trendWith(row.trend, fares[0]!.price);
       }
       if (verdict.last_price !== row.last_price) row.drop_serial += 1;
       row.last_price = verdict.last_price;
@@ -74,7 +76,7 @@ export function storeResults(db: Database, outcomes: readonly Outcome[], now: nu
 
     await storeFares(trx, named);
     await updateAlerts(trx, changed, PRICE_COLUMNS);
-    if (points.length > 0) await trx.insertInto('price_points').values(points).execute();
+    await addToHistories(trx, points);
     return hasDrop;
   });
 }
