@@ -33,6 +33,8 @@ export const ALERT: Omit<Alert, 'user_id'> = {
   last_price: OFFER.price,
   last_price_approx: false,
   last_checked_at: NOW,
+  trend: [],
+  ruled_out: null,
   last_notified_price: null,
   created_via: 'form',
   created_at: NOW,

@@ -4,6 +4,7 @@ import { toMajor } from '@fpt/core/money';
 import type { AlertRow, Database } from '../db/schema';
 import { ApiError } from '../errors';
 import { loadFares, offerOf } from '../offers/store';
+import { historyOf } from './history';
 import { alertOf, splitList } from './rows';
 
 export const alertsOfUser = (db: Database, userId: string) =>
@@ -19,12 +20,7 @@ export async function requireOwnAlert(db: Database, userId: string, id: string):
 }
 
 export async function detailOf(db: Database, alert: AlertRow, now: number): Promise<AlertDetail> {
-  const points = await db
-    .selectFrom('price_points')
-    .selectAll()
-    .where('alert_seq', '=', alert.seq)
-    .orderBy('seq')
-    .execute();
+  const points = await historyOf(db, alert.seq);
   const fares = await loadFares(db, splitList(alert.offer_ids));
   return {
     ...alertOf(alert, now),

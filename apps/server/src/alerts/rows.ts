@@ -1,5 +1,5 @@
 import { expiryOf, type AlertFields, type AlertStatus } from '@fpt/core/alerts';
-import type { Alert } from '@fpt/core/api';
+import type { Alert, RuledOut } from '@fpt/core/api';
 import { toInstant } from '@fpt/core/dates';
 import { toMajor, toMinor } from '@fpt/core/money';
 import { pickTrip, TRIP_FIELDS, type Trip } from '@fpt/core/trips';
@@ -15,6 +15,8 @@ export const NO_PRICE = {
   asked_at: null,
   offer_ids: '',
   offers_kept_until: null,
+  trend: '',
+  ruled_out: null,
 } satisfies Partial<AlertRow>;
 
 /** Dropping the claim tells a send under way that it no longer speaks for this alert. */
@@ -69,6 +71,8 @@ export const SHOWN_COLUMNS = [
   'last_price',
   'last_price_approx',
   'last_checked_at',
+  'trend',
+  'ruled_out',
   'last_notified_price',
   'created_via',
   'created_at',
@@ -87,6 +91,8 @@ export function alertOf(row: Pick<AlertRow, (typeof SHOWN_COLUMNS)[number]>, now
     last_price: major(row.last_price),
     last_price_approx: row.last_price_approx === 1,
     last_checked_at: row.last_checked_at === null ? null : toInstant(row.last_checked_at),
+    trend: splitList(row.trend).map((price) => toMajor(Number(price), row.currency)),
+    ruled_out: row.ruled_out === null ? null : (JSON.parse(row.ruled_out) as RuledOut),
     last_notified_price: major(row.last_notified_price),
     created_via: row.created_via,
     created_at: toInstant(row.created_at),

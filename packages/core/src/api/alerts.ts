@@ -27,6 +27,9 @@ export const alertSchema = z.object({
   last_price: price.nullable(),
   last_price_approx: z.boolean(),
   last_checked_at: instant.nullable(),
+  /** The last few prices of its history, oldest first. */
+  trend: z.array(price),
+  ruled_out: ruledOutSchema.nullable(),
   last_notified_price: price.nullable(),
   created_via: z.enum(['form', 'copilot']),
   created_at: instant,

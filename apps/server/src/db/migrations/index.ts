@@ -2,10 +2,12 @@ import type { Migration } from 'kysely';
 import { createTables } from './001_tables';
 import { addGrantedUntil } from './002_granted_until';
 import { addTripChoices } from './004_trip_choices';
+import { addStoredChecks } from './006_stored_checks';
 
 /** A released migration never changes: add the next one. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001_tables': { up: createTables },
   '002_granted_until': { up: addGrantedUntil },
   '004_trip_choices': { up: addTripChoices },
+  '006_stored_checks': { up: addStoredChecks },
 };

@@ -29,6 +29,12 @@ interface AlertTable extends TripColumns {
   offer_ids: string;
   /** When its offers leave the cache unless they are pinned first. Null when there is nothing to pin. */
   offers_kept_until: number | null;
+  /** The last few prices of its history, oldest first. */
+  trend: string;
+  /** JSON of the choices that ruled every fare out, with the cheapest price without them. */
+  ruled_out: string | null;
+  /** Kept so that an alert which a wrong clock expired can go on as it was. */
+  status_before_expiry: AlertStatus | null;
   last_notified_price: number | null;
   /** Rises whenever a push would be about another drop. It goes into the notification's id. */
   drop_serial: number;
