@@ -7,12 +7,34 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly field?: string,
+    readonly retryAfterSeconds?: number,
   ) {
     super(message);
   }
 }
 
 export const pricesUnavailable = () => new ApiError('prices_unavailable', 'Prices unavailable, try again');
+
+export function rateLimited(what: string, waitMs: number): ApiError {
+  const seconds = Math.ceil(waitMs / 1000);
+  const wait =
+    seconds <= 120
+      ? `${seconds} s`
+      : seconds <= 7200
+        ? `${Math.ceil(seconds / 60)} min`
+        : `${Math.ceil(seconds / 3600)} h`;
+  return new ApiError('rate_limited', `Too many ${what}. Try again in ${wait}.`, undefined, seconds);
+}
+
+/** The database cannot be used now: another process holds its write lock, its disk is full, or it cannot be read or written. */
+export class StorageError extends Error {
+  constructor(
+    readonly fault: 'locked' | 'full' | 'broken',
+    cause: Error,
+  ) {
+    super(cause.message, { cause });
+  }
+}
 
 export function refuseProblems([problem]: readonly Problem[]): void {
   if (problem) throw new ApiError('invalid', problem.message, problem.field);

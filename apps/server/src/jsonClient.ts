@@ -8,7 +8,6 @@ const DISCARD_WAIT_MS = 1000;
 
 /** Says what went wrong in an operator's words, and without quoting a reply, which may echo a token. */
 function explain(error: unknown): never {
-  if (error instanceof SyntaxError) throw new Error('the reply is not JSON');
   if (error instanceof errors.ResponseExceededMaxSizeError)
     throw new Error(`the reply is over ${MAX_REPLY_MB} MB`);
   if (error instanceof errors.SocketError || error instanceof errors.ResponseContentLengthMismatchError)
@@ -17,12 +16,22 @@ function explain(error: unknown): never {
   throw error instanceof AggregateError ? error.errors[0] : error;
 }
 
-function parse(text: string): unknown {
-  let objects = 0;
-  for (const opener of '{[')
-    for (let at = text.indexOf(opener); at !== -1; at = text.indexOf(opener, at + 1))
-      if (++objects > MAX_OBJECTS) throw new Error(`the reply holds over ${MAX_OBJECTS} objects and lists`);
-  return JSON.parse(text);
+/** A whole reply, still as bytes outside the heap. Parsed, it takes several times its size. */
+export class JsonBody {
+  constructor(readonly bytes: ArrayBuffer) {}
+
+  parse(): unknown {
+    const text = new TextDecoder().decode(this.bytes);
+    let objects = 0;
+    for (const opener of '{[')
+      for (let at = text.indexOf(opener); at !== -1; at = text.indexOf(opener, at + 1))
+        if (++objects > MAX_OBJECTS) throw new Error(`the reply holds over ${MAX_OBJECTS} objects and lists`);
+    try {
+      return JSON.parse(text);
+    } catch {
+      throw new Error('the reply is not JSON');
+    }
+  }
 }
 
 /** undici heeds a signal only once it is connected. */
@@ -53,7 +62,7 @@ export function createJsonClient(token: string | undefined) {
     return {
       status: reply.statusCode,
       headers: reply.headers,
-      json: (): Promise<unknown> => reply.body.text().then(parse).catch(explain),
+      body: () => reply.body.arrayBuffer().then((bytes) => new JsonBody(bytes), explain),
       /** Reads the body away to keep the connection, but soon hangs up on one that would hold the process. */
       discard() {
         const limits = { limit: 128 * 1024, signal: AbortSignal.timeout(DISCARD_WAIT_MS) };

@@ -25,6 +25,8 @@ function refusalFor(error: FastifyError): ApiError | undefined {
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
   if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  const { code, message, field } = refusal ?? new ApiError('internal', 'Something went wrong on the server.');
+  const { code, message, field, retryAfterSeconds } =
+    refusal ?? new ApiError('internal', 'Something went wrong on the server.');
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   void reply.code(ERROR_STATUSES[code]).send({ error: { code, message, field } } satisfies ErrorBody);
 }

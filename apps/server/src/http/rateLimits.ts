@@ -6,7 +6,7 @@ import { ApiError } from '../errors';
 const COUNTERS_KEPT = 100_000;
 
 /** Some proxies add the client's port, which changes with each connection. An IPv6 network counts as one. */
-function byAddress({ ip = '' }: FastifyRequest): string {
+export function addressOf({ ip = '' }: FastifyRequest): string {
   const [, ipv4, ipv6] = /^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/.exec(ip) ?? [];
   return normalizeIP(ipv4 ?? ipv6 ?? ip);
 }
@@ -30,9 +30,9 @@ export async function createRateLimits(app: FastifyInstance, perMinute: number) 
     };
 
   return {
-    address: guard(counter(perMinute, byAddress), 'requests'),
+    address: guard(counter(perMinute, addressOf), 'requests'),
     user: guard(counter(perMinute, byUser), 'requests'),
-    signIn: guard(counter(aFifth, byAddress), 'sign-ins'),
+    signIn: guard(counter(aFifth, addressOf), 'sign-ins'),
     fareLookup: guard(lookups, 'fare look-ups'),
     async allowsFareLookup(request: FastifyRequest) {
       const usage = await lookups(request);

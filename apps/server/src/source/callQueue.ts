@@ -1,57 +1,74 @@
 import { setMaxListeners } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
-import PQueue from 'p-queue';
-import { SlowDownError } from './provider';
 
-/** A traveller is waiting for an urgent call. A check cycle is not. */
-export type Urgency = 'urgent' | 'background';
+/** A traveller is about to book on a `confirm`, and is waiting for a `search`. Nobody waits for a `check`. */
+export type Urgency = 'confirm' | 'search' | 'check';
 
-/** The longest `Retry-After` that is sat out. Past it calls fail at once, so a cycle still ends. */
-const MAX_PAUSE_MS: Record<Urgency, number> = { urgent: 3000, background: 30_000 };
-const MAX_RETRY_AFTER_MS = 60 * 60_000;
+/** Whom a fare call is made for. */
+export interface Caller {
+  urgency: Urgency;
+  /** The account and the network address whose shares pay for it. */
+  account?: string;
+  address?: string;
+  /** Aborted when the answer is no longer wanted. */
+  signal?: AbortSignal;
+}
 
-/** Keeps calls to the source within its concurrency, its time limit and its requests to slow down. */
-export function createCallQueue(concurrency: number, timeoutMs: number, stopping: AbortSignal) {
-  const queue = new PQueue({ concurrency });
-  let pausedUntil = 0;
-  setMaxListeners(0, stopping);
+/** Waiting calls by account. The account at the front starts one call and goes to the back. */
+type Line = Map<string, Set<() => void>>;
 
-  async function sitOutPause(urgency: Urgency) {
-    for (let wait; (wait = pausedUntil - performance.now()) > 0;) {
-      if (wait > MAX_PAUSE_MS[urgency]) throw new Error('it asked us to slow down');
-      await sleep(wait, undefined, { signal: stopping });
-    }
+function startFirstOf(line: Line): boolean {
+  const [front] = line;
+  if (!front) return false;
+  const [account, waiting] = front;
+  const [start] = waiting;
+  waiting.delete(start!);
+  line.delete(account);
+  if (waiting.size > 0) line.set(account, waiting);
+  start!();
+  return true;
+}
+
+/**
+ * Has places for `concurrency` calls at once. A confirm gets the next free one.
+ * Searches and checks take turns at the rest, so that neither can shut the other out.
+ */
+export function createCallQueue(concurrency: number) {
+  const lines: Record<Urgency, Line> = { confirm: new Map(), search: new Map(), check: new Map() };
+  const turns = [lines.search, lines.check];
+  let running = 0;
+
+  function handPlaceOn() {
+    if (startFirstOf(lines.confirm)) return;
+    const served = turns.findIndex(startFirstOf);
+    if (served === 0) turns.reverse();
+    if (served === -1) running -= 1;
   }
 
-  async function run<Reply>(call: (signal: AbortSignal) => Promise<Reply>): Promise<Reply> {
-    stopping.throwIfAborted();
-    const controller = new AbortController();
-    const stop = () => controller.abort(stopping.reason);
-    const timer = setTimeout(() => controller.abort(new Error(`no answer in ${timeoutMs} ms`)), timeoutMs);
-    stopping.addEventListener('abort', stop);
-    try {
-      return await call(controller.signal);
-    } catch (error) {
-      if (error instanceof SlowDownError) {
-        pausedUntil = Math.max(pausedUntil, performance.now() + Math.min(error.waitMs, MAX_RETRY_AFTER_MS));
+  function waitForPlace({ urgency, account = '', signal }: Caller): Promise<void> {
+    const line = lines[urgency];
+    const waiting = line.get(account) ?? new Set();
+    line.set(account, waiting);
+    return new Promise((resolve, reject) => {
+      function start() {
+        signal?.removeEventListener('abort', leave);
+        resolve();
       }
-      throw error;
-    } finally {
-      clearTimeout(timer);
-      stopping.removeEventListener('abort', stop);
-    }
+      function leave() {
+        waiting.delete(start);
+        if (waiting.size === 0) line.delete(account);
+        reject(signal!.reason);
+      }
+      waiting.add(start);
+      if (signal) setMaxListeners(0, signal);
+      signal?.addEventListener('abort', leave, { once: true });
+    });
   }
 
-  return async <Reply>(urgency: Urgency, call: (signal: AbortSignal) => Promise<Reply>): Promise<Reply> => {
-    const queuedAt = performance.now();
-    const isUrgent = urgency === 'urgent';
-    if (isUrgent) await sitOutPause(urgency);
-    const task = async () => {
-      if (isUrgent && performance.now() - queuedAt > 2 * timeoutMs) throw new Error('it is too busy');
-      await sitOutPause(urgency);
-      return run(call);
-    };
-    return queue.add(task, { priority: isUrgent ? 1 : 0 });
+  /** Resolves, once the call may start, with the function that gives its place up. Rejects if it is cancelled first. */
+  return async (caller: Caller): Promise<() => void> => {
+    caller.signal?.throwIfAborted();
+    if (running < concurrency) running += 1;
+    else await waitForPlace(caller);
+    return handPlaceOn;
   };
 }
-export type CallQueue = ReturnType<typeof createCallQueue>;

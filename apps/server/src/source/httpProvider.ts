@@ -1,17 +1,7 @@
 import { createJsonClient } from '../jsonClient';
-import { SlowDownError, type FareProvider } from './provider';
+import { NotOfferedError, SlowDownError, type FareProvider } from './provider';
 
 const DEFAULT_RETRY_AFTER_MS = 1000;
-/** More than a sound reply has room or use for. Each unreadable entry takes time to reject. */
-const MAX_ENTRIES = { offers: 250_000, days: 10_000, destinations: 20_000 };
-
-function refuseLongLists(reply: unknown): unknown {
-  for (const [name, max] of Object.entries(MAX_ENTRIES)) {
-    const list = (reply as Record<string, unknown> | null)?.[name];
-    if (Array.isArray(list) && list.length > max) throw new Error(`the reply holds over ${max} ${name}`);
-  }
-  return reply;
-}
 
 /** `Retry-After` is a number of seconds or an HTTP date. */
 function waitAskedFor(header: string, now: number): number {
@@ -30,8 +20,9 @@ export function createHttpProvider(
     const url = new URL(baseUrl);
     url.pathname = url.pathname.replace(/\/*$/, path);
     const reply = await send(url, signal, query);
-    if (reply.status === 200) return refuseLongLists(await reply.json());
+    if (reply.status === 200) return reply.body();
     reply.discard();
+    if (reply.status === 404) throw new NotOfferedError();
     if (reply.status === 429)
       throw new SlowDownError(waitAskedFor(String(reply.headers['retry-after']), now()));
     throw new Error(`it answered ${reply.status}`);

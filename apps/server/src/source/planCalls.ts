@@ -1,35 +1,42 @@
 import { dayFromNumber } from '@fpt/core/dates';
-import { MAX_RANGE_DAYS, type DaySpan, type Route, type Trip } from '@fpt/core/trips';
-import { MAX_PAIRS_PER_CALL, type FareQuery } from './provider';
+import { routeOf, type DaySpan, type Route } from '@fpt/core/trips';
+import { pairsOf, tiles, type CallAirports } from './callAirports';
+import { lengthOf, overlap, wantedDates, windowsOver, type CallDates } from './callDates';
+import type { FareQuery } from './provider';
+import type { SourceShape } from './shape';
+import { termsForBoth, termsOf, type Terms, type UndatedTrip } from './terms';
 
-/** The days that some alerts want on one set of airport pairs. */
+/** At twenty offers for each pair and date, a `browse` reply of this many stays under the limit on its size. */
+const MAX_BROWSED_PAIR_DATES = 1500;
+
+/** The departure days that some alerts want of one trip. */
 export interface Need {
-  route: Route;
+  trip: UndatedTrip;
   days: readonly DaySpan[];
 }
 
-export interface PlannedCall {
-  origins: string[];
-  dests: string[];
-  days: DaySpan;
+export interface PlannedCall extends CallAirports, CallDates {
+  terms: Terms;
 }
 
-/** What a call has in common with every alert that it answers. */
-export type Terms = Pick<Trip, 'cabin' | 'stops' | 'currency' | 'return_from' | 'return_to'>;
+/** How many airport pairs a call for these terms and dates may hold. */
+export function maxPairsFor({ purpose }: Terms, dates: CallDates, { maxPairs }: SourceShape): number {
+  if (purpose === 'watch') return maxPairs;
+  const dateCount = lengthOf(dates.days) * lengthOf(dates.returnDays);
+  return Math.min(maxPairs, Math.ceil(MAX_BROWSED_PAIR_DATES / dateCount));
+}
 
-export const overlap = (a: DaySpan, b: DaySpan): boolean => a.from <= b.to && b.from <= a.to;
+/** What one need wants with one range of return days, and the list that its calls go into. */
+interface Want {
+  route: Route;
+  terms: Terms;
+  days: readonly DaySpan[];
+  calls: PlannedCall[];
+}
 
-/** The fewest windows, each as long as one call may be, that hold every wanted day. */
-function windowsOver(spans: DaySpan[]): DaySpan[] {
-  const windows: DaySpan[] = [];
-  let coveredTo = -Infinity;
-  for (const span of spans.sort((a, b) => a.from - b.from)) {
-    while (span.to > coveredTo) {
-      const from = Math.max(span.from, coveredTo + 1);
-      windows.push({ from, to: (coveredTo = from + MAX_RANGE_DAYS) });
-    }
-  }
-  return windows;
+function widen(span: DaySpan, toHold: DaySpan) {
+  span.from = Math.min(span.from, toHold.from);
+  span.to = Math.max(span.to, toHold.to);
 }
 
 function wantedIn(window: DaySpan, spans: readonly DaySpan[]): DaySpan | null {
@@ -40,43 +47,9 @@ function wantedIn(window: DaySpan, spans: readonly DaySpan[]): DaySpan | null {
     : { from: Math.max(wanted.from, window.from), to: Math.min(wanted.to, window.to) };
 }
 
-function widen(span: DaySpan, toHold: DaySpan) {
-  span.from = Math.min(span.from, toHold.from);
-  span.to = Math.max(span.to, toHold.to);
-}
-
-const chunks = (codes: string[], size: number) =>
-  Array.from({ length: Math.ceil(codes.length / size) }, (_, index) =>
-    codes.slice(index * size, (index + 1) * size),
-  );
-
-/** Cuts origins × dests into the fewest equal tiles that each fit one call. */
-function tiles(origins: string[], dests: string[]) {
-  const heightFor = (width: number) => Math.floor(MAX_PAIRS_PER_CALL / width);
-  const countFor = (width: number) =>
-    Math.ceil(dests.length / width) * Math.ceil(origins.length / heightFor(width));
-  let best = Math.min(dests.length, MAX_PAIRS_PER_CALL);
-  for (let width = best - 1; width >= 1; width--) if (countFor(width) < countFor(best)) best = width;
-  return chunks(origins, heightFor(best)).flatMap((someOrigins) =>
-    chunks(dests, best).map((someDests) => ({ origins: someOrigins, dests: someDests })),
-  );
-}
-
-export function pairsOf({
-  origins,
-  dests,
-}: {
-  origins: Iterable<string>;
-  dests: Iterable<string>;
-}): string[] {
-  const pairs: string[] = [];
-  for (const origin of origins) for (const dest of dests) if (origin !== dest) pairs.push(origin + dest);
-  return pairs;
-}
-
 /** Tiles for those of a route's pairs that no call has yet. Origins that lack the same dests go together. */
-function missingTiles(route: Route, taken: ReadonlyMap<string, unknown>) {
-  const blocks = new Map<string, { origins: string[]; dests: string[] }>();
+function missingTiles(route: Route, taken: ReadonlyMap<string, unknown>, maxPairs: number) {
+  const blocks = new Map<string, CallAirports>();
   for (const origin of route.origins) {
     const dests = [...route.dests].filter((dest) => dest !== origin && !taken.has(origin + dest));
     if (dests.length === 0) continue;
@@ -84,51 +57,77 @@ function missingTiles(route: Route, taken: ReadonlyMap<string, unknown>) {
     blocks.set(dests.join(), block);
     block.origins.push(origin);
   }
-  return [...blocks.values()].flatMap(({ origins, dests }) => tiles(origins, dests));
+  return [...blocks.values()].flatMap(({ origins, dests }) => tiles(origins, dests, maxPairs));
 }
 
-/**
- * The calls that answer each need, shared so that no day of an airport pair is asked for twice.
- * In each window a pair belongs to one call, and the widest routes go first so that narrower ones ride along.
- */
-export function planCalls<N extends Need>(needs: readonly N[]): Map<N, PlannedCall[]> {
-  const sizeOf = ({ route }: Need) => route.origins.size * route.dests.size;
-  const plan = new Map(
-    needs.toSorted((a, b) => sizeOf(b) - sizeOf(a)).map((need) => [need, [] as PlannedCall[]]),
-  );
-  for (const window of windowsOver(needs.flatMap((need) => need.days))) {
+/** In each window of days a pair belongs to one call. The widest routes come first, so narrower ones ride along. */
+function shareCalls(wants: Want[], returnDays: DaySpan | null, shape: SourceShape) {
+  const allDays = wants.flatMap((want) => want.days);
+  for (const window of windowsOver(allDays, shape.maxDays)) {
     const callOfPair = new Map<string, PlannedCall>();
-    for (const [need, calls] of plan) {
-      const wanted = wantedIn(window, need.days);
+    for (const { route, terms, days, calls } of wants) {
+      const wanted = wantedIn(window, days);
       if (!wanted) continue;
-      for (const tile of missingTiles(need.route, callOfPair)) {
-        const call = { ...tile, days: { ...wanted } };
+      const maxPairs = maxPairsFor(terms, { days: window, returnDays }, shape);
+      for (const tile of missingTiles(route, callOfPair, maxPairs)) {
+        const call = { ...tile, days: { ...wanted }, returnDays, terms };
         for (const pair of pairsOf(tile)) callOfPair.set(pair, call);
       }
-      for (const call of new Set(pairsOf(need.route).map((pair) => callOfPair.get(pair)!))) {
+      for (const call of new Set(pairsOf(route).map((pair) => callOfPair.get(pair)!))) {
         widen(call.days, wanted);
+        if (call.terms !== terms) call.terms = termsForBoth(call.terms, terms);
         calls.push(call);
       }
     }
   }
+}
+
+/** The calls that answer each need. Needs that one call can answer hold the same object. */
+export function planCalls<N extends Need>(needs: readonly N[], shape: SourceShape): Map<N, PlannedCall[]> {
+  const sizeOf = ({ origins, dests }: Route) => origins.size * dests.size;
+  const widestFirst = needs
+    .map((need) => ({ need, route: routeOf(need.trip) }))
+    .sort((a, b) => sizeOf(b.route) - sizeOf(a.route));
+  // Otherwise one alert with deal-breakers would turn a call for many days into a reply that is too large.
+  const anyCallMayBrowse = shape.maxPairs * shape.maxDays * shape.maxReturnDays <= MAX_BROWSED_PAIR_DATES;
+
+  const plan = new Map<N, PlannedCall[]>();
+  const groups = new Map<string, { returnDays: DaySpan | null; wants: Want[] }>();
+  for (const { need, route } of widestFirst) {
+    const terms = termsOf(need.trip);
+    const calls: PlannedCall[] = [];
+    plan.set(need, calls);
+    for (const { days, returnDays } of wantedDates(route, need.days, shape)) {
+      const { cabin, stops, currency, passengers, purpose } = terms;
+      const key = [
+        cabin,
+        stops,
+        currency,
+        passengers,
+        anyCallMayBrowse || purpose,
+        returnDays?.from,
+        returnDays?.to,
+      ].join();
+      if (!groups.has(key)) groups.set(key, { returnDays, wants: [] });
+      groups.get(key)!.wants.push({ route, terms, days, calls });
+    }
+  }
+  for (const { wants, returnDays } of groups.values()) shareCalls(wants, returnDays, shape);
   return plan;
 }
 
-export const queryFor = (
-  call: PlannedCall,
-  terms: Terms,
-  purpose: FareQuery['purpose'],
-  passengers = 1,
-): FareQuery => ({
-  origins: call.origins,
-  dests: call.dests,
-  depart_from: dayFromNumber(call.days.from),
-  depart_to: dayFromNumber(call.days.to),
-  return_from: terms.return_from ?? undefined,
-  return_to: terms.return_to ?? undefined,
-  cabin: terms.cabin,
-  stops: terms.stops,
-  currency: terms.currency,
-  passengers,
-  purpose,
+export const queryFor = ({
+  origins,
+  dests,
+  days,
+  returnDays,
+  terms: { hints, ...terms },
+}: PlannedCall): FareQuery => ({
+  origins,
+  dests,
+  depart_from: dayFromNumber(days.from),
+  depart_to: dayFromNumber(days.to),
+  ...(returnDays && { return_from: dayFromNumber(returnDays.from), return_to: dayFromNumber(returnDays.to) }),
+  ...terms,
+  ...hints,
 });

@@ -1,20 +1,13 @@
 import type { Currency } from '@fpt/core/money';
-import type { Cabin, StopLimit } from '@fpt/core/trips';
+import type { Hints, Terms } from './terms';
 
-export const MAX_PAIRS_PER_CALL = 100;
-
-export interface FareQuery {
+export interface FareQuery extends Omit<Terms, 'hints'>, Hints {
   origins: string[];
   dests: string[];
   depart_from: string;
   depart_to: string;
   return_from?: string;
   return_to?: string;
-  cabin: Cabin;
-  stops: StopLimit;
-  currency: Currency;
-  passengers: number;
-  purpose: 'watch' | 'browse';
 }
 
 export interface CalendarQuery {
@@ -30,7 +23,7 @@ export interface ExploreQuery {
   currency: Currency;
 }
 
-/** A source of fares. Replies are `unknown` because no source is trusted: the fare desk reads them. */
+/** A source of fares. Its replies are `unknown`, since none is trusted, and may still be a `JsonBody`. */
 export interface FareProvider {
   readonly isSample: boolean;
   search(query: FareQuery, signal: AbortSignal): Promise<unknown>;
@@ -42,5 +35,12 @@ export interface FareProvider {
 export class SlowDownError extends Error {
   constructor(readonly waitMs: number) {
     super('it answered 429');
+  }
+}
+
+/** The source does not have this call. */
+export class NotOfferedError extends Error {
+  constructor() {
+    super('it answered 404');
   }
 }

@@ -1,9 +1,12 @@
 /** The gateway's replies. Lists hold `unknown`, so one unreadable entry does not sink the others. */
 import { cabinSchema } from '@fpt/core/trips';
 import * as z from 'zod';
+import { JsonBody } from '../jsonClient';
 
 const MAX_SOURCE_PRICE = 1e12;
 const MAX_SEGMENTS = 12;
+/** More than a sound reply has room or use for. Each unreadable entry takes time to reject. */
+const MAX_ENTRIES = { offers: 250_000, days: 10_000, destinations: 20_000 };
 
 const code = z
   .string()
@@ -29,6 +32,8 @@ const detail = <Schema extends z.ZodType>(schema: Schema) => schema.nullish().ca
 const label = detail(z.string().trim().max(200));
 const bagCount = detail(z.union([z.int().min(0).max(20), z.boolean().transform(Number)]));
 
+const stopCount = detail(z.int().min(0).max(9));
+
 const segmentSchema = z.object({
   airline_code: z.string().trim().min(1).max(10).toUpperCase(),
   flight_no: z.union([z.string().trim().min(1).max(20), z.int().transform(String)]),
@@ -39,6 +44,7 @@ const segmentSchema = z.object({
   aircraft: label,
   airline_name: label,
   operated_by: label,
+  stops: stopCount,
 });
 export type SourceSegment = z.output<typeof segmentSchema>;
 
@@ -52,6 +58,8 @@ export const sourceOfferSchema = z.compile(
     booking_url: z.unknown().optional(),
     total_minutes: statedMinutes,
     return_total_minutes: statedMinutes,
+    stops: stopCount,
+    return_stops: stopCount,
     segments: z.array(segmentSchema).min(1).max(MAX_SEGMENTS),
     return_segments: z.array(segmentSchema).max(MAX_SEGMENTS).nullish(),
     cabin: z.union([z.literal('').transform(() => null), cabinSchema]).nullish(),
@@ -74,10 +82,13 @@ export const searchReplySchema = z.object({
   error: z.unknown().optional(),
 });
 
-export const calendarReplySchema = z.object({ days: z.array(z.unknown()) });
+export const calendarReplySchema = z.object({ days: z.array(z.unknown()), error: z.unknown().optional() });
 export const sourceDaySchema = z.object({ date: day, min_price: price, currency: code });
 
-export const exploreReplySchema = z.object({ destinations: z.array(z.unknown()) });
+export const exploreReplySchema = z.object({
+  destinations: z.array(z.unknown()),
+  error: z.unknown().optional(),
+});
 export const sourceDestinationSchema = z.object({
   dest_code: code,
   min_price: price,
@@ -98,7 +109,12 @@ export const describeIssues = (error: z.ZodError): string =>
     .map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`)
     .join('; ');
 
-export function readReply<Schema extends z.ZodType>(schema: Schema, reply: unknown): z.output<Schema> {
+export function readReply<Schema extends z.ZodType>(schema: Schema, body: unknown): z.output<Schema> {
+  const reply = body instanceof JsonBody ? body.parse() : body;
+  for (const [name, max] of Object.entries(MAX_ENTRIES)) {
+    const list = (reply as Record<string, unknown> | null)?.[name];
+    if (Array.isArray(list) && list.length > max) throw new Error(`the reply holds over ${max} ${name}`);
+  }
   const result = schema.safeParse(reply);
   if (result.success) return result.data;
   throw new Error(`the reply is not the contract's (${describeIssues(result.error)})`);

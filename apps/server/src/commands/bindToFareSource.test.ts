@@ -5,7 +5,7 @@ import { offer } from '../testing/offers';
 import { selling, startPeer } from '../testing/peer';
 import { clientOf, startServer } from '../testing/server';
 import { grantPremium, refusal, saveAlert, startWatching } from '../testing/watch';
-import { bindToFareSource } from './fareSource';
+import { bindToFareSource } from './bindToFareSource';
 
 it('keeps alerts but no sample price when real fares are connected', async () => {
   const demo = await startServer();
