@@ -1,8 +1,8 @@
 import { messageOf } from '../../errors';
-import { createCallQueue } from '../../source/callQueue';
 import { createHttpProvider } from '../../source/httpProvider';
 import { SlowDownError, type FareProvider } from '../../source/provider';
 import type { Rates } from '../../source/rates';
+import { createTimeLimits } from '../../source/timeLimits';
 import type { Settings } from '../../settings';
 
 const MAX_LINES_A_QUESTION = 10;
@@ -16,7 +16,7 @@ export interface Findings {
 /** Puts questions to a gateway through the server's own client, and prints a line for each finding. */
 export function createProbe(url: string, settings: Settings, print: (line: string) => void) {
   const provider = createHttpProvider(url, settings.FARE_PROVIDER_TOKEN, Date.now);
-  const enqueue = createCallQueue(1, settings.FARE_PROVIDER_TIMEOUT_MS, new AbortController().signal);
+  const time = createTimeLimits(settings.FARE_PROVIDER_TIMEOUT_MS, new AbortController().signal);
 
   const probe = {
     breaches: 0,
@@ -24,7 +24,8 @@ export function createProbe(url: string, settings: Settings, print: (line: strin
 
     /** Asking in quick succession may earn a fair 429, so that is waited out once. */
     call(send: (provider: FareProvider, signal: AbortSignal) => Promise<unknown>): Promise<unknown> {
-      const attempt = () => enqueue('background', (signal) => send(provider, signal));
+      const attempt = () =>
+        time.sitOutPause('check').then(() => time.send((signal) => send(provider, signal)));
       return attempt().catch((error: unknown) => {
         if (error instanceof SlowDownError) return attempt();
         throw error;
