@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DAY_MS } from '@fpt/core/dates';
 import { runCycle } from '../../apps/server/src/checks/cycle';
-import { bindToFareSource } from '../../apps/server/src/source/fareSource';
+import { bindToFareSource } from '../../apps/server/src/commands/bindToFareSource';
 import { buildApp } from '../../apps/server/src/http/app';
 import { openServices } from '../../apps/server/src/services';
 import { parseSettings } from '../../apps/server/src/settings';

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { DAY_MS } from '@fpt/core/dates';
 import { runCycle } from '../../../apps/server/src/checks/cycle';
 import { backup } from '../../../apps/server/src/commands/backup';
-import { bindToFareSource } from '../../../apps/server/src/source/fareSource';
+import { bindToFareSource } from '../../../apps/server/src/commands/bindToFareSource';
 import { buildApp } from '../../../apps/server/src/http/app';
 import { openServices } from '../../../apps/server/src/services';
 import { parseSettings } from '../../../apps/server/src/settings';

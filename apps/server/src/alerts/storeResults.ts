@@ -1,7 +1,7 @@
 import { judgeResult, notifiesAt } from '@fpt/core/alerts';
 import { updateAlerts } from '../db/bulk';
 import type { AlertRow, Database, PricePointRow } from '../db/schema';
-import type { TripResult } from '../source/answer';
+import type { TripResult } from '../source/tripResult';
 import type { Fare } from '../source/fare';
 import { rowOf, storeFares } from '../offers/store';
 import type { Services } from '../services';

@@ -1,6 +1,8 @@
 import { findAirport } from '@fpt/core/airports';
 import type { DestinationCard } from '@fpt/core/api';
 import { todayAt } from '@fpt/core/trips';
+import { pricesUnavailable } from '../errors';
+import type { Caller } from '../source/callQueue';
 import type { ExploreQuery } from '../source/provider';
 import type { Services } from '../services';
 
@@ -10,10 +12,13 @@ const MAX_CARDS = 50;
 export async function destinationsFrom(
   { fares, now }: Services,
   query: ExploreQuery,
+  caller: Caller,
 ): Promise<DestinationCard[]> {
   const today = todayAt(query.origin, now());
   const cards = new Map<string, DestinationCard>();
-  for (const entry of (await fares.explore(query)).sort((a, b) => a.min_price - b.min_price)) {
+  const entries = await fares.explore(query, caller);
+  if (!entries) throw pricesUnavailable();
+  for (const entry of entries.sort((a, b) => a.min_price - b.min_price)) {
     const airport = findAirport(entry.dest_code);
     const datesHold =
       entry.depart_date >= today && (entry.return_date ?? entry.depart_date) >= entry.depart_date;

@@ -4,6 +4,7 @@ import { isFailure } from '@fpt/core/alerts';
 import type { LowestPrice, SearchResult } from '@fpt/core/api';
 import { tripProblems, type SearchRequest, type Trip } from '@fpt/core/trips';
 import { pricesUnavailable, refuseProblems } from '../errors';
+import type { Caller } from '../source/callQueue';
 import { searchTrip } from '../source/searchTrip';
 import { offerOf, storeFares } from '../offers/store';
 import { distinctFares } from '../source/fare';
@@ -17,12 +18,13 @@ export async function searchOffers(
   services: Services,
   request: SearchRequest,
   isPremium: boolean,
+  caller: Caller,
 ): Promise<SearchResult> {
   refuseProblems(tripProblems(request, services.now()));
   const [result] = await Promise.all([
     searchTrip(services, request, {
       purpose: 'browse',
-      passengers: request.passengers,
+      caller,
       limit: MAX_RESULTS + 1,
     }),
     !isPremium &&
@@ -43,11 +45,11 @@ export async function searchOffers(
 /** What the query of /lowest calls the trip's fields. */
 const QUERY_NAMES: Record<string, string> = { dest_codes: 'dest', depart_from: 'from', depart_to: 'to' };
 
-export async function lowestPrice(services: Services, trip: Trip): Promise<LowestPrice> {
+export async function lowestPrice(services: Services, trip: Trip, caller: Caller): Promise<LowestPrice> {
   // Days already past are left out, not refused.
   const problems = tripProblems(trip, services.now(), trip);
   refuseProblems(problems.map(({ field, message }) => ({ field: QUERY_NAMES[field] ?? field, message })));
-  const result = await searchTrip(services, trip, { purpose: 'watch', limit: 1 });
+  const result = await searchTrip(services, trip, { purpose: 'watch', caller, limit: 1 });
   if (isFailure(result)) throw pricesUnavailable();
   const best = result.offers[0]?.facts;
   return { min_price: best?.price ?? null, currency: trip.currency, approx: best?.approx ?? false };

@@ -2,7 +2,8 @@ import { isFailure, OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
 import type { CycleReport } from '@fpt/core/api';
 import type { Route } from '@fpt/core/trips';
 import { createBatcher } from '../db/batcher';
-import { resultFor, type Answer } from '../source/answer';
+import type { Answer } from '../source/answer';
+import { resultFor } from '../source/tripResult';
 import { queryFor, type PlannedCall } from '../source/planCalls';
 import { createCourier } from '../delivery/courier';
 import type { Services } from '../services';
@@ -40,8 +41,8 @@ export async function checkDemand(services: Services, demand: Demand): Promise<C
   const answers = new WeakMap<PlannedCall, Promise<Answer>>();
 
   async function ask(call: PlannedCall, job: Job) {
-    const countCall = () => (report.provider_calls += 1);
-    const answer = await fares.search(queryFor(call, job.terms, 'watch'), 'background', countCall);
+    const answer = await fares.search(queryFor(call), { urgency: 'check' }, (whole) => whole);
+    if (answer.outcome !== 'unsent') report.provider_calls += 1;
     report.malformed_offers += answer.malformed.length;
     outage.record(job, answer);
     return answer;
@@ -78,7 +79,7 @@ export async function checkDemand(services: Services, demand: Demand): Promise<C
     }
   }
 
-  for await (const job of jobsOf(demand, now)) {
+  for await (const job of jobsOf(demand, fares.shape, now)) {
     // Twice what the source takes at once, so that its queue is never empty.
     await underWay.calls.below(2 * settings.FARE_PROVIDER_CONCURRENCY);
     await underWay.alerts.below(MAX_BACKLOG / 2);

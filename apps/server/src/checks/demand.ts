@@ -3,11 +3,11 @@ import { dayNumber } from '@fpt/core/dates';
 import { todayAt, TRIP_FIELDS, type DaySpan, type Trip } from '@fpt/core/trips';
 import { splitList } from '../alerts/rows';
 import type { AlertRow } from '../db/schema';
-import type { Terms } from '../source/planCalls';
 import type { AlertRef } from '../alerts/storeResults';
 
 export const DEMAND_COLUMNS = ['seq', 'trip_version', ...TRIP_FIELDS] as const;
 type DemandRow = Pick<AlertRow, (typeof DEMAND_COLUMNS)[number]>;
+type Terms = Pick<Trip, 'cabin' | 'stops' | 'currency' | 'return_from' | 'return_to'>;
 type Places = Pick<Trip, 'origin_codes' | 'dest_codes' | 'origin_nearby_km' | 'dest_nearby_km'>;
 
 export interface Watcher extends AlertRef, DaySpan {}

@@ -2,14 +2,16 @@
 import { randomInt } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { routeOf, type Route, TRIP_DEFAULTS } from '@fpt/core/trips';
-import { overlap, pairsOf, planCalls, type PlannedCall, type Terms } from '../source/planCalls';
+import { pairsOf } from '../source/callAirports';
+import { overlap } from '../source/callDates';
+import { planCalls, type PlannedCall } from '../source/planCalls';
+import type { SourceShape } from '../source/shape';
 import type { Crowd, Demand, Watcher } from './demand';
 
 const STEPS_PER_TURN = 500;
 
 /** Alerts on one route that need the same calls, so that a slow call holds up only those that need it. */
 export interface Job {
-  terms: Terms;
   route: Route;
   /** Other jobs may hold the same call objects, and then share their answers. */
   calls: PlannedCall[];
@@ -22,7 +24,7 @@ function createLoopSharer() {
   return () => (++steps % STEPS_PER_TURN === 0 ? nextTurn() : undefined);
 }
 
-const routeOfCrowd = ({ terms, places }: Crowd) => routeOf({ ...TRIP_DEFAULTS, ...terms, ...places });
+const tripOfCrowd = ({ terms, places }: Crowd) => ({ ...TRIP_DEFAULTS, ...terms, ...places });
 
 /** Splits crowds into the sets that share airport pairs, by union-find. */
 async function linkedByPairs(crowds: Crowd[], shareLoop: () => unknown): Promise<Crowd[][]> {
@@ -34,7 +36,7 @@ async function linkedByPairs(crowds: Crowd[], shareLoop: () => unknown): Promise
   const firstWithPair = new Map<string, number>();
   for (const [index, crowd] of crowds.entries()) {
     await shareLoop();
-    for (const pair of pairsOf(routeOfCrowd(crowd))) {
+    for (const pair of pairsOf(routeOf(tripOfCrowd(crowd)))) {
       const first = firstWithPair.get(pair);
       if (first === undefined) firstWithPair.set(pair, index);
       else leaders[leaderOf(index)] = leaderOf(first);
@@ -69,7 +71,7 @@ function shuffled<Item>(items: Item[]): Item[] {
  * In random order, so that an outage or a spent quota does not leave out the same alerts every cycle.
  * Each set of linked routes is planned only when its turn comes, and what was handed out is let go.
  */
-export async function* jobsOf(demand: Demand, now: () => number): AsyncGenerator<Job> {
+export async function* jobsOf(demand: Demand, shape: SourceShape, now: () => number): AsyncGenerator<Job> {
   const shareLoop = createLoopSharer();
   const sets: Crowd[][] = [];
   for (const crowds of demand.takeCrowds()) {
@@ -77,15 +79,15 @@ export async function* jobsOf(demand: Demand, now: () => number): AsyncGenerator
   }
   shuffled(sets);
   for (let linked; (linked = sets.pop());) {
-    const { terms } = linked[0]!;
     const needs = linked.map((crowd) => ({
-      route: routeOfCrowd(crowd),
+      trip: tripOfCrowd(crowd),
       days: demand.watchersOf(crowd, now()),
     }));
-    const plan = shuffled([...planCalls(needs)]);
+    const plan = shuffled([...planCalls(needs, shape)]);
     for (let planned; (planned = plan.pop());) {
-      const [{ route, days }, calls] = planned;
-      for (const set of byCallsNeeded(days, calls)) yield { terms, route, ...set };
+      const [{ trip, days }, calls] = planned;
+      const route = routeOf(trip);
+      for (const set of byCallsNeeded(days, calls)) yield { route, ...set };
     }
     await shareLoop();
   }

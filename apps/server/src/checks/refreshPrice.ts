@@ -10,6 +10,8 @@ export function refreshPrice(services: Services, alert: AlertRow): void {
   services.inBackground(async () => {
     const result = await searchTrip(services, tripOf(alert), {
       purpose: 'watch',
+      caller: { urgency: 'search', account: alert.user_id },
+      partly: {},
       limit: OFFERS_KEPT_PER_ALERT,
     });
     await storeResultFor(services, alert, result);

@@ -1,7 +1,7 @@
 import { countOf } from '@fpt/core/trips';
 import { runCycle } from '../checks/cycle';
 import { OperatorError } from '../errors';
-import { bindToFareSource } from '../source/fareSource';
+import { bindToFareSource } from './bindToFareSource';
 import type { Services } from '../services';
 
 export async function check(services: Services, asJson: boolean): Promise<void> {

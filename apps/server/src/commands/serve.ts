@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { runSchedule } from '../checks/schedule';
 import { messageOf, OperatorError } from '../errors';
-import { bindToFareSource } from '../source/fareSource';
+import { bindToFareSource } from './bindToFareSource';
 import { buildApp } from '../http/app';
 import { hasWebApp } from '../http/webApp';
 import type { Services } from '../services';

@@ -4,6 +4,7 @@ import type { AlertTables } from './tables/alerts';
 import type { CheckTables } from './tables/checks';
 import type { DeliveryTables } from './tables/delivery';
 import type { OfferTables } from './tables/offers';
+import type { SourceTables } from './tables/source';
 
 export type * from './tables/accounts';
 export type * from './tables/alerts';
@@ -11,7 +12,8 @@ export type * from './tables/checks';
 export type * from './tables/delivery';
 export type * from './tables/offers';
 
-export interface Tables extends AccountTables, AlertTables, CheckTables, DeliveryTables, OfferTables {
+export interface Tables
+  extends AccountTables, AlertTables, CheckTables, DeliveryTables, OfferTables, SourceTables {
   event_counts: { day: string; name: string; screen: string; count: number };
   server_state: { name: string; value: string };
 }

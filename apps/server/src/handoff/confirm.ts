@@ -52,7 +52,11 @@ export function createConfirmer(services: Services) {
     const key = JSON.stringify([trip, passengers, purpose]);
     const search =
       underWay.get(key) ??
-      searchTrip(services, trip, { purpose, passengers })
+      searchTrip(
+        services,
+        { ...trip, passengers },
+        { purpose, caller: { urgency: purpose === 'browse' ? 'confirm' : 'search' }, partly: {} },
+      )
         .then((result) => ({ ...result, trip }))
         .finally(() => underWay.delete(key));
     underWay.set(key, search);

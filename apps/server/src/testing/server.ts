@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { runCycle } from '../checks/cycle';
-import { bindToFareSource } from '../source/fareSource';
+import { bindToFareSource } from '../commands/bindToFareSource';
 import { buildApp } from '../http/app';
 import { openServices } from '../services';
 import { parseSettings } from '../settings';

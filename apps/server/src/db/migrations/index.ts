@@ -2,6 +2,7 @@ import type { Migration } from 'kysely';
 import { createTables } from './001_tables';
 import { addGrantedUntil } from './002_granted_until';
 import { addTripChoices } from './004_trip_choices';
+import { addFareCalls } from './005_fare_calls';
 import { addStoredChecks } from './006_stored_checks';
 
 /** A released migration never changes: add the next one. */
@@ -9,5 +10,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '001_tables': { up: createTables },
   '002_granted_until': { up: addGrantedUntil },
   '004_trip_choices': { up: addTripChoices },
+  '005_fare_calls': { up: addFareCalls },
   '006_stored_checks': { up: addStoredChecks },
 };

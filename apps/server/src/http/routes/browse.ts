@@ -15,6 +15,7 @@ import {
 } from '@fpt/core/trips';
 import * as z from 'zod';
 import { hasPremium } from '../../accounts/premium';
+import { callerOf } from '../caller';
 import type { Routes } from '../routeTypes';
 import { monthOfPrices } from '../../browse/calendar';
 import { destinationsFrom } from '../../browse/explore';
@@ -46,7 +47,13 @@ export const browseRoutes: Routes = (app, services, limits) => {
   app.post(
     '/search',
     { preHandler, schema: { body: searchRequestSchema, response: { 200: searchResultSchema } } },
-    ({ body, user }) => searchOffers(services, body, hasPremium(user, services.now())),
+    (request, reply) =>
+      searchOffers(
+        services,
+        request.body,
+        hasPremium(request.user, services.now()),
+        callerOf(request, reply, 'search'),
+      ),
   );
 
   app.get(
@@ -58,23 +65,31 @@ export const browseRoutes: Routes = (app, services, limits) => {
         response: { 200: z.object({ days: z.array(calendarDaySchema) }) },
       },
     },
-    async ({ query, user }) => ({
-      days: await monthOfPrices(services, query, hasPremium(user, services.now())),
+    async (request, reply) => ({
+      days: await monthOfPrices(
+        services,
+        request.query,
+        hasPremium(request.user, services.now()),
+        callerOf(request, reply, 'search'),
+      ),
     }),
   );
 
   app.get(
     '/lowest',
     { preHandler, schema: { querystring: lowestQuery, response: { 200: lowestPriceSchema } } },
-    ({ query: { origin, dest, from, to, ...terms } }) =>
-      lowestPrice(services, {
+    (request, reply) => {
+      const { origin, dest, from, to, ...terms } = request.query;
+      const trip = {
         ...TRIP_DEFAULTS,
         ...terms,
         origin_codes: origin,
         dest_codes: dest,
         depart_from: from,
         depart_to: to,
-      }),
+      };
+      return lowestPrice(services, trip, callerOf(request, reply, 'search'));
+    },
   );
 
   app.get(
@@ -86,6 +101,8 @@ export const browseRoutes: Routes = (app, services, limits) => {
         response: { 200: z.object({ destinations: z.array(destinationCardSchema) }) },
       },
     },
-    async ({ query }) => ({ destinations: await destinationsFrom(services, query) }),
+    async (request, reply) => ({
+      destinations: await destinationsFrom(services, request.query, callerOf(request, reply, 'search')),
+    }),
   );
 };
