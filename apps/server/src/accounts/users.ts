@@ -1,16 +1,21 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { UserChange } from '@fpt/core/accounts';
 import type { Session, User } from '@fpt/core/api';
 import { toInstant } from '@fpt/core/dates';
+import type { Database, DeviceRow, UserRow } from '../db/schema';
+import { ApiError } from '../errors';
+import { addDevice, changeDevice, endDevices, subscriptionOf, tokenEnded } from './devices';
 import { hasPremium, lapseIfDue } from './premium';
-import type { Database, UserRow } from '../db/schema';
+import { hashOf, newSecret } from './secrets';
 
-// The token is 256 random bits, so a fast hash is enough.
-const hashOf = (token: string) => hash('sha256', token);
+export interface Caller {
+  user: UserRow;
+  device: DeviceRow;
+}
 
-export const newUserRow = (token: string, now: number): UserRow => ({
+export const newUserRow = (now: number): UserRow => ({
   id: randomUUID(),
-  token_hash: hashOf(token),
+  key_hash: null,
   created_at: now,
   home_airport_code: null,
   currency: 'EUR',
@@ -20,59 +25,92 @@ export const newUserRow = (token: string, now: number): UserRow => ({
   is_premium: 0,
   premium_expires_at: null,
   granted_until: null,
-  push_token: null,
-  push_platform: null,
 });
 
-export async function registerUser(db: Database, now: number): Promise<Session> {
-  const token = randomBytes(32).toString('base64url');
-  const user = newUserRow(token, now);
-  await db.insertInto('users').values(user).execute();
-  return { token, user_id: user.id };
-}
-
-/** The token's user, after any premium lapse that has come due. */
-export async function findUserByToken(
-  db: Database,
-  token: string,
-  now: number,
-): Promise<UserRow | undefined> {
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('token_hash', '=', hashOf(token))
-    .executeTakeFirst();
-  return user?.is_premium && !hasPremium(user, now) ? lapseIfDue(db, user.id, now) : user;
-}
-
-export function updateUser(
-  db: Database,
-  id: string,
-  { animated_bg, ...change }: UserChange,
-): Promise<UserRow> {
+export function registerUser(db: Database, now: number): Promise<Session> {
   return db.transaction().execute(async (trx) => {
-    if (change.push_token) {
-      // A phone's token follows whoever last signed in on it.
-      await trx
-        .updateTable('users')
-        .set({ push_token: null, push_platform: null })
-        .where('push_token', '=', change.push_token)
-        .where('id', '!=', id)
-        .execute();
-    }
-    return trx
-      .updateTable('users')
-      .set((user) => ({
-        ...change,
-        animated_bg: animated_bg === undefined ? user.ref('animated_bg') : Number(animated_bg),
-      }))
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const user = newUserRow(now);
+    await trx.insertInto('users').values(user).execute();
+    return addDevice(trx, user.id, now);
   });
 }
 
-export const userOf = (row: UserRow): User => ({
+/** Makes the key that signs other devices in, in place of any earlier one. */
+export async function renewKey(db: Database, userId: string): Promise<string> {
+  const key = newSecret();
+  await db
+    .updateTable('users')
+    .set({ key_hash: hashOf(key) })
+    .where('id', '=', userId)
+    .execute();
+  return key;
+}
+
+export function signInWithKey(db: Database, key: string, now: number): Promise<Session> {
+  return db.transaction().execute(async (trx) => {
+    const user = await trx
+      .selectFrom('users')
+      .select('id')
+      .where('key_hash', '=', hashOf(key))
+      .executeTakeFirst();
+    if (!user)
+      throw new ApiError('unauthorized', 'That key does not work. A newer one may have replaced it.');
+    return addDevice(trx, user.id, now);
+  });
+}
+
+/** The token's device and its user, after any premium lapse that has come due. */
+export async function findCaller(db: Database, token: string, now: number): Promise<Caller | undefined> {
+  const device = await db
+    .selectFrom('devices')
+    .selectAll()
+    .where('token_hash', '=', hashOf(token))
+    .executeTakeFirst();
+  const user =
+    device && (await db.selectFrom('users').selectAll().where('id', '=', device.user_id).executeTakeFirst());
+  if (!device || !user) return undefined;
+  return {
+    device,
+    user: user.is_premium && !hasPremium(user, now) ? await lapseIfDue(db, user.id, now) : user,
+  };
+}
+
+/** Sets only what `change` names, so two devices never undo each other's choices. */
+export function updateCaller(
+  db: Database,
+  caller: Caller,
+  { home_airport_code, currency, theme_id, icon_id, animated_bg, ...ofDevice }: UserChange,
+  appOrigin: string | null,
+): Promise<Caller> {
+  return db.transaction().execute(async (trx) => ({
+    device: await changeDevice(trx, caller.device.id, ofDevice, appOrigin),
+    user: await trx
+      .updateTable('users')
+      .set((user) => ({
+        home_airport_code,
+        currency,
+        theme_id,
+        icon_id,
+        animated_bg: animated_bg === undefined ? user.ref('animated_bg') : Number(animated_bg),
+      }))
+      .where('id', '=', caller.user.id)
+      .returningAll()
+      .executeTakeFirstOrThrow(tokenEnded),
+  }));
+}
+
+/** Everything else that the account holds goes with its row. */
+export function deleteUser(db: Database, userId: string): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    await endDevices(
+      trx,
+      await trx.selectFrom('devices').selectAll().where('user_id', '=', userId).execute(),
+    );
+    await trx.deleteFrom('users').where('id', '=', userId).execute();
+  });
+}
+
+export const userOf = (row: UserRow, device: DeviceRow): User => ({
   id: row.id,
   created_at: toInstant(row.created_at),
   home_airport_code: row.home_airport_code,
@@ -82,6 +120,10 @@ export const userOf = (row: UserRow): User => ({
   animated_bg: row.animated_bg === 1,
   is_premium: row.is_premium === 1,
   premium_expires_at: row.premium_expires_at === null ? null : toInstant(row.premium_expires_at),
-  push_token: row.push_token,
-  push_platform: row.push_platform,
+  has_key: row.key_hash !== null,
+  device_id: device.id,
+  device_name: device.name,
+  push_token: device.push_token,
+  push_platform: device.push_platform,
+  push_subscription: subscriptionOf(device),
 });

@@ -1,23 +1,18 @@
 import { messageOf } from '../errors';
 import { createJsonClient } from '../jsonClient';
-import { SEND_TIMEOUT_MS, type PushSender } from './sender';
+import { relayPushOf, resultOf, SEND_TIMEOUT_MS, type PushSender } from './sender';
 
-export function createWebhookSender(
-  url: string,
-  token: string | undefined,
-  timeoutMs = SEND_TIMEOUT_MS,
-): PushSender {
+/** Sends to phones through the operator's push relay. */
+export function createWebhookSender(url: string, token: string | undefined): PushSender {
   const post = createJsonClient(token);
   return {
     kind: 'webhook',
-    async send(push) {
+    addressOf: (device) => device.push_token,
+    async send(device, message) {
       try {
-        const { status, discard } = await post(url, AbortSignal.timeout(timeoutMs), push);
-        discard();
-        if (status >= 200 && status < 300) return { status: 'delivered' };
-        return status === 410
-          ? { status: 'dead_token' }
-          : { status: 'failed', reason: `it answered ${status}` };
+        const reply = await post(url, AbortSignal.timeout(SEND_TIMEOUT_MS), relayPushOf(device, message));
+        reply.discard();
+        return resultOf(reply.status, [410]);
       } catch (error) {
         return { status: 'failed', reason: messageOf(error) };
       }

@@ -1,14 +1,15 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { findUserByToken } from '../accounts/users';
-import type { UserRow } from '../db/schema';
+import { hasEnded, tokenEnded } from '../accounts/devices';
+import { findCaller, type Caller } from '../accounts/users';
 import { ApiError } from '../errors';
 import type { Services } from '../services';
 import type { RateLimits } from './rateLimits';
 
 declare module 'fastify' {
+  /** Both are set on every route behind `authenticate`. */
   interface FastifyRequest {
-    /** Set on every route behind `authenticate`. */
-    user: UserRow;
+    user: Caller['user'];
+    device: Caller['device'];
   }
 }
 
@@ -16,14 +17,16 @@ export const authenticate =
   ({ db, now }: Services, limits: RateLimits) =>
   async (request: FastifyRequest, reply: FastifyReply) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const user = token && (await findUserByToken(db, token, now()));
-    if (!user) {
+    const caller = token && (await findCaller(db, token, now()));
+    if (!caller) {
       await limits.address(request, reply);
+      if (token && (await hasEnded(db, token))) throw tokenEnded();
       throw new ApiError(
         'unauthorized',
         'Send "Authorization: Bearer TOKEN", with a token from POST /auth/anonymous.',
       );
     }
-    request.user = user;
+    request.user = caller.user;
+    request.device = caller.device;
     await limits.user(request, reply);
   };

@@ -5,19 +5,33 @@ export const cycleReportSchema = z.object({
   checked: z.int(),
   failed: z.int(),
   expired: z.int(),
+  /** Pushes that the relay or a browser's push service took. */
   pushes_sent: z.int(),
   pushes_failed: z.int(),
+  /** Drops that went only to the list, since their account had nothing to push to. */
+  drops_listed: z.int(),
   provider_calls: z.int(),
   malformed_offers: z.int(),
 });
 export type CycleReport = z.output<typeof cycleReportSchema>;
 
-export const healthSchema = z.object({
-  status: z.literal('ok'),
+/** What the app needs to know of its server. None of it changes while the server runs. */
+export const serverFactsSchema = z.object({
   demo: z.boolean(),
   push: z.enum(['local', 'webhook']),
+  /** The key that a browser subscribes with. Null when Web Push is off. */
+  web_push_key: z.string().nullable(),
+  check_interval_minutes: z.number(),
+});
+export type ServerFacts = z.output<typeof serverFactsSchema>;
+
+export const healthSchema = z.object({
+  status: z.literal('ok'),
+  ...serverFactsSchema.shape,
   last_check_at: instant.nullable(),
   last_check: cycleReportSchema.nullable(),
-  check_interval_minutes: z.number(),
+  pushes_waiting: z.int(),
+  /** When the drop behind the oldest waiting push was found. */
+  oldest_waiting_push_at: instant.nullable(),
 });
 export type Health = z.output<typeof healthSchema>;

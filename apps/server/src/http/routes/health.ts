@@ -1,18 +1,29 @@
-import { healthSchema } from '@fpt/core/api';
+import { healthSchema, type ServerFacts } from '@fpt/core/api';
 import { toInstant } from '@fpt/core/dates';
 import { readState } from '../../db/serverState';
+import { waitingPushes } from '../../delivery/deliveries';
+import type { Services } from '../../services';
 import type { Routes } from '../routeTypes';
 
-export const healthRoutes: Routes = (app, { db, standIn, push, settings }) => {
+export const serverFactsOf = ({ standIn, senders, settings }: Services): ServerFacts => ({
+  demo: standIn !== undefined,
+  push: senders.phones.kind === 'webhook' ? 'webhook' : 'local',
+  web_push_key: senders.webPushKey,
+  check_interval_minutes: settings.CHECK_INTERVAL_MINUTES,
+});
+
+export const healthRoutes: Routes = (app, services) => {
+  const { db } = services;
   app.get('/health', { schema: { security: [], response: { 200: healthSchema } } }, async () => {
     const last = await readState(db, 'last_cycle');
+    const waiting = await waitingPushes(db);
     return {
       status: 'ok' as const,
-      demo: standIn !== undefined,
-      push: push.kind,
+      ...serverFactsOf(services),
       last_check_at: last ? toInstant(last.ended_at) : null,
       last_check: last?.report ?? null,
-      check_interval_minutes: settings.CHECK_INTERVAL_MINUTES,
+      pushes_waiting: waiting.count,
+      oldest_waiting_push_at: waiting.oldest === null ? null : toInstant(waiting.oldest),
     };
   });
 };

@@ -1,10 +1,14 @@
 import { MAX_ALERTS_PER_USER } from '@fpt/core/alerts';
-import { dropNotificationSchema } from '@fpt/core/api';
-import { toInstant } from '@fpt/core/dates';
+import { dropMessageSchema, dropNotificationSchema, testResultSchema } from '@fpt/core/api';
 import * as z from 'zod';
-import type { Routes } from '../routeTypes';
+import { claimToRaise, findDropState, listDropsSince } from '../../delivery/dropList';
+import { sendTestPush } from '../../delivery/testPush';
+import { ApiError } from '../../errors';
+import { idParams, type Routes } from '../routeTypes';
 
-export const notificationRoutes: Routes = (app, { db }) => {
+export const notificationRoutes: Routes = (app, services, limits) => {
+  const { db, now } = services;
+
   app.get(
     '/notifications',
     {
@@ -13,23 +17,44 @@ export const notificationRoutes: Routes = (app, { db }) => {
         response: { 200: z.object({ notifications: z.array(dropNotificationSchema) }) },
       },
     },
-    async ({ user, query }) => {
-      const rows = await db
-        .selectFrom('notifications')
-        .selectAll()
-        .where('user_id', '=', user.id)
-        .where('created_at', '>=', query.since ? Date.parse(query.since) : 0)
-        .orderBy('created_at', 'desc')
-        // Room for one cycle's drops on every alert.
-        .limit(MAX_ALERTS_PER_USER)
-        .execute();
-      return {
-        notifications: rows.map((row) => ({
-          ...row,
-          created_at: toInstant(row.created_at),
-          pushed: row.pushed === 1,
-        })),
-      };
+    async ({ device, query }) => ({
+      notifications: await listDropsSince(db, device, query.since ? Date.parse(query.since) : 0, now()),
+    }),
+  );
+
+  app.post(
+    '/notifications/claim',
+    {
+      schema: {
+        body: z.object({ ids: z.array(z.string()).max(MAX_ALERTS_PER_USER) }),
+        response: { 200: z.object({ messages: z.array(dropMessageSchema) }) },
+      },
+    },
+    async ({ device, body }) => ({ messages: await claimToRaise(db, device, body.ids, now()) }),
+  );
+
+  app.post(
+    '/notifications/test',
+    { onRequest: limits.testPush, schema: { response: { 200: testResultSchema } } },
+    ({ device }) => sendTestPush(services, device),
+  );
+};
+
+/** Open, since a browser's worker has no token. A drop's id cannot be guessed, and the answer is one word. */
+export const dropStateRoutes: Routes = (app, { db, now }) => {
+  app.get(
+    '/notifications/:id/state',
+    {
+      schema: {
+        security: [],
+        params: idParams,
+        response: { 200: dropNotificationSchema.pick({ state: true }) },
+      },
+    },
+    async ({ params }) => {
+      const state = await findDropState(db, params.id, now());
+      if (!state) throw new ApiError('not_found', 'There is no such drop.');
+      return { state };
     },
   );
 };
