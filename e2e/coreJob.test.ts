@@ -46,7 +46,7 @@ test('in demo mode, a budget is set, the fare drops, and one notification leads 
   await button(page, /^London to Barcelona €/).click();
   await button(page, 'Simulate a drop').click();
   await sees(page, 'Triggered');
-  expect((await server.check()).pushes_sent).toBe(0);
+  expect((await server.check()).drops_listed).toBe(0);
   await expect.poll(() => raisedNotifications(page)).toMatchObject([{ title: 'London to Barcelona: €74' }]);
 
   await tapNotification(page);

@@ -15,11 +15,15 @@ it('signs a new user in with a token that is not stored', async () => {
     animated_bg: false,
     is_premium: false,
     premium_expires_at: null,
+    has_key: false,
+    device_id: expect.any(String),
+    device_name: null,
+    push_subscription: null,
     push_token: null,
     push_platform: null,
   });
   expect(body.token).toMatch(/^[\w-]{43}$/);
-  expect(JSON.stringify(await server.services.db.selectFrom('users').selectAll().execute())).not.toContain(
+  expect(JSON.stringify(await server.services.db.selectFrom('devices').selectAll().execute())).not.toContain(
     body.token,
   );
 });

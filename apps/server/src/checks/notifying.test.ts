@@ -33,10 +33,10 @@ describe('a falling fare', () => {
     });
     const detail = await alert.read();
     expect(detail).toMatchObject({ status: 'triggered', last_price: 74, last_notified_price: 74 });
-    const data = { alert_id: alert.id, offer_id: detail.offers[0].id };
     const { id, title, body } = pushes()[0];
+    const data = { id, alert_id: alert.id, offer_id: detail.offers[0].id, price: 74, currency: 'EUR' };
     expect(pushes()).toEqual([{ id, title, body, data, token: PUSH_TOKEN, platform: 'ios' }]);
-    expect((await user.get('/notifications')).notifications).toMatchObject([{ id, title, body, ...data }]);
+    expect((await user.get('/notifications')).notifications).toMatchObject([{ title, body, ...data }]);
     expect(await user.get(`/offers/${data.offer_id}`)).toMatchObject({ price: 74 });
   });
 

@@ -134,17 +134,16 @@ export async function hurryRetries(db: Database, time: number, now: number): Pro
     .execute();
 }
 
-/** Whether a push begun before `time` still holds its lease, as it does when its sender was killed. */
-export async function isLeasedSince(db: Database, time: number): Promise<boolean> {
-  const leased = await db
+/** Whether a push is still owed its turn since `time`: it is due, or a sender that may have been killed holds it. */
+export async function isAnyUntriedSince(db: Database, time: number, now: number): Promise<boolean> {
+  const untried = await db
     .selectFrom('deliveries')
     .select('seq')
-    .where('due_at', 'is not', null)
-    .where('state', '=', 'sending')
-    .where('tried_at', '<=', time)
+    .where('due_at', '<=', now + LEASE_MS)
+    .where(sql<boolean>`(state = 'sending' or due_at <= ${now}) and coalesce(tried_at, 0) <= ${time}`)
     .limit(1)
     .execute();
-  return leased.length > 0;
+  return untried.length > 0;
 }
 
 export function waitingPushes(db: Database): Promise<{ count: number; oldest: number | null }> {

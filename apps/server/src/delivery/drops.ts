@@ -63,8 +63,8 @@ export async function wordBestFares(
       ...dropMessage(offer, toMajor(alert.max_price, alert.currency), isSample),
       alert_id: alert.id,
       offer_id: offer.id,
-      price: offer.price,
-      currency: offer.currency,
+      price: toMajor(alert.last_price!, alert.currency),
+      currency: alert.currency,
     });
   }
   return messages;

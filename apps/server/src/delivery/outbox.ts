@@ -6,8 +6,7 @@ import {
   claimDue,
   hurryRetries,
   isAnyDue,
-  isLeasedSince,
-  LEASE_MS,
+  isAnyUntriedSince,
   settle,
   type Attempt,
   type Claim,
@@ -50,7 +49,7 @@ export function createOutbox({ db, now, log, stopping }: Needs, senders: Senders
   const unrecorded: Attempt[] = [];
   let run: Promise<void> | undefined;
   let isAskedAgain = false;
-  let faultAt = -Infinity;
+  let faults = 0;
 
   function start(claim: Claim) {
     const send = pushTo(senders, claim.device, claim.message).then((outcome) => {
@@ -88,7 +87,7 @@ export function createOutbox({ db, now, log, stopping }: Needs, senders: Senders
         hasWorked = await step();
       }
     } catch (error) {
-      faultAt = performance.now();
+      faults += 1;
       log.error({ err: error }, 'Pushes could not be claimed or recorded, and will be tried again');
     }
     run = undefined;
@@ -106,18 +105,27 @@ export function createOutbox({ db, now, log, stopping }: Needs, senders: Senders
 
     async sendAll(checkStartedAt) {
       await hurryRetries(db, checkStartedAt, now());
-      await sendDue();
-      const giveUpAt = now() + LEASE_MS + LOOK_EVERY_MS;
-      while (!stopping.aborted && now() < giveUpAt && (await isLeasedSince(db, checkStartedAt))) {
-        await nap(LOOK_EVERY_MS / 4);
-        await sendDue();
+      // Never waits for the run's end alone: while a relay hangs, its retries can keep one going for good.
+      const faultsBefore = faults;
+      const sendAWhile = () => Promise.race([sendDue(), sleep(LOOK_EVERY_MS, undefined, { ref: false })]);
+      await sendAWhile();
+      while (
+        !stopping.aborted &&
+        faults === faultsBefore &&
+        (await isAnyUntriedSince(db, checkStartedAt, now()))
+      ) {
+        await nap(LOOK_EVERY_MS / 10);
+        void sendDue();
       }
+      await Promise.all(sending);
+      await sendAWhile();
     },
 
     async keepSending() {
       while (!stopping.aborted) {
+        const faultsBefore = faults;
         await sendDue();
-        await nap(performance.now() - faultAt < LOOK_EVERY_MS ? PAUSE_AFTER_FAULT_MS : LOOK_EVERY_MS);
+        await nap(faults > faultsBefore ? PAUSE_AFTER_FAULT_MS : LOOK_EVERY_MS);
       }
     },
 

@@ -1,23 +1,28 @@
 import { placeName } from '../airports';
 import { dayOf, formatDay } from '../dates';
 import { airportLabel, endsOf, type Offer } from '../itineraries';
-import { formatMoney } from '../money';
+import { formatMoney, partyBudget, perPerson } from '../money';
 
+/** `budget` is for one person. A party is told its total, and each one's share. */
 export function dropMessage(
   offer: Offer,
   budget: number,
   isSample: boolean,
 ): { title: string; body: string } {
+  const { passengers, currency, approx } = offer;
   const { first, last } = endsOf(offer.segments);
-  const price = formatMoney(offer.price, offer.currency, offer.approx);
+  const forParty = passengers > 1 ? ` for ${passengers}` : '';
+  const total = formatMoney(offer.price, currency, approx) + forParty;
+  const share = formatMoney(perPerson(offer.price, passengers, currency), currency, approx);
+  const price = passengers > 1 ? `${total}, ${share} each` : `${total} per person`;
   const homeward = offer.return_segments?.[0];
   const back = homeward ? `, back ${formatDay(dayOf(homeward.depart_at))}` : '';
   return {
-    title: `${placeName([first.from_code])} to ${placeName([last.to_code])}: ${price}`,
+    title: `${placeName([first.from_code])} to ${placeName([last.to_code])}: ${total}`,
     body:
-      `${isSample ? 'Sample fare: ' : ''}${price} per person, ` +
+      `${isSample ? 'Sample fare: ' : ''}${price}, ` +
       `${airportLabel(first.from_code)} to ${airportLabel(last.to_code)} ` +
       `on ${formatDay(dayOf(first.depart_at))}${back}. ` +
-      `Your budget is ${formatMoney(budget, offer.currency)}.`,
+      `Your budget is ${formatMoney(partyBudget(budget, passengers, currency), currency)}${forParty}.`,
   };
 }

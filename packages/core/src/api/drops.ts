@@ -28,6 +28,7 @@ export const dropMessageSchema = z.object({
   body: z.string(),
   alert_id: z.string(),
   offer_id: z.string(),
+  /** Per person, as an alert's prices are. */
   price,
   currency,
 });
