@@ -50,7 +50,7 @@ describe('Alert detail', () => {
     await button(page, 'Tell me again under €80').click();
     await sees(page, 'Next alert at €80 or less');
     expect(await alert.read()).toMatchObject({ status: 'active', last_notified_price: null });
-    expect(await fareBecomes(78)).toMatchObject({ pushes_sent: 1 });
+    expect(await fareBecomes(78)).toMatchObject({ drops_listed: 1 });
   });
 
   it('never shows cached offers under a price that has moved since', async () => {
@@ -119,10 +119,10 @@ describe('Pause and Delete', () => {
     await card(page).click();
     await button(page, 'Pause').click();
     await sees(page, 'No checks until you resume it');
-    expect(await fareBecomes(74)).toMatchObject({ checked: 0, pushes_sent: 0 });
+    expect(await fareBecomes(74)).toMatchObject({ checked: 0, drops_listed: 0 });
     await button(page, 'Resume').click();
     await sees(page, /^Active$/);
-    expect(await fareBecomes(74)).toMatchObject({ checked: 1, pushes_sent: 1 });
+    expect(await fareBecomes(74)).toMatchObject({ checked: 1, drops_listed: 1 });
 
     await button(page, 'Delete').click();
     await sees(page, 'Alert deleted');

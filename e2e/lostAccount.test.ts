@@ -54,8 +54,8 @@ describe('after a 401', () => {
     await bringToFront(page);
     const renewed = await newUserOf(page, server, user.id);
     await expect.poll(() => renewed.get('/alerts')).toMatchObject({ alerts: [{ status: 'triggered' }] });
-    expect((await fareBecomes(74)).pushes_sent).toBe(0);
-    expect((await fareBecomes(73)).pushes_sent).toBe(1);
+    expect((await fareBecomes(74)).drops_listed).toBe(0);
+    expect((await fareBecomes(73)).drops_listed).toBe(1);
   });
 
   it('met by Save, both the new alert and the cached one are kept', async () => {

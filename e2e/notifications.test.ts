@@ -23,12 +23,12 @@ describe('a drop', () => {
     const { page, user } = await onboardedApp(server);
     await saveAlert(server, user);
     server.services.standIn!.script.offers = [offer(74)];
-    expect(await server.check()).toMatchObject({ pushes_sent: 1 });
+    expect(await server.check()).toMatchObject({ drops_listed: 1 });
     await refresh(page);
     for (const shown of ['Triggered', '€74']) await sees(card(page), shown);
     await expect.poll(() => titles(page)).toEqual([AT_74]);
 
-    expect(await server.check()).toMatchObject({ checked: 1, pushes_sent: 0 });
+    expect(await server.check()).toMatchObject({ checked: 1, drops_listed: 0 });
     await refresh(page);
     expect(await titles(page)).toEqual([AT_74]);
   });
@@ -78,7 +78,7 @@ describe('a drop', () => {
     );
     await card(page).click();
     await button(page, 'Delete').click();
-    expect(await fareBecomes(74)).toMatchObject({ pushes_sent: 1 });
+    expect(await fareBecomes(74)).toMatchObject({ drops_listed: 1 });
     await bringToFront(page);
     await page.waitForFunction(() => localStorage.getItem('fpt.drops')?.includes('€74'));
     await refresh(page);

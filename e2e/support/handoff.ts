@@ -60,7 +60,7 @@ export async function notifiedOfDrop({
   const server = await startProduct({ env: { FARE_PROVIDER_URL: gateway.url, LOG_LEVEL: 'silent' } });
   const { page, user } = await onboardedApp(server, browser);
   const alert = await saveAlert(server, user, changes);
-  expect((await server.check()).pushes_sent).toBe(1);
+  expect((await server.check()).drops_listed).toBe(1);
   await bringToFront(page);
   await expect.poll(() => raisedNotifications(page)).toHaveLength(1);
   gateway.calls.length = 0;

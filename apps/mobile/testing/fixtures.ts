@@ -15,6 +15,10 @@ export const USER: Omit<User, 'id'> = {
   animated_bg: false,
   is_premium: false,
   premium_expires_at: null,
+  has_key: false,
+  device_id: 'device-1',
+  device_name: null,
+  push_subscription: null,
   push_token: null,
   push_platform: null,
 };
@@ -48,5 +52,9 @@ export const DROP: DropNotification = {
   title: 'London to Barcelona for €74',
   body: 'Under your €80 budget.',
   created_at: NOW,
+  price: OFFER.price,
+  currency: 'EUR',
+  state: 'current',
   pushed: false,
+  to_raise: true,
 };

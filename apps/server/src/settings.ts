@@ -26,6 +26,19 @@ const proxyAddress = z.union(
   'must list IP addresses, CIDR ranges or "loopback", with commas between',
 );
 
+// Apple's push service refuses a contact at localhost.
+const contactAddress = z
+  .string()
+  .regex(
+    /^(mailto:[^\s@]+@|https:\/\/)[^\s@/.]+\.\S+$/,
+    'must be a mailto: or https:// address with a domain name',
+  )
+  .refine((address) => URL.canParse(address), 'must be a valid address');
+
+const hostAndPort = z
+  .string()
+  .regex(/^([\w.-]+|\[[\da-f:]+\]):\d{1,5}$/, 'must list host:port, with commas between');
+
 const settingsSchema = z
   .object({
     HOST: z.string().default('127.0.0.1'),
@@ -45,6 +58,12 @@ const settingsSchema = z
     SAMPLE_FARE_DELAY_MS: wholeNumber(0, 600_000).default(0),
     PUSH_WEBHOOK_URL: webAddress.optional(),
     PUSH_WEBHOOK_TOKEN: bearerToken.optional(),
+    WEB_PUSH_CONTACT: contactAddress.optional(),
+    WEB_PUSH_TRUSTED_HOSTS: z
+      .string()
+      .transform((list) => list.toLowerCase().split(/\s*,\s*/))
+      .pipe(z.array(hostAndPort))
+      .default([]),
     CHECK_INTERVAL_MINUTES: z.coerce
       .number(minutesProblem)
       .positive(minutesProblem)

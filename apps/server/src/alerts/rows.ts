@@ -19,11 +19,8 @@ export const NO_PRICE = {
   ruled_out: null,
 } satisfies Partial<AlertRow>;
 
-/** Dropping the claim tells a send under way that it no longer speaks for this alert. */
 export const REARMED = {
   last_notified_price: null,
-  claim_id: null,
-  claimed_until: null,
 } satisfies Partial<AlertRow>;
 
 export const tripOf = (row: TripColumns): Trip =>

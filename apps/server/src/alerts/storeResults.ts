@@ -23,14 +23,18 @@ const PRICE_COLUMNS = [
   'offer_ids',
   'offers_kept_until',
   'trend',
-  'drop_serial',
 ] as const;
 
 /**
  * Stores results in one transaction, each judged against its alert as it is now.
  * Says for each whether the alert is left with a drop to announce.
  */
-export function storeResults(db: Database, outcomes: readonly Outcome[], now: number): Promise<boolean[]> {
+export function storeResults(
+  db: Database,
+  outcomes: readonly Outcome[],
+  now: number,
+  withPrices?: (trx: Database, alertSeqs: number[], now: number) => Promise<unknown>,
+): Promise<boolean[]> {
   return db.transaction().execute(async (trx) => {
     const rows = await trx
       .selectFrom('alerts')
@@ -64,7 +68,6 @@ export function storeResults(db: Database, outcomes: readonly Outcome[], now: nu
         points.push({ alert_seq: row.seq, checked_at: now, price: fares[0]!.price, offer_id: offers[0]!.id });
         row.trend = trendWith(row.trend, fares[0]!.price);
       }
-      if (verdict.last_price !== row.last_price) row.drop_serial += 1;
       row.last_price = verdict.last_price;
       row.last_price_approx = Number(fares[0]?.facts.approx ?? false);
       row.asked_at = result.askedAt;
@@ -77,6 +80,7 @@ export function storeResults(db: Database, outcomes: readonly Outcome[], now: nu
     await storeFares(trx, named);
     await updateAlerts(trx, changed, PRICE_COLUMNS);
     await addToHistories(trx, points);
+    await withPrices?.(trx, [...rowBySeq.keys()], now);
     return hasDrop;
   });
 }

@@ -5,7 +5,7 @@ import { createBatcher } from '../db/batcher';
 import type { Answer } from '../source/answer';
 import { resultFor } from '../source/tripResult';
 import { queryFor, type PlannedCall } from '../source/planCalls';
-import { createCourier } from '../delivery/courier';
+import { recordDrops } from '../delivery/recordDrops';
 import type { Services } from '../services';
 import type { Demand, Watcher } from './demand';
 import { createGauge } from './gauge';
@@ -24,16 +24,19 @@ const emptyReport = (): CycleReport => ({
   expired: 0,
   pushes_sent: 0,
   pushes_failed: 0,
+  drops_listed: 0,
   provider_calls: 0,
   malformed_offers: 0,
 });
 
 /** Asks for the fares that `demand` needs, stores each alert's result and sends its drop. */
 export async function checkDemand(services: Services, demand: Demand): Promise<CycleReport> {
-  const { db, fares, now, log, settings, stopping } = services;
+  const { db, fares, now, log, outbox, settings, stopping } = services;
   const report = emptyReport();
-  const store = createBatcher((outcomes: Outcome[]) => storeResults(db, outcomes, now()), WRITES);
-  const deliver = createCourier(services);
+  const store = createBatcher(
+    (outcomes: Outcome[]) => storeResults(db, outcomes, now(), recordDrops),
+    WRITES,
+  );
   const underWay = { jobs: createGauge(), calls: createGauge(), alerts: createGauge() };
   const outage = createOutageWatch(services);
   let unasked = 0;
@@ -58,11 +61,7 @@ export async function checkDemand(services: Services, demand: Demand): Promise<C
     try {
       const result = resultFor(answered, route, alert, now(), OFFERS_KEPT_PER_ALERT);
       if (isFailure(result)) report.failed += 1;
-      else if (await store({ alert, result })) {
-        const delivery = await deliver(alert);
-        if (delivery === 'delivered') report.pushes_sent += 1;
-        if (delivery === 'failed') report.pushes_failed += 1;
-      }
+      else if (await store({ alert, result })) void outbox.sendDue();
     } catch (error) {
       report.failed += 1;
       log.error({ err: error }, 'A result could not be stored');

@@ -27,7 +27,7 @@ it('keeps alerts but no sample price when real fares are connected', async () =>
     offers: [],
   });
   expect(await client.send('GET', `/offers/${sample.id}`)).toMatchObject(refusal(404, 'not_found'));
-  expect(await real.check()).toMatchObject({ pushes_sent: 1 });
+  expect(await real.check()).toMatchObject({ drops_listed: 1 });
 });
 
 it("ends premium bought in the demo, and keeps the operator's grants", async () => {

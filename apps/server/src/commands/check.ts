@@ -12,7 +12,8 @@ export async function check(services: Services, asJson: boolean): Promise<void> 
       ? JSON.stringify(report)
       : `Checked ${countOf(report.checked, 'alert')} with ${countOf(report.provider_calls, 'fare call')}: ` +
           `${report.failed} failed, ${report.expired} expired. ` +
-          `Pushes: ${report.pushes_sent} sent, ${report.pushes_failed} failed.`,
+          `Pushes: ${report.pushes_sent} sent, ${report.pushes_failed} failed. ` +
+          `Drops only listed: ${report.drops_listed}.`,
   );
   if (services.stopping.aborted) throw new OperatorError('The cycle was stopped before its end.');
 }

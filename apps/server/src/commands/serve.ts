@@ -25,6 +25,7 @@ export async function serve(services: Services, webRoot: string): Promise<void> 
     if (services.standIn)
       console.log('Demo mode: all fares are samples. Set FARE_PROVIDER_URL for real ones.');
     services.inBackground(() => runSchedule(services));
+    services.inBackground(() => services.outbox.keepSending());
     if (!services.stopping.aborted) await once(services.stopping, 'abort');
   } finally {
     // A browser keeps connections open that it has not used yet, and they would hold the close.

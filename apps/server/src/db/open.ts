@@ -71,11 +71,14 @@ async function migrate(db: Database) {
     );
   }
   if (applied.length === Object.keys(MIGRATIONS).length) return;
+  // Or rebuilding a table would delete every row that refers to it. It cannot be set inside a transaction.
+  await sql`pragma foreign_keys = off`.execute(db);
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: async () => MIGRATIONS },
   }).migrateToLatest();
   if (error) throw error;
+  await sql`pragma foreign_keys = on`.execute(db);
 }
 
 export async function openDatabase(path: string): Promise<Database> {

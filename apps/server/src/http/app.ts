@@ -15,7 +15,8 @@ import { healthRoutes } from './routes/health';
 import { demoRoutes, sampleSellerRoutes } from './routes/demo';
 import { ApiError } from '../errors';
 import { offerRoutes } from './routes/offers';
-import { notificationRoutes } from './routes/notifications';
+import { dropStateRoutes, notificationRoutes } from './routes/notifications';
+import { syncRoutes } from './routes/sync';
 import type { Services } from '../services';
 import { authenticate } from './authenticate';
 import { MAX_BODY_BYTES, replyWithError } from './errorReplies';
@@ -23,11 +24,12 @@ import { createRateLimits } from './rateLimits';
 import type { Routes } from './routeTypes';
 import { serveWebApp } from './webApp';
 
-const OPEN_ROUTES = [healthRoutes, signInRoutes, analyticsRoutes];
+const OPEN_ROUTES = [healthRoutes, signInRoutes, analyticsRoutes, dropStateRoutes];
 const USER_ROUTES = [
   accountRoutes,
   alertRoutes,
   notificationRoutes,
+  syncRoutes,
   offerRoutes,
   browseRoutes,
   billingRoutes,
@@ -77,7 +79,11 @@ export async function buildApp(services: Services, webRoot: string): Promise<Fas
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
   // Tokens travel in a header, never a cookie, so another origin gains nothing by calling.
-  await app.register(cors, { methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    maxAge: 86_400,
+    exposedHeaders: ['ETag'],
+  });
   await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   await app.register(swagger, {
     transform: jsonSchemaTransform,

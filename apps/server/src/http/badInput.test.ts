@@ -205,7 +205,8 @@ it('asks for a valid token on every route but the open ones', async () => {
   const { server, user, alert, expectUnchanged } = await startGuarded();
   const { paths } = await user.get('/openapi.json');
   const closed = Object.keys(paths).filter(
-    (path) => !['/health', '/auth/anonymous', '/events'].includes(path),
+    (path) =>
+      !['/health', '/auth/anonymous', '/auth/key', '/events', '/notifications/{id}/state'].includes(path),
   );
   expect(closed.length).toBeGreaterThan(10);
   for (const token of [undefined, 'wrong', user.id, `${user.token}x`]) {

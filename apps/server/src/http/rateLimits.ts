@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../errors';
 
 const COUNTERS_KEPT = 100_000;
+const TEST_PUSHES_A_MINUTE = 6;
 
 /** Some proxies add the client's port, which changes with each connection. An IPv6 network counts as one. */
 export function addressOf({ ip = '' }: FastifyRequest): string {
@@ -33,6 +34,7 @@ export async function createRateLimits(app: FastifyInstance, perMinute: number) 
     address: guard(counter(perMinute, addressOf), 'requests'),
     user: guard(counter(perMinute, byUser), 'requests'),
     signIn: guard(counter(aFifth, addressOf), 'sign-ins'),
+    testPush: guard(counter(TEST_PUSHES_A_MINUTE, byUser), 'test notifications'),
     fareLookup: guard(lookups, 'fare look-ups'),
     async allowsFareLookup(request: FastifyRequest) {
       const usage = await lookups(request);

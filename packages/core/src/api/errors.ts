@@ -7,6 +7,7 @@ export const ERROR_STATUSES = {
   premium_required: 402,
   forbidden: 403,
   not_found: 404,
+  account_deleted: 410,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

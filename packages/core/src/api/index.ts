@@ -6,3 +6,4 @@ export * from './drops';
 export * from './errors';
 export * from './handoff';
 export * from './health';
+export * from './sync';

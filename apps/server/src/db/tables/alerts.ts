@@ -36,11 +36,8 @@ interface AlertTable extends TripColumns {
   /** Kept so that an alert which a wrong clock expired can go on as it was. */
   status_before_expiry: AlertStatus | null;
   last_notified_price: number | null;
-  /** Rises whenever a push would be about another drop. It goes into the notification's id. */
+  /** Rises each time the alert is re-armed, so that a drop found before no longer speaks for it. */
   drop_serial: number;
-  /** The notification that some process is sending now. */
-  claim_id: string | null;
-  claimed_until: number | null;
 }
 export type AlertRow = Selectable<AlertTable>;
 

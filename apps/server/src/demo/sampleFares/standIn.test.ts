@@ -133,7 +133,7 @@ describe('a script', () => {
     await saveAlert(server, user);
     await server.check();
     await server.check();
-    expect(server.services.push).toMatchObject({
+    expect(server.services.senders.phones).toMatchObject({
       sent: [{ token: 'phone', body: expect.stringMatching(/^Sample fare: €74/) }],
     });
     expect((await user.get('/notifications')).notifications).toMatchObject([{ pushed: false }]);

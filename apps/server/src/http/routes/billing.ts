@@ -13,13 +13,13 @@ export const billingRoutes: Routes = (app, { db, now, standIn }) => {
   app.post(
     '/billing/purchase',
     { schema: { body: z.strictObject({ plan_id: planIdSchema }), response } },
-    async ({ user, body }) => {
+    async ({ user, device, body }) => {
       if (!standIn) throw new ApiError('forbidden', 'On this server only its operator can grant premium.');
       const start = hasPremium(user, now()) ? user.premium_expires_at! : now();
-      return userOf(await sellDemoPremium(db, user.id, start + PLAN_DAYS[body.plan_id] * DAY_MS));
+      return userOf(await sellDemoPremium(db, user.id, start + PLAN_DAYS[body.plan_id] * DAY_MS), device);
     },
   );
 
   // The account is the record of what was bought, so to restore is to read it.
-  app.post('/billing/restore', { schema: { response } }, async ({ user }) => userOf(user));
+  app.post('/billing/restore', { schema: { response } }, async ({ user, device }) => userOf(user, device));
 };
