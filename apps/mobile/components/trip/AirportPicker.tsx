@@ -1,4 +1,4 @@
-import { searchPlaces, type Place } from '@fpt/core/airports';
+import { prepareSearch, searchPlaces, type Place } from '@fpt/core/airports';
 import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -31,8 +31,7 @@ export function AirportPicker({ title, isSingleAirport, onPick, onClose }: Props
     [query, isSingleAirport],
   );
   useEffect(() => countEvent('screen_view', 'airport_picker'), []);
-  // The first search builds the index, which would hold up the first keystroke.
-  useEffect(() => void searchPlaces('london'), []);
+  useEffect(prepareSearch, []);
 
   function pick({ codes }: Pick<Place, 'codes'>) {
     onPick(codes);
@@ -84,7 +83,7 @@ export function AirportPicker({ title, isSingleAirport, onPick, onClose }: Props
             <EmptyState
               glyph={SearchX}
               title="No airport found"
-              text="Check the spelling, or try the nearest big city."
+              text="Try the nearest big city, or the country."
             />
           ) : undefined
         }

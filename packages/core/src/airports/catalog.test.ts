@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { CITY_ALIASES } from './aliases';
 import { allAirports, findAirport } from './index';
 import { METROS } from './metros';
+import { AIRPORTS_BY_REGION } from './regions';
 
 describe('the airport list', () => {
   it('holds more than 7,000 airports, each code once, best known first', () => {
@@ -56,8 +57,12 @@ describe('the airport list', () => {
     expect(scheduled).toEqual([]);
   });
 
-  it('has every airport that the city tables name', () => {
-    const named = [...METROS.flatMap(({ airports }) => airports), ...Object.keys(CITY_ALIASES)];
+  it('has every airport that the city and region tables name', () => {
+    const named = [
+      ...METROS.flatMap(({ airports }) => airports),
+      ...Object.keys(CITY_ALIASES),
+      ...Object.values(AIRPORTS_BY_REGION).flatMap((codes) => codes.split(' ')),
+    ];
     expect(named.filter((code) => !findAirport(code)?.scheduled)).toEqual([]);
   });
 });

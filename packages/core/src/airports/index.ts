@@ -5,4 +5,4 @@ export { foldText } from './fold';
 export { distanceKm, withNearby } from './nearby';
 export { placeName, placeTag, searchPlaces, type Place } from './places';
 export { currentAirportCode, FORMER_CODES } from './renamed';
-export { searchAirports } from './search';
+export { prepareSearch, searchAirports } from './search';

@@ -1,7 +1,7 @@
 import { findAirport, findAirports, type Airport } from './catalog';
 import { airportsOfCityName, cityOf, metroOf, type City } from './cities';
-import { regionOf } from './regions';
 import { search } from './search';
+import { stateOf } from './states';
 
 /** A row of the airport picker: one airport, or all those of a city. */
 export interface Place {
@@ -12,10 +12,10 @@ export interface Place {
 }
 
 function airportDetail(airport: Airport): string {
-  const region = regionOf(airport.code);
+  const state = stateOf(airport.code);
   const hasNamesake =
-    region && airportsOfCityName(airport).some((other) => regionOf(other.code)?.name !== region.name);
-  if (hasNamesake) return `${airport.city}, ${region.name}, ${airport.country}`;
+    state && airportsOfCityName(airport).some((other) => stateOf(other.code)?.name !== state.name);
+  if (hasNamesake) return `${airport.city}, ${state.name}, ${airport.country}`;
   return airport.city === airport.country ? airport.country : `${airport.city}, ${airport.country}`;
 }
 

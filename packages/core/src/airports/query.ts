@@ -2,6 +2,8 @@ import { ABBREVIATIONS, foldText, nameKey } from './fold';
 import { currentAirportCode } from './renamed';
 
 export interface Query {
+  /** The folded words, with one space between them. */
+  phrase: string;
   /** Folded words, each with a space before it, so that `includes` finds only the start of a word. */
   wordStarts: string[];
   /** The whole query, to compare with the `nameKey` of a name. */
@@ -13,10 +15,11 @@ export interface Query {
 }
 
 const MAX_LENGTH = 200;
-/** The closing "D.C." of "Washington D.C.", or "L.A.". */
-const DOTTED_INITIALS = /\b([a-z])\.([a-z])\b(?!\.\s*[a-z])/gi;
+/** "U.S.A.", or the closing "D.C." of "Washington D.C.". */
+const DOTTED_INITIALS = /\b([a-z])\.([a-z])\b(?:\.([a-z])\b)?(?!\.\s*[a-z])/gi;
 /** People type these, but the short names leave them out. */
 const FILLER_WORDS = new Set([
+  'the',
   'airport',
   'airports',
   'international',
@@ -36,6 +39,7 @@ function toQuery(words: string[], inCapitals: boolean): Query {
     SHORT_FORMS.has(word) && at < words.length - 1 ? ` ${word} ` : ` ${word}`,
   );
   return {
+    phrase,
     wordStarts: [...new Set(wordStarts)],
     key: nameKey(phrase),
     code: phrase.length === 3 ? currentAirportCode(phrase.toUpperCase()) : undefined,
@@ -49,7 +53,7 @@ const couldBecomeFiller = (word: string) => [...FILLER_WORDS].some((filler) => f
 export function readingsOf(text: string): Query[] {
   const typed = text.trim().slice(0, MAX_LENGTH);
   const inCapitals = typed === typed.toUpperCase();
-  const allWords = foldText(typed.replace(DOTTED_INITIALS, '$1$2'))
+  const allWords = foldText(typed.replace(DOTTED_INITIALS, '$1$2$3'))
     .replace(/ all airports$/, '')
     .split(' ')
     .filter(Boolean);

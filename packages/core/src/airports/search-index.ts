@@ -1,10 +1,10 @@
+import { countryNames, regionNames } from './areas';
 import { airportKeywords, allAirports, findAirport, type Airport } from './catalog';
 import { metroOf, otherCityNames } from './cities';
 import { foldText, nameKey } from './fold';
 import { lazy } from './lazy';
 import { RANK } from './packed';
 import type { Query } from './query';
-import { COUNTRY_ALIASES, regionOf } from './regions';
 
 /** An airport's folded text. Every `…Words` field has a space before and after each word. */
 export interface Entry {
@@ -14,7 +14,7 @@ export interface Entry {
   cityWords: string;
   nameKey: string;
   nameWords: string;
-  /** Keys of the country's and the state's names. */
+  /** Keys of the names of its country, state and regions. */
   areaKeys: string[];
   areaWords: string;
 }
@@ -25,15 +25,6 @@ const MAX_CANDIDATES = 80;
 function cityNames({ code, city }: Airport): string[] {
   const metro = metroOf(code);
   return [city, ...otherCityNames(code), ...(metro ? [metro.code] : [])];
-}
-
-function countryNames({ country, country_code }: Airport): string[] {
-  return [country, ...(COUNTRY_ALIASES[country_code]?.split(', ') ?? [])];
-}
-
-function regionNames({ code }: Airport): string[] {
-  const region = regionOf(code);
-  return region ? [region.name, region.abbreviation] : [];
 }
 
 function aliasWords(airport: Airport): string {

@@ -3,7 +3,8 @@ import { scheduledAirports } from '../airports/catalog';
 import { cityOf } from '../airports/cities';
 import { lazy } from '../airports/lazy';
 import { RANK } from '../airports/packed';
-import { COUNTRY_ALIASES, regionOf } from '../airports/regions';
+import { ownName } from '../airports/spelling';
+import { findArea } from '../airports/areas';
 
 export interface NamedPlace {
   name: string;
@@ -11,19 +12,9 @@ export interface NamedPlace {
   rank: number;
 }
 
-const MORE_COUNTRY_NAMES: Readonly<Record<string, string>> = {
-  GB: 'England, Scotland, Wales, Northern Ireland',
-  US: 'America',
-};
-
 export const airportPlace = ({ name, code, rank }: Airport): NamedPlace => ({ name, codes: [code], rank });
 
 export const isWellKnown = ({ rank }: NamedPlace): boolean => rank >= RANK.busy;
-
-/** The words of an airport's name that are not its city's: "heathrow", "charles de gaulle". */
-function ownName({ name, city }: Airport): string {
-  return name === city ? '' : foldText(name.replace(city, ''));
-}
 
 const busyAirportsByOwnName = lazy(() => {
   const byName = new Map<string, Airport>();
@@ -48,32 +39,7 @@ export function airportOfCity(city: NamedPlace, words: string): NamedPlace | und
   return airport && airportPlace(airport);
 }
 
-/** The scheduled airports of each country and state, under each of its folded names. */
-const airportsByArea = lazy(() => {
-  const byLabel = new Map<string, Airport[]>();
-  const file = (label: string, airport: Airport) => {
-    const known = byLabel.get(label);
-    if (known) known.push(airport);
-    else byLabel.set(label, [airport]);
-  };
-  for (const airport of scheduledAirports()) {
-    file(airport.country, airport);
-    const region = regionOf(airport.code);
-    if (region) file(`${region.name}, ${region.abbreviation}`, airport);
-  }
-  const byName = new Map<string, Airport[]>();
-  for (const [label, airports] of byLabel) {
-    const { country, country_code } = airports[0]!;
-    const aliases =
-      label === country ? [COUNTRY_ALIASES[country_code], MORE_COUNTRY_NAMES[country_code]] : [];
-    for (const name of [label, ...aliases].flatMap((names) => names?.split(', ') ?? []).map(foldText)) {
-      byName.set(name, airports.concat(byName.get(name) ?? []));
-    }
-  }
-  return byName;
-});
-
-export const isArea = (words: string): boolean => airportsByArea().has(words);
+export const isArea = (words: string): boolean => findArea(words) !== undefined;
 
 const paddedNames = lazy(() =>
   scheduledAirports()
@@ -86,7 +52,7 @@ const paddedNames = lazy(() =>
  * take their beginnings. It is loose enough to be kept for words that must be a place.
  */
 export function placeByPartOfName(words: string): NamedPlace | undefined {
-  const inArea = airportsByArea().get(words);
+  const inArea = findArea(words)?.airports;
   if (inArea) return inArea.length === 1 ? airportPlace(inArea[0]!) : undefined;
   const padded = ` ${words} `;
   const airport =
@@ -97,7 +63,7 @@ export function placeByPartOfName(words: string): NamedPlace | undefined {
 
 /** The place itself if it lies in that country or state, else its namesake there. */
 export function placeInArea(place: NamedPlace, area: string): NamedPlace | undefined {
-  const airports = airportsByArea().get(area) ?? [];
+  const airports = findArea(area)?.airports ?? [];
   if (airports.some(({ code }) => place.codes.includes(code))) return place;
   const name = foldText(place.name);
   const namesake = airports.find(({ city }) => city.length === place.name.length && foldText(city) === name);
