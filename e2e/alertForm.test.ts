@@ -50,7 +50,7 @@ describe('Create', () => {
     const { page } = await appWithFares();
     await button(page, 'Create alert').click();
     await fillLondonBarcelona(page);
-    await pickDays(page, 'Depart from', '10 July 2027', '5 July 2027');
+    await pickDays(page, 'Depart', '10 July 2027', '5 July 2027');
     await sees(page.getByRole('alert'), 'The last departure day is before the first.');
     await isDisabled(button(page, 'Save'));
 

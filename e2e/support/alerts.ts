@@ -48,7 +48,7 @@ export const isDisabled = (control: Locator, wanted = true) =>
 /** Fills Create with Heathrow to Barcelona, 1 to 15 July, €80. */
 export async function fillLondonBarcelona(page: Page) {
   await pickAirport(page, 'To', 'barc', 'Barcelona El Prat');
-  await pickDays(page, 'Depart from', '1 July 2027', '15 July 2027');
+  await pickDays(page, 'Depart', '1 July 2027', '15 July 2027');
   await budgetField(page).fill('80');
 }
 

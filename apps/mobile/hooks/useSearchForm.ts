@@ -1,4 +1,4 @@
-import type { SearchRequest } from '@fpt/core/trips';
+import type { Trip } from '@fpt/core/trips';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { calendarHref, readSearch, resultsHref, type SearchParams } from '@/lib/browse/links';
@@ -9,7 +9,7 @@ import { useNow } from './useNow';
 export function useSearchForm(params: SearchParams, onRefused: () => void) {
   const router = useRouter();
   // Only the edits are kept, so the rest follows the home airport and the currency in Settings.
-  const [edits, setEdits] = useState<Partial<SearchRequest>>({});
+  const [edits, setEdits] = useState<Partial<Trip>>({});
   const [refused, setRefused] = useState<'flights' | 'calendar'>();
   const preferences = usePreferences();
   const search = { ...readSearch(params, preferences), currency: preferences.currency, ...edits };
@@ -29,7 +29,7 @@ export function useSearchForm(params: SearchParams, onRefused: () => void) {
       ...errorsToShow(errors, search, refused === 'flights'),
       ...(refused === 'calendar' && routeErrors),
     },
-    change: (change: Partial<SearchRequest>) => setEdits((earlier) => ({ ...earlier, ...change })),
+    change: (change: Partial<Trip>) => setEdits((earlier) => ({ ...earlier, ...change })),
     openResults: () => open('flights', errors, resultsHref(search)),
     openCalendar: () =>
       open('calendar', routeErrors, calendarHref(search, search.depart_from, search.passengers)),

@@ -1,14 +1,18 @@
-import { isSameTrip, type AlertFields } from '@fpt/core/alerts';
+import { isSameTrip, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
+import { isReturnTrip } from '@fpt/core/trips';
 import type { ReactNode } from 'react';
+import { BudgetAdvice } from '@/components/trip/BudgetAdvice';
 import { BudgetField } from '@/components/trip/BudgetField';
-import { CabinAndStopsFields } from '@/components/trip/CabinAndStopsFields';
 import { CurrencyField } from '@/components/trip/CurrencyField';
-import { DateFields } from '@/components/trip/DateFields';
-import { RouteFields } from '@/components/trip/RouteFields';
+import { DealBreakersSection } from '@/components/trip/DealBreakersSection';
+import { GuideLine } from '@/components/trip/GuideLine';
+import { RuledOutNotice } from '@/components/trip/RuledOutNotice';
+import { TripFields } from '@/components/trip/TripFields';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Column } from '@/components/ui/Flex';
 import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
 import { Screen } from '@/components/ui/Screen';
 import { useAlertForm } from '@/hooks/useAlertForm';
@@ -23,6 +27,7 @@ interface Props {
   draft: Draft;
   /** Set for an edit. */
   saved?: Alert;
+  via?: CreatedVia;
   onSave: (fields: AlertFields) => Promise<void>;
   /** Leaves the screen. */
   onSaved: () => void;
@@ -30,8 +35,10 @@ interface Props {
   children?: ReactNode;
 }
 
-export function AlertFormScreen({ draft, saved, onSave, onSaved, children }: Props) {
-  const { form, errors, isChanged, change, changeCurrency, handleSubmit } = useAlertForm(draft, saved);
+export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }: Props) {
+  const { form, guide, errors, isChanged, change, changeCurrency, changeBudget, holdBudget, handleSubmit } =
+    useAlertForm(draft, { saved, via });
+  const prices = guide.status === 'ready' ? guide.guide : undefined;
   const { leave, question } = useDiscardGuard(isChanged);
   const save = useAlertSave(onSave);
   const isOnline = useIsOnline();
@@ -71,17 +78,22 @@ export function AlertFormScreen({ draft, saved, onSave, onSaved, children }: Pro
       footer={footer}
     >
       {children}
-      <RouteFields trip={form} errors={errors} onChange={change} />
-      <DateFields trip={form} errors={errors} onChange={change} />
-      <BudgetField
-        budget={form.budget}
-        currency={form.currency}
-        note={form.return_from === null ? undefined : 'For the whole trip, return included'}
-        error={errors.budget}
-        onChange={(budget) => change({ budget })}
-      />
+      <TripFields trip={form} errors={errors} onChange={change} />
+      <DealBreakersSection trip={form} errors={errors} onChange={change} />
+      <Column>
+        <BudgetField
+          form={form}
+          note={isReturnTrip(form) ? 'For the whole trip, return included' : undefined}
+          error={errors.budget}
+          onChange={changeBudget}
+          onFocus={holdBudget}
+        >
+          <GuideLine state={guide} trip={form} />
+        </BudgetField>
+        {prices?.cheapest && <BudgetAdvice form={form} cheapest={prices.cheapest} onChange={changeBudget} />}
+        <RuledOutNotice ruledOut={prices?.ruled_out} trip={form} />
+      </Column>
       <CurrencyField currency={form.currency} onChange={changeCurrency} />
-      <CabinAndStopsFields trip={form} onChange={change} />
       {question && (
         <ConfirmSheet
           title={saved ? 'Discard your changes?' : 'Discard this alert?'}

@@ -33,7 +33,7 @@ export function NewAlert({ draft, via, replaces }: Props) {
   }
 
   return (
-    <AlertFormScreen draft={draft} onSave={save} onSaved={toAlerts}>
+    <AlertFormScreen draft={draft} via={via} onSave={save} onSaved={toAlerts}>
       {!hadRoom && !isPremium && (
         <Notice
           title={`The free plan has room for ${FREE_ALERT_LIMIT} alerts`}

@@ -1,4 +1,5 @@
 import { countOf } from '@fpt/core/trips';
+import { RuledOutNotice } from '@/components/trip/RuledOutNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Loading } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Flex';
@@ -10,7 +11,7 @@ import { ORDER_NAMES } from '@/lib/browse/results';
 import { PriceStatus } from './PriceStatus';
 import { SearchQueue } from './SearchQueue';
 
-export function ResultsHeader({ summary, query, isQueued, offers, order, setOrder }: SearchResults) {
+export function ResultsHeader({ search, summary, query, isQueued, offers, order, setOrder }: SearchResults) {
   const { data } = query;
   return (
     <Column gap="md">
@@ -23,6 +24,7 @@ export function ResultsHeader({ summary, query, isQueued, offers, order, setOrde
       {data?.complete === false && (
         <Notice title="Some fares may be missing" text="Not every airport or day could be checked." />
       )}
+      <RuledOutNotice ruledOut={data?.ruled_out} trip={search} />
       {offers.length > 0 && (
         <>
           <Segments label="Sort by" options={ORDER_NAMES} value={order} onChange={setOrder} />

@@ -1,6 +1,6 @@
 import { placeName, placeTag } from '@fpt/core/airports';
 import { airportLabel } from '@fpt/core/itineraries';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { PickerField } from '@/components/ui/Field';
 import type { Glyph } from '@/components/ui/Icon';
 import { AirportPicker } from './AirportPicker';
@@ -11,6 +11,8 @@ interface Props {
   glyph: Glyph;
   error?: string;
   isSingleAirport?: boolean;
+  /** Beside the field. */
+  accessory?: ReactNode;
   onChange: (codes: string[]) => void;
 }
 
@@ -19,7 +21,7 @@ function describePlace(codes: string[]): string {
   return codes[0] ? airportLabel(codes[0]) : '';
 }
 
-export function AirportField({ label, codes, glyph, error, isSingleAirport, onChange }: Props) {
+export function AirportField({ label, codes, glyph, error, isSingleAirport, accessory, onChange }: Props) {
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
@@ -29,6 +31,7 @@ export function AirportField({ label, codes, glyph, error, isSingleAirport, onCh
         placeholder="Pick an airport"
         glyph={glyph}
         error={error}
+        accessory={accessory}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (

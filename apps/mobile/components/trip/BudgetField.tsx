@@ -4,55 +4,90 @@ import {
   formatAmount,
   formatMoney,
   LAST_SLIDER_POSITION,
-  parseAmount,
   positionOfAmount,
-  type Currency,
 } from '@fpt/core/money';
-import { StyleSheet, TextInput } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { Slider } from '@/components/ui/Slider';
 import { colors } from '@/constants/colors';
-import { space } from '@/constants/spacing';
+import { radius, size, space } from '@/constants/spacing';
 import { typography } from '@/constants/typography';
 import { useFocusRing } from '@/hooks/useFocusRing';
 import { useTheme } from '@/hooks/useTheme';
+import { budgetOfEach, readBudget, type BudgetForm, type TypedBudget } from '@/lib/trips/budget';
 
 interface Props {
-  /** As typed. */
-  budget: string;
-  currency: Currency;
+  form: BudgetForm;
   /** What the budget covers. */
   note?: string;
   error?: string;
-  onChange: (budget: string) => void;
+  onChange: (budget: TypedBudget) => void;
+  onFocus?: () => void;
+  /** Under the slider. */
+  children?: ReactNode;
 }
 
-export function BudgetField({ budget, currency, note, error, onChange }: Props) {
+function AmountInput({ onFocus, style, ...props }: TextInputProps) {
   const { accent } = useTheme();
   const { ring, handlers } = useFocusRing();
-  const typed = parseAmount(budget, currency);
-  const amount = 'amount' in typed ? typed.amount : 0;
-  const amountAt = (position: number) => amountAtPosition(position, currency);
   return (
-    <Card style={[styles.card, ring, Boolean(error) && styles.invalid]}>
+    <TextInput
+      {...props}
+      {...handlers}
+      onFocus={(event) => {
+        handlers.onFocus();
+        onFocus?.(event);
+      }}
+      inputMode="decimal"
+      returnKeyType="done"
+      keyboardAppearance="dark"
+      selectTextOnFocus
+      selectionColor={accent}
+      style={[styles.amount, style, ring]}
+    />
+  );
+}
+
+export function BudgetField({ form, note, error, onChange, onFocus, children }: Props) {
+  const { currency, passengers } = form;
+  const { symbol } = CURRENCIES[currency];
+  const amounts = readBudget(form);
+  const each = 'each' in amounts ? amounts.each : 0;
+  const amountAt = (position: number) => amountAtPosition(position, currency);
+
+  function inputFor(whom: TypedBudget['budget_for']): TextInputProps {
+    const follows = 'problem' in amounts ? '' : formatAmount(amounts[whom], currency);
+    return {
+      'aria-label': `Budget ${whom === 'each' ? 'per person' : 'in all'}, in ${currency}`,
+      value: form.budget_for === whom ? form.budget : follows,
+      onChangeText: (budget) => onChange({ budget, budget_for: whom }),
+      onFocus,
+    };
+  }
+
+  return (
+    <Card style={[styles.card, Boolean(error) && styles.invalid]}>
       <AppText variant="label" centered>
-        Budget per person, in {CURRENCIES[currency].symbol}
+        {passengers > 1 ? `Budget, in ${symbol}` : `Budget per person, in ${symbol}`}
       </AppText>
-      <TextInput
-        {...handlers}
-        aria-label={`Budget per person, in ${currency}`}
-        value={budget}
-        onChangeText={onChange}
-        inputMode="decimal"
-        returnKeyType="done"
-        keyboardAppearance="dark"
-        selectTextOnFocus
-        selectionColor={accent}
-        style={styles.amount}
-      />
+      {passengers > 1 ? (
+        <Row wrap style={styles.pair}>
+          {(['each', 'all'] as const).map((whom) => (
+            <Column key={whom} gap="xs" style={styles.half}>
+              <AmountInput {...inputFor(whom)} style={styles.boxed} />
+              <AppText variant="secondary" centered>
+                {whom === 'each' ? 'each' : `in all, for ${passengers}`}
+              </AppText>
+            </Column>
+          ))}
+        </Row>
+      ) : (
+        <AmountInput {...inputFor('each')} />
+      )}
       {note && (
         <AppText variant="secondary" centered>
           {note}
@@ -61,11 +96,11 @@ export function BudgetField({ budget, currency, note, error, onChange }: Props) 
       <FieldError message={error} centered />
       <Slider
         label="Budget slider"
-        valueText={formatMoney(amount, currency)}
-        value={positionOfAmount(amount, currency)}
+        valueText={`${formatMoney(each, currency)} per person`}
+        value={positionOfAmount(each, currency)}
         min={0}
         max={LAST_SLIDER_POSITION}
-        onChange={(position) => onChange(formatAmount(amountAt(position), currency))}
+        onChange={(position) => onChange(budgetOfEach(amountAt(position), currency))}
       />
       <Row>
         <AppText variant="secondary">{formatMoney(amountAt(0), currency)}</AppText>
@@ -74,6 +109,7 @@ export function BudgetField({ budget, currency, note, error, onChange }: Props) 
         </AppText>
         <AppText variant="secondary">{formatMoney(amountAt(LAST_SLIDER_POSITION), currency)}</AppText>
       </Row>
+      {children}
     </Card>
   );
 }
@@ -82,12 +118,23 @@ const styles = StyleSheet.create({
   card: { gap: space.xs },
   hint: { flex: 1 },
   invalid: { borderColor: colors.danger },
+  pair: { marginTop: space.xs },
+  half: { flexGrow: 1, flexBasis: '40%' },
   amount: {
     ...typography.headlinePrice,
     color: colors.text,
     textAlign: 'center',
     padding: 0,
+    borderRadius: radius.field,
+    borderWidth: size.hairline,
+    borderColor: colors.card,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  boxed: {
+    ...typography.cardPrice,
+    minHeight: size.field,
+    backgroundColor: colors.field,
+    borderColor: colors.outline,
   },
 });

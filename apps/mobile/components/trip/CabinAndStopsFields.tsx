@@ -2,9 +2,9 @@ import { CABIN_NAMES, STOP_LIMIT_NAMES } from '@fpt/core/trips';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Segments } from '@/components/ui/Segments';
-import type { TripFieldsProps } from './RouteFields';
+import type { TripEditorProps } from './props';
 
-export function CabinAndStopsFields({ trip, onChange }: Omit<TripFieldsProps, 'errors'>) {
+export function CabinAndStopsFields({ trip, onChange }: TripEditorProps) {
   return (
     <>
       <Field label="Cabin">

@@ -1,5 +1,5 @@
 import { withNearby } from '@fpt/core/airports';
-import { NEARBY_KM, type Trip } from '@fpt/core/trips';
+import { NEARBY_KM } from '@fpt/core/trips';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import { AppText } from '@/components/ui/AppText';
@@ -7,14 +7,9 @@ import { FieldError } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Flex';
 import { Slider } from '@/components/ui/Slider';
 import { Toggle } from '@/components/ui/Toggle';
-import type { FormErrors } from '@/lib/trips/form';
 import { AirportField } from './AirportField';
-
-export interface TripFieldsProps {
-  trip: Trip;
-  errors: FormErrors;
-  onChange: (change: Partial<Trip>) => void;
-}
+import { MoreAirports } from './MoreAirports';
+import type { TripFieldsProps } from './props';
 
 const STARTING_RADIUS_KM = 100;
 const NEARBY_CODES_NAMED = 6;
@@ -34,15 +29,18 @@ function Side({ side, trip, errors, onChange }: TripFieldsProps & { side: keyof 
   const { label, spoken, glyph } = SIDES[side];
   const [codesField, radiusField] = [`${side}_codes`, `${side}_nearby_km`] as const;
   const km = trip[radiusField];
+  const codes = trip[codesField];
+  const setCodes = (picked: string[]) => onChange({ [codesField]: picked });
   const setRadius = (radius: number | null) => onChange({ [radiusField]: radius });
   return (
     <Column gap="xs">
       <AirportField
         label={label}
         glyph={glyph}
-        codes={trip[codesField]}
+        codes={codes}
         error={errors[codesField]}
-        onChange={(codes) => onChange({ [codesField]: codes })}
+        onChange={setCodes}
+        accessory={codes.length > 0 && <MoreAirports side={spoken} codes={codes} onChange={setCodes} />}
       />
       <Toggle
         label="Include nearby airports"
@@ -52,7 +50,7 @@ function Side({ side, trip, errors, onChange }: TripFieldsProps & { side: keyof 
       />
       {km !== null && (
         <>
-          <AppText variant="secondary">{describeRadius(trip[codesField], km)}</AppText>
+          <AppText variant="secondary">{describeRadius(codes, km)}</AppText>
           <Slider
             label={`Radius at the ${spoken}`}
             valueText={`${km} km`}

@@ -1,8 +1,11 @@
-import { daysOfMonth } from '@fpt/core/dates';
+import { dayNumber, daysOfMonth } from '@fpt/core/dates';
+import { lastDayFor, WEEKDAY_NAMES, weekdayOf } from '@fpt/core/trips';
 import dayjs from 'dayjs';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, tintOf } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
@@ -10,9 +13,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Flex';
+import { Icon } from './Icon';
+import { MonthList } from './MonthList';
 import { Touchable } from './Touchable';
 
-const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 const MOST_WEEKS = 6;
 
 export interface DayLook {
@@ -28,6 +32,8 @@ interface Props {
   /** YYYY-MM */
   month: string;
   firstMonth: string;
+  /** By default the last that a departure may be in. */
+  lastMonth?: string;
   onMonthChange: (month: string) => void;
   lookOf: (day: string) => DayLook;
   onPressDay: (day: string) => void;
@@ -35,11 +41,46 @@ interface Props {
   standIn?: ReactNode;
 }
 
-export function MonthGrid({ month, firstMonth, onMonthChange, lookOf, onPressDay, standIn }: Props) {
+function Days({ month, lookOf, onPressDay }: Props) {
   const { accent } = useTheme();
-  const first = dayjs(`${month}-01`);
-  const turn = (months: number) => () => onMonthChange(first.add(months, 'month').format('YYYY-MM'));
   const fills = { solid: accent, tinted: tintOf(accent) };
+  const blankCells = weekdayOf(dayNumber(`${month}-01`)) - 1;
+  return (
+    <View style={[styles.weeks, styles.days]}>
+      <View style={{ width: `${blankCells * SEVENTH}%` }} />
+      {daysOfMonth(month).map((day) => {
+        const { fill, isDisabled, content, spoken } = lookOf(day);
+        return (
+          <Touchable
+            key={day}
+            aria-label={[dayjs(day).format('dddd D MMMM YYYY'), spoken].filter(Boolean).join(', ')}
+            disabled={isDisabled}
+            onPress={() => onPressDay(day)}
+            style={[styles.seventh, styles.cell, fill && { backgroundColor: fills[fill] }]}
+          >
+            <AppText variant="row" style={fill === 'solid' && styles.onAccent}>
+              {Number(day.slice(8))}
+            </AppText>
+            {content}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** A month's days. Its title opens the list of months. */
+export function MonthGrid(props: Props) {
+  const { month, firstMonth, onMonthChange, standIn } = props;
+  const lastMonth = props.lastMonth ?? lastDayFor('departure', `${firstMonth}-01`).slice(0, 7);
+  const [isListing, setIsListing] = useState(false);
+  const title = dayjs(month).format('MMMM YYYY');
+
+  function show(wanted: string) {
+    onMonthChange(wanted);
+    setIsListing(false);
+  }
+  const turn = (months: number) => () => show(dayjs(month).add(months, 'month').format('YYYY-MM'));
 
   return (
     <Column>
@@ -50,46 +91,46 @@ export function MonthGrid({ month, firstMonth, onMonthChange, lookOf, onPressDay
           disabled={month <= firstMonth}
           onPress={turn(-1)}
         />
-        <AppText
-          variant="section"
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          centered
+        <Touchable
+          aria-label={`${title}, choose a month`}
+          aria-expanded={isListing}
+          onPress={() => setIsListing(!isListing)}
           style={styles.title}
         >
-          {first.format('MMMM YYYY')}
-        </AppText>
-        <IconButton glyph={ChevronRight} label="Next month" onPress={turn(1)} />
-      </Row>
-      <View aria-hidden style={styles.weeks}>
-        {WEEKDAYS.map((weekday) => (
-          <AppText key={weekday} variant="tag" tone="muted" centered numberOfLines={1} style={styles.seventh}>
-            {weekday}
+          <AppText
+            variant="section"
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            centered
+            style={styles.titleText}
+          >
+            {title}
           </AppText>
-        ))}
-      </View>
-      {standIn ?? (
-        <View style={[styles.weeks, styles.days]}>
-          <View style={{ width: `${((first.day() + 6) % 7) * SEVENTH}%` }} />
-          {daysOfMonth(month).map((day) => {
-            const { fill, isDisabled, content, spoken } = lookOf(day);
-            return (
-              <Touchable
-                key={day}
-                aria-label={[dayjs(day).format('dddd D MMMM YYYY'), spoken].filter(Boolean).join(', ')}
-                disabled={isDisabled}
-                onPress={() => onPressDay(day)}
-                style={[styles.seventh, styles.cell, fill && { backgroundColor: fills[fill] }]}
+          <Icon glyph={isListing ? ChevronUp : ChevronDown} small />
+        </Touchable>
+        <IconButton glyph={ChevronRight} label="Next month" disabled={month >= lastMonth} onPress={turn(1)} />
+      </Row>
+      {isListing ? (
+        <MonthList month={month} firstMonth={firstMonth} lastMonth={lastMonth} onPick={show} />
+      ) : (
+        <>
+          <View aria-hidden style={styles.weeks}>
+            {WEEKDAY_NAMES.map((weekday) => (
+              <AppText
+                key={weekday}
+                variant="tag"
+                tone="muted"
+                centered
+                numberOfLines={1}
+                style={styles.seventh}
               >
-                <AppText variant="row" style={fill === 'solid' && styles.onAccent}>
-                  {Number(day.slice(8))}
-                </AppText>
-                {content}
-              </Touchable>
-            );
-          })}
-        </View>
+                {weekday.slice(0, 2)}
+              </AppText>
+            ))}
+          </View>
+          {standIn ?? <Days {...props} />}
+        </>
       )}
     </Column>
   );
@@ -99,7 +140,15 @@ export function MonthGrid({ month, firstMonth, onMonthChange, lookOf, onPressDay
 const SEVENTH = 14.28;
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  title: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  titleText: { flexShrink: 1 },
   weeks: { flexDirection: 'row', flexWrap: 'wrap' },
   // Always as high as the longest month, so that the arrows stay under the finger.
   days: { minHeight: MOST_WEEKS * (size.dayCell + space.xs), alignContent: 'flex-start', rowGap: space.xs },

@@ -19,21 +19,23 @@ const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowR
 
 export function Slider({ label, valueText, value, min, max, step = 1, onChange }: Props) {
   const { accent } = useTheme();
-  // On the web the slider has no keyboard control of its own.
-  const keyboard = Platform.OS === 'web' && {
+  const onWeb = {
+    'aria-label': label,
+    'aria-valuemin': min,
+    'aria-valuemax': max,
+    'aria-valuenow': value,
+    'aria-valuetext': valueText,
+    // The web slider has no keyboard control of its own.
     tabIndex: 0 as const,
     onKeyDown: ({ nativeEvent: { key } }: { nativeEvent: { key: string } }) => {
       if (KEY_STEPS[key]) onChange(Math.min(Math.max(value + KEY_STEPS[key] * step, min), max));
     },
   };
+  // The native slider is no View, so nothing translates `aria-*` for it.
+  const onPhones = { accessibilityLabel: label, accessibilityValue: { text: valueText } };
   return (
     <NativeSlider
-      {...keyboard}
-      aria-label={label}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={value}
-      aria-valuetext={valueText}
+      {...(Platform.OS === 'web' ? onWeb : onPhones)}
       value={value}
       minimumValue={min}
       maximumValue={max}

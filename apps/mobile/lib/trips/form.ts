@@ -1,12 +1,9 @@
-import { alertProblems, budgetSchema, type AlertFields } from '@fpt/core/alerts';
-import { amountAtPosition, formatAmount, parseAmount, rescaleAmount, type Currency } from '@fpt/core/money';
+import { alertProblems, type AlertFields } from '@fpt/core/alerts';
 import { pickTrip, tripProblems, tripSchema, TRIP_DEFAULTS, type Problem, type Trip } from '@fpt/core/trips';
 import type { Resolver } from 'react-hook-form';
 import type { Draft } from '@/lib/links';
 import type { Preferences } from '@/lib/stores/account';
-
-/** 150 in euros. */
-const STARTING_SLIDER_POSITION = 100;
+import { budgetOfEach, presetBudget, readBudget, type TypedBudget } from './budget';
 
 /** In a form, a list or a day that is not chosen yet is empty. */
 export const tripFormOf = (draft: Draft, { home_airport_code, currency }: Preferences): Trip =>
@@ -20,20 +17,11 @@ export const tripFormOf = (draft: Draft, { home_airport_code, currency }: Prefer
     ...draft,
   });
 
-export type AlertForm = Trip & { budget: string };
+export type AlertForm = Trip & TypedBudget;
 
 export function alertFormOf(draft: Draft, preferences: Preferences): AlertForm {
   const trip = tripFormOf(draft, preferences);
-  const budget = draft.max_price ?? amountAtPosition(STARTING_SLIDER_POSITION, trip.currency);
-  return { ...trip, budget: formatAmount(budget, trip.currency) };
-}
-
-/** The budget as it reads once the form's currency is `currency`. What is not an amount stays as typed. */
-export function budgetIn(currency: Currency, form: AlertForm): string {
-  const typed = parseAmount(form.budget, form.currency);
-  return 'amount' in typed
-    ? formatAmount(rescaleAmount(typed.amount, form.currency, currency), currency)
-    : form.budget;
+  return { ...trip, ...budgetOfEach(draft.max_price ?? presetBudget(trip.currency), trip.currency) };
 }
 
 export type FormErrors = Partial<Record<keyof AlertForm, string>>;
@@ -51,8 +39,8 @@ export const formFieldOf = (field: string) => (field === 'max_price' ? 'budget' 
 const errorsOf = (problems: Problem[]): FormErrors =>
   Object.fromEntries(problems.reverse().map(({ field, message }) => [formFieldOf(field), message]));
 
-export const tripErrors = (trip: Trip, now: number): FormErrors =>
-  errorsOf([...fieldProblems(trip), ...tripProblems(trip, now)]);
+export const tripErrors = (trip: Trip, now: number, saved?: Trip): FormErrors =>
+  errorsOf([...fieldProblems(trip), ...tripProblems(trip, now, saved)]);
 
 /** The server's own rules, applied to the form. `fields` is set when nothing is wrong. */
 export function readAlertForm(
@@ -60,13 +48,11 @@ export function readAlertForm(
   now: number,
   saved?: Trip,
 ): { fields?: AlertFields; errors: FormErrors } {
-  const typed = parseAmount(form.budget, form.currency);
-  const fields = { ...pickTrip(form), max_price: 'amount' in typed ? typed.amount : 0 };
-  const budgetProblem =
-    'problem' in typed ? typed.problem : budgetSchema.safeParse(typed.amount).error?.issues[0]?.message;
+  const budget = readBudget(form);
+  const fields = { ...pickTrip(form), max_price: 'each' in budget ? budget.each : 0 };
   const problems = [
     ...fieldProblems(form),
-    ...(budgetProblem ? [{ field: 'budget', message: budgetProblem }] : []),
+    ...('problem' in budget ? [{ field: 'budget', message: budget.problem }] : []),
     ...alertProblems(fields, now, saved),
   ];
   return problems.length === 0 ? { fields, errors: {} } : { errors: errorsOf(problems) };
@@ -84,7 +70,9 @@ const PARTS_OF_FORM = {
   origin: 'origin',
   dest: 'destination',
   depart: 'departure dates',
-  return: 'return dates',
+  return: 'return',
+  nights: 'stay',
+  latest: 'departure times',
   budget: 'budget',
 };
 

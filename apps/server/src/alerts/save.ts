@@ -11,8 +11,8 @@ import {
   type AlertStatus,
   type newAlertSchema,
 } from '@fpt/core/alerts';
-import { DAY_MS } from '@fpt/core/dates';
 import { toMinor } from '@fpt/core/money';
+import { whenNew } from '@fpt/core/trips';
 import type * as z from 'zod';
 import { hasPremium } from '../accounts/premium';
 import type { AlertRow, Database } from '../db/schema';
@@ -75,7 +75,7 @@ export function createAlert(
         throw new ApiError('invalid', 'That id cannot be used. Make a new one.', 'id');
       return { alert: earlier, hasNewTrip: false };
     }
-    const judgedAt = request.restored ? Math.min(now, Date.parse(request.depart_from) - DAY_MS) : now;
+    const judgedAt = request.restored ? whenNew(request, now) : now;
     refuseProblems([
       ...alertProblems(request, judgedAt),
       ...decimalsProblems('already_notified_price', request.already_notified_price ?? 0, request.currency),

@@ -1,3 +1,4 @@
+export * from './budgetAdvice';
 export * from './dropMessage';
 export * from './edit';
 export * from './judge';

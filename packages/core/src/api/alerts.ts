@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { ALERT_STATUSES } from '../alerts';
 import { offerSchema } from '../itineraries';
-import { CHOICES, tripSchema } from '../trips';
-import { currency, instant, price } from './values';
+import { CHOICES, tripRequestSchema, tripSchema } from '../trips';
+import { currency, day, instant, price } from './values';
 
 /** When fares exist and none fits: the choices that ruled them out, and the cheapest price without those. */
 export const ruledOutSchema = z.object({
@@ -52,3 +52,32 @@ export const alertDetailSchema = alertSchema.extend({
   offers: z.array(offerSchema),
 });
 export type AlertDetail = z.output<typeof alertDetailSchema>;
+
+export const MAX_OUTDATED_OFFERS = 50;
+
+export const priceGuideRequestSchema = tripRequestSchema.extend({
+  /** Offers that the traveller has seen go or change price, and that a source may still list. */
+  outdated_offer_ids: z.array(z.string()).max(MAX_OUTDATED_OFFERS).default([]),
+});
+export type PriceGuideRequest = z.output<typeof priceGuideRequestSchema>;
+
+/** What a trip costs, to choose a budget by. Its prices are per person. */
+export const priceGuideSchema = z.object({
+  currency,
+  cheapest: z
+    .object({
+      price,
+      approx: z.boolean(),
+      depart_date: day,
+      seen_at: instant,
+      /** Null when only the price is known. Its own price is the party's. */
+      offer: offerSchema.nullable(),
+    })
+    .nullable(),
+  /** Null when too few days are priced to tell. */
+  most_days: z.object({ low: price, high: price }).nullable(),
+  /** False when some of the trip's dates or airports were not looked at. */
+  complete: z.boolean(),
+  ruled_out: ruledOutSchema.nullable(),
+});
+export type PriceGuide = z.output<typeof priceGuideSchema>;

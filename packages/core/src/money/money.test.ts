@@ -11,7 +11,6 @@ import {
   parseAmount,
   perPerson,
   positionOfAmount,
-  rescaleAmount,
   subtractAmounts,
   toMajor,
   toMinor,
@@ -180,13 +179,5 @@ describe('the slider', () => {
       );
     }
     expect([positionOfAmount(1, 'EUR'), positionOfAmount(9999, 'EUR')]).toEqual([0, LAST_SLIDER_POSITION]);
-  });
-
-  it('stays where it is when the currency changes', () => {
-    expect([rescaleAmount(79.99, 'EUR', 'JPY'), rescaleAmount(80_005, 'KRW', 'GBP')]).toEqual([7999, 80.01]);
-    const holds = fc.property(fc.nat(LAST_SLIDER_POSITION), anyCurrency, anyCurrency, (at, from, to) => {
-      expect(rescaleAmount(amountAtPosition(at, from), from, to)).toBe(amountAtPosition(at, to));
-    });
-    fc.assert(holds, RUNS);
   });
 });

@@ -1,4 +1,3 @@
-import { toMajor, toMinor } from './amounts';
 import { CURRENCIES, type Currency } from './currencies';
 
 const BANDS = [
@@ -24,7 +23,3 @@ export function positionOfAmount(amount: number, currency: Currency): number {
   const position = STOPS.findIndex((stop) => stop * CURRENCIES[currency].scale >= amount);
   return position === -1 ? LAST_SLIDER_POSITION : position;
 }
-
-/** Keeps the slider where it is when the currency changes. It is not an exchange rate. */
-export const rescaleAmount = (amount: number, from: Currency, to: Currency): number =>
-  toMajor(toMinor((amount * CURRENCIES[to].scale) / CURRENCIES[from].scale, to), to);

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { withNearby } from '../airports';
-import { daysBetween, laterDay } from '../dates';
+import { DAY_MS, daysBetween, laterDay } from '../dates';
 import { allowedDepartures } from './allowedDates';
 import { dateRulesOf, daySpan } from './route';
 import { MAX_AIRPORTS_WITH_NEARBY, MAX_MONTHS_AHEAD, MAX_RANGE_DAYS, type Trip } from './schemas';
@@ -109,6 +109,10 @@ function dateProblems(trip: Trip, today: string, saved?: Trip): Problem[] {
   const problem = whyNoDateFits(trip, today);
   return problem ? [problem] : [];
 }
+
+/** The time at which to judge a trip whose first days may have passed since it was made. */
+export const whenNew = (trip: Pick<Trip, 'depart_from'>, now: number): number =>
+  Math.min(now, Date.parse(trip.depart_from) - DAY_MS);
 
 /** The rules between a trip's fields. An edit passes `saved`, whose dates may stay though they have passed. */
 export const tripProblems = (trip: Trip, now: number, saved?: Trip): Problem[] => [

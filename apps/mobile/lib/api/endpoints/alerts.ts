@@ -12,5 +12,16 @@ export const alertCalls = {
   changeAlert: (id: string, change: AlertChange) =>
     having('max_price', patch<Api.Alert>(alertUrl(id), change)),
   deleteAlert: (id: string) => sendAsUser<void>({ method: 'DELETE', url: alertUrl(id) }),
+  priceGuide: (data: Api.PriceGuideRequest, signal: AbortSignal) =>
+    having(
+      'most_days',
+      sendAsUser<Api.PriceGuide>({
+        method: 'POST',
+        url: '/price-guide',
+        data,
+        timeout: FARE_TIMEOUT_MS,
+        signal,
+      }),
+    ),
   simulateDrop: (alert_id: string) => post<Api.Alert>('/demo/drop', { alert_id }, FARE_TIMEOUT_MS),
 };

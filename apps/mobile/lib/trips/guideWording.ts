@@ -1,0 +1,36 @@
+import type { PriceGuide, RuledOut } from '@fpt/core/api';
+import { formatAge, MINUTE_MS } from '@fpt/core/dates';
+import { formatMoney } from '@fpt/core/money';
+import { describeChoices, listOf, type Trip } from '@fpt/core/trips';
+
+/** An older price is shown with its age. */
+const CURRENT_FOR_MS = 15 * MINUTE_MS;
+
+/** "€202", or "€202 each" for a party. */
+export const priceForOne = (
+  { price, approx }: { price: number; approx?: boolean },
+  { currency, passengers }: Pick<Trip, 'currency' | 'passengers'>,
+): string => formatMoney(price, currency, approx) + (passengers > 1 ? ' each' : '');
+
+/** "Cheapest now €964; most days €1,050 to €1,300". It says "seen" when a cheaper fare may have been missed. */
+export function describeGuide(
+  { cheapest, most_days, complete }: PriceGuide,
+  trip: Trip,
+  now: number,
+): string {
+  if (!cheapest) return 'No fares found for this trip yet';
+  const isCurrent = now - Date.parse(cheapest.seen_at) < CURRENT_FOR_MS;
+  const age = isCurrent ? '' : ` ${formatAge(cheapest.seen_at, now)}`;
+  const lowest = `Cheapest ${complete && isCurrent ? 'now' : `seen${age}`} ${priceForOne(cheapest, trip)}`;
+  if (!most_days) return lowest;
+  const ends = new Set([most_days.low, most_days.high].map((price) => formatMoney(price, trip.currency)));
+  return `${lowest}; most days ${[...ends].join(' to ')}`;
+}
+
+export function describeRuledOut(ruledOut: RuledOut, trip: Trip): { title: string; text: string } {
+  const labels = describeChoices(trip, ruledOut.choices).map((label) => `“${label}”`);
+  return {
+    title: `${listOf(labels, 'and')} ${labels.length > 1 ? 'rule' : 'rules'} out every fare`,
+    text: `Without ${labels.length > 1 ? 'them' : 'it'}, the cheapest is ${priceForOne(ruledOut, trip)}.`,
+  };
+}

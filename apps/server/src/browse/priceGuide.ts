@@ -1,0 +1,128 @@
+import { usualRange } from '@fpt/core/alerts';
+import type { PriceGuide, PriceGuideRequest } from '@fpt/core/api';
+import { DAY_MS, dayFromNumber, toInstant } from '@fpt/core/dates';
+import { perPersonMinor, toMajor } from '@fpt/core/money';
+import { allowedDepartures, dateRulesOf, tripProblems, whenNew, type Trip } from '@fpt/core/trips';
+import { knownPrices, type KnownPrice } from '../alerts/knownPrices';
+import { ruledOutOf } from '../alerts/ruledOut';
+import type { Database } from '../db/schema';
+import { ApiError, pricesUnavailable, refuseProblems } from '../errors';
+import { offerOf, storeFares } from '../offers/store';
+import type { Caller } from '../source/callQueue';
+import { offerIdOf, type Fare } from '../source/fare';
+import { searchTrip, type TripSearch } from '../source/searchTrip';
+import type { FareSource } from '../source/source';
+import { daysLeft } from '../source/tripCalls';
+import { CHEAPEST_KEPT, type RecentSearches } from './recentSearches';
+
+/** Where calls are limited, a guide looks at no more dates than this. */
+const CALLS_UNDER_QUOTA = 10;
+
+interface Needs {
+  db: Database;
+  fares: FareSource;
+  now(): number;
+}
+
+interface Price extends KnownPrice {
+  fare?: Fare;
+}
+
+const priceOf = (fare: Fare): Price => ({
+  date: dayFromNumber(fare.day),
+  price: fare.price,
+  seenAt: fare.fetchedAt,
+  fare,
+});
+
+/** Cheapest first. Of equal prices the earlier in `prices` stays. */
+function lowOfEachDay(prices: Price[]): Price[] {
+  const lows = new Map<string, Price>();
+  for (const price of prices.toSorted((a, b) => a.price - b.price)) {
+    if (!lows.has(price.date)) lows.set(price.date, price);
+  }
+  return [...lows.values()];
+}
+
+/** Whether checks have lately priced as many days as the guide's own calls could. */
+function knowsEnough(known: KnownPrice[], trip: Trip, now: number): boolean {
+  const days = allowedDepartures(dateRulesOf(trip), daysLeft(trip, now)).length;
+  return known.filter(({ seenAt }) => now - seenAt < DAY_MS).length >= Math.min(days, CALLS_UNDER_QUOTA);
+}
+
+/** Takes at most half of the calls that the account has left, so that the alert's first price can follow. */
+function lookAt(needs: Needs, trip: Trip, caller: Caller, purpose: 'watch' | 'browse', day?: number) {
+  const half = Math.max(Math.floor(needs.fares.shares.left(caller) / 2), 1);
+  const maxCalls = needs.fares.quota ? Math.min(half, CALLS_UNDER_QUOTA) : half;
+  return searchTrip(needs, trip, { purpose, caller, limit: CHEAPEST_KEPT, partly: { maxCalls, day } });
+}
+
+const faresOf = (search?: TripSearch) => (search ? [...search.offers, ...search.dailyLows] : []);
+
+/** What the trip costs: from a search just made, else from the source and from what checks have seen. */
+async function findPrices(
+  needs: Needs,
+  recentSearches: RecentSearches,
+  { outdated_offer_ids, ...trip }: PriceGuideRequest,
+  caller: Caller,
+): Promise<{ prices: Price[]; search?: TripSearch }> {
+  const isOutdated = (fare: Fare) => outdated_offer_ids.includes(offerIdOf(fare));
+  const pricesOf = (fares: Fare[]) =>
+    fares.filter((fare) => fare.departsAt > needs.now() && !isOutdated(fare)).map(priceOf);
+
+  const recent = await recentSearches.find(trip);
+  const outdated = faresOf(recent).find(isOutdated);
+  if (recent?.complete && !outdated) return { prices: pricesOf(faresOf(recent)), search: recent };
+
+  // A known price names no offer, so it may be that of an outdated one.
+  const hasOutdated = outdated_offer_ids.length > 0;
+  const known = hasOutdated ? [] : await knownPrices(needs.db, trip, needs.now());
+  if (needs.fares.quota && knowsEnough(known, trip, needs.now())) return { prices: known };
+
+  const earlier = [...pricesOf(faresOf(recent)), ...known];
+  try {
+    // A source that still lists an outdated fare as its day's cheapest must give that day's others too.
+    const search = await lookAt(needs, trip, caller, hasOutdated ? 'browse' : 'watch', outdated?.day);
+    const fresh = pricesOf(faresOf(search));
+    const freshDays = new Set(fresh.map(({ date }) => date));
+    const otherDays = search.complete ? [] : earlier.filter(({ date }) => !freshDays.has(date));
+    return { prices: [...fresh, ...otherDays], search };
+  } catch (error) {
+    if (error instanceof ApiError && earlier.length > 0) return { prices: earlier };
+    throw error;
+  }
+}
+
+export async function priceGuide(
+  needs: Needs,
+  recentSearches: RecentSearches,
+  request: PriceGuideRequest,
+  caller: Caller,
+): Promise<PriceGuide> {
+  const { currency, passengers } = request;
+  // An alert being edited may have begun, so days already past are left out, not refused.
+  refuseProblems(tripProblems(request, whenNew(request, needs.now())));
+  const { prices, search } = await findPrices(needs, recentSearches, request, caller);
+  const lows = lowOfEachDay(prices);
+  const [cheapest] = lows;
+  const complete = search?.complete ?? false;
+  if (!cheapest && !complete) throw pricesUnavailable();
+  if (cheapest?.fare) await storeFares(needs.db, [cheapest.fare]);
+
+  const each = ({ price }: Price) => toMajor(perPersonMinor(price, passengers), currency);
+  return {
+    currency,
+    cheapest: cheapest
+      ? {
+          price: each(cheapest),
+          approx: cheapest.fare?.facts.approx ?? false,
+          depart_date: cheapest.date,
+          seen_at: toInstant(cheapest.seenAt),
+          offer: cheapest.fare ? offerOf(cheapest.fare) : null,
+        }
+      : null,
+    most_days: usualRange(lows.map(each)),
+    complete,
+    ruled_out: cheapest || !complete ? null : ruledOutOf(search?.nearMiss),
+  };
+}
