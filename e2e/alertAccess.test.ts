@@ -41,7 +41,7 @@ test('onboarding, the empty list and Create have no serious axe finding, and fit
   await sees(page, 'Pick an airport.');
   await expectAccessible(page, 'Create with errors');
   await fillLondonBarcelona(page);
-  for (const field of ['To', 'Depart from', 'Currency']) {
+  for (const field of ['To', 'Depart', 'Currency']) {
     await button(page, new RegExp(`^${field}:`)).click();
     if (field === 'To') await page.getByLabel('City, airport or code').fill('lon');
     await expectAccessible(page, `the sheet of ${field}`);

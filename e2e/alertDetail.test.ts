@@ -106,7 +106,7 @@ describe('Edit', () => {
     await sees(page, 'Its dates have passed');
     expect(await button(page, /^(Pause|Resume)$/).count()).toBe(0);
     await button(page, 'Edit').click();
-    await pickDays(page, 'Depart from', '2 August 2027', '9 August 2027');
+    await pickDays(page, 'Depart', '2 August 2027', '9 August 2027');
     await button(page, 'Save').click();
     await sees(page, /^Active$/);
     expect(await alert.read()).toMatchObject({ status: 'active', depart_to: '2027-08-09' });

@@ -59,7 +59,7 @@ describe('the Search form', () => {
     await button(page, /^From: .*LHR/).waitFor();
     expect(await seriousAxeFindings(page)).toEqual([]);
     await pickAirport(page, 'To', 'BCN', 'Barcelona El Prat');
-    await pickDays(page, 'Depart from', '9 April 2027', '10 April 2027');
+    await pickDays(page, 'Depart', '9 April 2027', '10 April 2027');
     await button(page, 'Search flights').click();
 
     await queue(page).waitFor();
@@ -79,10 +79,9 @@ describe('the Search form', () => {
     const { page, gateway } = await premiumApp(selling(offer(222, { return_segments: [flightBack()] })));
     await openWithDraft(page, '/search', { ...TRIP, return_from: '2027-07-20', return_to: '2027-07-21' });
     await page.getByRole('switch', { name: 'Include nearby airports at the origin' }).click();
-    await button(page, /^Cabin and stops/).click();
+    await button(page, /^Cabin and deal-breakers/).click();
     await page.getByRole('radio', { name: 'Business' }).click();
     await page.getByRole('radio', { name: 'Direct' }).click();
-    await button(page, 'Done').click();
     await button(page, 'More travellers').click();
     await button(page, 'More travellers').click();
     await button(page, 'Search flights').click();
@@ -154,7 +153,7 @@ describe('the results', () => {
     await button(page, 'Back').click();
     await button(page, 'Watch this trip').click();
     await button(page, /^To: .*BCN/).waitFor();
-    await button(page, 'Depart until: Sat 10 Jul').waitFor();
+    await button(page, /^Depart: .*10 Jul/).waitFor();
     expect(await page.getByRole('textbox', { name: /budget/i }).inputValue()).toBe('74');
   });
 

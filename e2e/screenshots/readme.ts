@@ -31,7 +31,7 @@ test("the README's pictures, on sample fares", async () => {
   await card(page).click();
   await shoot('alert', 'under your €80 budget');
   await button(page, 'Edit').click();
-  await shoot('form', 'Depart from');
+  await shoot('form', 'Depart');
   await tapNotification(page);
   await shoot('flight', 'Confirmed just now');
 });

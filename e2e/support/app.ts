@@ -92,7 +92,8 @@ export async function onboard(page: Page) {
   await pickAirport(page, 'Home airport', 'LHR', 'London Heathrow');
   // By key, since a second tap on the same spot would wait for the tap guard.
   await button(page, 'Continue').press('Enter');
-  await button(page, /^Currency:/).waitFor();
+  await button(page, /^Currency:/).press('Enter');
+  await button(page, /^Euro/).press('Enter');
   await button(page, 'Continue').press('Enter');
   await button(page, 'Turn on notifications').click();
   await page.getByRole('tab', { name: 'Alerts' }).waitFor();

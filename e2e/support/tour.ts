@@ -17,7 +17,7 @@ export async function tourEveryScreen(page: Page, visit: (screen: ScreenName) =>
   await onboard(page);
   await arrive('alerts', 'No alerts yet');
   await press('Create alert');
-  await arrive('create_alert', 'Depart from');
+  await arrive('create_alert', 'Depart');
   await press(/^To:/);
   await page.getByLabel('City, airport or code').fill('madr');
   await arrive('airport_picker', 'Madrid');
@@ -31,7 +31,7 @@ export async function tourEveryScreen(page: Page, visit: (screen: ScreenName) =>
   await card(page).click();
   await arrive('alert_detail', 'Simulate a drop');
   await press('Edit');
-  await arrive('edit_alert', 'Depart from');
+  await arrive('edit_alert', 'Depart');
   await press('Back');
   await press('Back');
 

@@ -1,4 +1,5 @@
-import { isCurrency, type Currency } from '@fpt/core/money';
+import { findAirport } from '@fpt/core/airports';
+import { currencyOfCountry, isCurrency, type Currency } from '@fpt/core/money';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -13,7 +14,9 @@ function localCurrency(): Currency {
 export function useOnboarding() {
   const [step, setStep] = useState(0);
   const [home, setHome] = useState<string[]>([]);
-  const [currency, setCurrency] = useState(localCurrency);
+  const [chosenCurrency, setCurrency] = useState<Currency>();
+  const homeCountry = findAirport(home[0] ?? '')?.country_code ?? '';
+  const currency = chosenCurrency ?? currencyOfCountry(homeCountry) ?? localCurrency();
 
   // Android's back button turns back a step before it leaves the app.
   useEffect(() => {

@@ -1,5 +1,4 @@
-import { priceEach } from '@fpt/core/itineraries';
-import { pickTrip, todayAt } from '@fpt/core/trips';
+import { todayAt } from '@fpt/core/trips';
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { countEvent } from '@/lib/analytics';
@@ -32,7 +31,6 @@ export function useSearchResults(params: ResultsParams) {
     gcTime: 0,
   });
   const order = readOrder(params.sort);
-  const cheapest = query.data?.offers[0];
 
   return {
     search,
@@ -43,7 +41,7 @@ export function useSearchResults(params: ResultsParams) {
     offers: sortOffers(query.data?.offers ?? [], order),
     order,
     setOrder: (sort: Order) => router.setParams({ sort }),
-    watch: () => toNewAlert({ ...pickTrip(search), max_price: cheapest && priceEach(cheapest) }),
+    watch: () => toNewAlert(search),
     changeSearch: () => router.dismissTo(searchFormHref(search)),
   };
 }

@@ -1,9 +1,9 @@
-import { laterDay } from '@fpt/core/dates';
 import { CabinAndStopsSheet } from '@/components/search/CabinAndStopsSheet';
 import { AirportPicker } from '@/components/trip/AirportPicker';
 import { BudgetField } from '@/components/trip/BudgetField';
 import { CurrencySheet } from '@/components/trip/CurrencyField';
-import { DayRangeSheet } from '@/components/trip/DayRangeSheet';
+import { DepartureSheet } from '@/components/trip/DepartureSheet';
+import { ReturnSheet } from '@/components/trip/ReturnSheet';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { FieldChip } from '@/lib/copilot/chips';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** The sheet that a chip opens. */
-export function ChipEditor({ chip: { name, error }, form, today, onChange, onClose }: Props) {
+export function ChipEditor({ chip: { name, error }, form, onChange, onClose }: Props) {
   switch (name) {
     case 'From':
     case 'To':
@@ -31,19 +31,9 @@ export function ChipEditor({ chip: { name, error }, form, today, onChange, onClo
         />
       );
     case 'Depart':
-    case 'Return': {
-      const [first, last] = CHIP_FIELDS[name];
-      return (
-        <DayRangeSheet
-          title={name === 'Depart' ? 'Departure dates' : 'Return dates'}
-          range={{ from: form[first] ?? '', to: form[last] ?? '' }}
-          startWith="from"
-          firstDay={name === 'Depart' ? today : laterDay(form.depart_from, today)}
-          onChange={({ from, to }) => onChange({ [first]: from, [last]: to })}
-          onClose={onClose}
-        />
-      );
-    }
+      return <DepartureSheet trip={form} onChange={onChange} onClose={onClose} />;
+    case 'Return':
+      return <ReturnSheet trip={form} onChange={onChange} onClose={onClose} />;
     case 'Currency':
       return (
         <CurrencySheet
@@ -55,12 +45,7 @@ export function ChipEditor({ chip: { name, error }, form, today, onChange, onClo
     case 'Budget':
       return (
         <Sheet title="Budget" onClose={onClose}>
-          <BudgetField
-            budget={form.budget}
-            currency={form.currency}
-            error={error}
-            onChange={(budget) => onChange({ budget })}
-          />
+          <BudgetField form={form} error={error} onChange={onChange} />
           <Button kind="secondary" label="Done" onPress={onClose} />
         </Sheet>
       );

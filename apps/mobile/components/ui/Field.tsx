@@ -8,7 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFocusRing } from '@/hooks/useFocusRing';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { Column } from './Flex';
+import { Column, Row } from './Flex';
 import { Icon, type Glyph } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -62,24 +62,33 @@ interface PickerProps {
   placeholder: string;
   glyph?: Glyph;
   error?: string;
+  /** Beside the box. */
+  accessory?: ReactNode;
   onPress: () => void;
 }
 
 /** A field that opens a sheet to pick its value. */
-export function PickerField({ label, value, placeholder, glyph, error, onPress }: PickerProps) {
+export function PickerField({ label, value, placeholder, glyph, error, accessory, onPress }: PickerProps) {
   return (
     <Field label={label} error={error}>
-      <Touchable
-        aria-label={`${label}: ${value || placeholder}`}
-        onPress={onPress}
-        style={[styles.box, styles.picker, Boolean(error) && styles.invalid]}
-      >
-        {glyph && <Icon glyph={glyph} small />}
-        <AppText variant={value ? 'cardTitle' : 'body'} tone={value ? 'text' : 'muted'} style={styles.value}>
-          {value || placeholder}
-        </AppText>
-        <Icon glyph={ChevronDown} small />
-      </Touchable>
+      <Row>
+        <Touchable
+          aria-label={`${label}: ${value || placeholder}`}
+          onPress={onPress}
+          style={[styles.box, styles.picker, Boolean(error) && styles.invalid]}
+        >
+          {glyph && <Icon glyph={glyph} small />}
+          <AppText
+            variant={value ? 'cardTitle' : 'body'}
+            tone={value ? 'text' : 'muted'}
+            style={styles.value}
+          >
+            {value || placeholder}
+          </AppText>
+          <Icon glyph={ChevronDown} small />
+        </Touchable>
+        {accessory}
+      </Row>
     </Field>
   );
 }
@@ -95,7 +104,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   input: { ...typography.body, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
-  picker: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  picker: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   value: { flex: 1 },
   invalid: { borderColor: colors.danger },
 });

@@ -31,6 +31,7 @@ export function formOfSentence(said: CopilotDraft | undefined, ownCurrency: Curr
     return_from: said?.return_from ?? null,
     return_to: said?.return_to ?? null,
     budget: said?.budget === undefined ? '' : formatAmount(said.budget, currency),
+    budget_for: 'each',
     currency,
     cabin: said?.cabin ?? 'economy',
     stops: said?.stops ?? 'any',

@@ -2,13 +2,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { FREE_SEARCH_WAIT_MS } from '@fpt/core/accounts';
 import { isFailure } from '@fpt/core/alerts';
 import type { LowestPrice, SearchResult } from '@fpt/core/api';
-import { tripProblems, type SearchRequest, type Trip } from '@fpt/core/trips';
+import { tripProblems, type Trip } from '@fpt/core/trips';
+import { ruledOutOf } from '../alerts/ruledOut';
 import { pricesUnavailable, refuseProblems } from '../errors';
 import type { Caller } from '../source/callQueue';
 import { searchTrip } from '../source/searchTrip';
 import { offerOf, storeFares } from '../offers/store';
 import { distinctFares } from '../source/fare';
 import type { Services } from '../services';
+import type { RecentSearches } from './recentSearches';
 
 const MAX_RESULTS = 200;
 // A timer may fire a little early.
@@ -16,17 +18,16 @@ const TIMER_SLACK_MS = 5;
 
 export async function searchOffers(
   services: Services,
-  request: SearchRequest,
+  recentSearches: RecentSearches,
+  request: Trip,
   isPremium: boolean,
   caller: Caller,
 ): Promise<SearchResult> {
   refuseProblems(tripProblems(request, services.now()));
+  const search = searchTrip(services, request, { purpose: 'browse', caller, limit: MAX_RESULTS + 1 });
+  recentSearches.add(request, search);
   const [result] = await Promise.all([
-    searchTrip(services, request, {
-      purpose: 'browse',
-      caller,
-      limit: MAX_RESULTS + 1,
-    }),
+    search,
     !isPremium &&
       sleep(FREE_SEARCH_WAIT_MS + TIMER_SLACK_MS, undefined, { signal: services.stopping }).catch(() => {
         throw pricesUnavailable();
@@ -39,6 +40,7 @@ export async function searchOffers(
     offers: fares.map(offerOf),
     has_more: result.offers.length > MAX_RESULTS,
     complete: result.complete,
+    ruled_out: ruledOutOf(result.nearMiss),
   };
 }
 

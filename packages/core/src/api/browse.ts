@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { offerSchema } from '../itineraries';
+import { ruledOutSchema } from './alerts';
 import { currency, day, price } from './values';
 
 export const searchResultSchema = z.object({
@@ -7,6 +8,7 @@ export const searchResultSchema = z.object({
   /** True when dearer offers were left out. */
   has_more: z.boolean(),
   complete: z.boolean(),
+  ruled_out: ruledOutSchema.nullable(),
 });
 export type SearchResult = z.output<typeof searchResultSchema>;
 

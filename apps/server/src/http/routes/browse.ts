@@ -2,6 +2,8 @@ import {
   calendarDaySchema,
   destinationCardSchema,
   lowestPriceSchema,
+  priceGuideRequestSchema,
+  priceGuideSchema,
   searchResultSchema,
 } from '@fpt/core/api';
 import {
@@ -9,7 +11,6 @@ import {
   airportCodesSchema,
   currencySchema,
   daySchema,
-  searchRequestSchema,
   tripRequestSchema,
   TRIP_DEFAULTS,
 } from '@fpt/core/trips';
@@ -19,6 +20,8 @@ import { callerOf } from '../caller';
 import type { Routes } from '../routeTypes';
 import { monthOfPrices } from '../../browse/calendar';
 import { destinationsFrom } from '../../browse/explore';
+import { priceGuide } from '../../browse/priceGuide';
+import { createRecentSearches } from '../../browse/recentSearches';
 import { lowestPrice, searchOffers } from '../../browse/search';
 
 const exploreQuery = z.object({ origin: airportCodeSchema, currency: currencySchema });
@@ -43,17 +46,26 @@ const lowestQuery = z.object({
 
 export const browseRoutes: Routes = (app, services, limits) => {
   const preHandler = limits.fareLookup;
+  const recentSearches = createRecentSearches(services.now);
 
   app.post(
     '/search',
-    { preHandler, schema: { body: searchRequestSchema, response: { 200: searchResultSchema } } },
+    { preHandler, schema: { body: tripRequestSchema, response: { 200: searchResultSchema } } },
     (request, reply) =>
       searchOffers(
         services,
+        recentSearches,
         request.body,
         hasPremium(request.user, services.now()),
         callerOf(request, reply, 'search'),
       ),
+  );
+
+  app.post(
+    '/price-guide',
+    { preHandler, schema: { body: priceGuideRequestSchema, response: { 200: priceGuideSchema } } },
+    (request, reply) =>
+      priceGuide(services, recentSearches, request.body, callerOf(request, reply, 'search')),
   );
 
   app.get(
