@@ -1,10 +1,16 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { closest, distance } from 'fastest-levenshtein';
 import { messageOf, OperatorError } from './errors';
 
 const ASSIGNMENT = /^(?:export\s+)?([A-Za-z_]\w*)\s*=(.*)$/;
 const QUOTED = /^\s*(["'`])(.*?)\1\s*(?:#.*)?$/;
 
-export interface EnvLine {
+/** In a name this long, a slip of two letters is no other program's setting. */
+const LONG_NAME = 13;
+
+export type Environment = Record<string, string | undefined>;
+
+interface EnvLine {
   number: number;
   name: string;
   value: string;
@@ -21,15 +27,43 @@ function readLine(text: string, number: number): EnvLine {
   if (!quote && value.includes('#')) throw refusal(`${name} holds a #, so put its value in quotes`);
   if (quote !== "'" && value.includes('${'))
     throw refusal(`${name} names a variable, and none is expanded. Write the value out`);
-  return { number, name, value };
+  return { number, name: name.toUpperCase(), value };
 }
 
 /** Node's own `parseEnv` drops or cuts what it cannot read, and a lost line would mean sample fares. */
-export const parseEnvFile = (text: string): EnvLine[] =>
+const parseEnvFile = (text: string): EnvLine[] =>
   text
     .split(/\r\n?|\n/)
     .map((line) => line.trim())
     .flatMap((line, index) => (line === '' || line.startsWith('#') ? [] : readLine(line, index + 1)));
+
+/** A file's values for the settings in `names`. Losing a line could mean sample fares, or calls with no limit. */
+export function settingsInFile(
+  text: string,
+  names: readonly string[],
+  warn: (line: string) => void,
+): Environment {
+  const values: Environment = {};
+  for (const { number, name, value } of parseEnvFile(text)) {
+    // The app's build reads the same file.
+    if (name.startsWith('EXPO_')) continue;
+    const where = `.env line ${number}: ${name}`;
+    const meant = closest(name, names);
+    if (name === meant) {
+      if (values[name]) warn(`${where} is set again, and this value wins.`);
+      values[name] = value;
+    } else if (distance(name, meant) <= (meant.length >= LONG_NAME ? 2 : Number(meant.includes('_')))) {
+      throw new OperatorError(`${where} is not a setting. Did you mean ${meant}?`);
+    } else warn(`${where} is not a setting, and is ignored.`);
+  }
+  return values;
+}
+
+/** Names that can only be ours count in any case. Others, such as `port`, may be another program's. */
+export function settingsInEnvironment(environment: Environment): Environment {
+  const ours = Object.entries(environment).filter(([name]) => /^(fare_provider|push_webhook)_/i.test(name));
+  return { ...Object.fromEntries(ours.map(([name, value]) => [name.toUpperCase(), value])), ...environment };
+}
 
 export function readEnvText(): string {
   if (!existsSync('.env')) return '';

@@ -16,6 +16,7 @@ describe('the .env file', () => {
     ['a line of spaces', 'HOST=::1\n  \t\nPORT=81'],
     ['an indented comment', '  # HOST is left alone\nPORT=81'],
     ['an empty value before it', 'HOST=\nPORT=81'],
+    ['a name in lower case', 'port=81'],
     ['a shell export', 'export PORT=81'],
     ['spaces and a comment', ' PORT = 81 # not 80'],
     ['quotes and a comment', 'PORT="81" # not "80"'],
@@ -42,6 +43,12 @@ describe('the .env file', () => {
     ['PORT=65536', 'PORT must be a whole number from 0 to 65535'],
     ['CHECK_INTERVAL_MINUTES=2h', 'must be a number of minutes'],
     ['FARE_PROVIDER_URL=localhost:9100', 'must be an http:// or https:// address'],
+    [
+      'FARE_PROVIDER_URI=http://secret',
+      'line 1: FARE_PROVIDER_URI is not a setting. Did you mean FARE_PROVIDER_URL?',
+    ],
+    ['fare_provider_call_per_day=100', 'Did you mean FARE_PROVIDER_CALLS_PER_DAY?'],
+    ['FARE_PROVIDER_MAX_DAYS=0', 'must be a whole number from 1 to 61'],
     ['TRUSTED_PROXIES=true', 'must list IP addresses'],
   ])('refuses %j, without quoting it', ([text, problem]) => {
     expect(() => load(text!)).toThrow(problem);
@@ -49,12 +56,21 @@ describe('the .env file', () => {
   });
 
   test('points out lines that have no effect', () => {
-    expect(load('port=80\nPORT=81\nPORT=82\nEXPO_PUBLIC_API_URL=http://127.0.0.1')).toMatchObject({
+    expect(load('COLOUR=red\nPORT=81\nPORT=82\nEXPO_PUBLIC_API_URL=http://127.0.0.1')).toMatchObject({
       PORT: 82,
       warnings: [
-        '.env line 1: port is not a setting, and is ignored.',
+        '.env line 1: COLOUR is not a setting, and is ignored.',
         '.env line 3: PORT is set again, and this value wins.',
       ],
+    });
+  });
+
+  test('and the environment may name the gateway in lower case', () => {
+    const url = 'http://127.0.0.1:9100';
+    expect(load(`fare_provider_url=${url}`).FARE_PROVIDER_URL).toBe(url);
+    expect(load('', { fare_provider_url: url, port: '81' })).toMatchObject({
+      FARE_PROVIDER_URL: url,
+      PORT: 8080,
     });
   });
 

@@ -1,28 +1,21 @@
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  Kysely,
-  Migrator,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  sql,
-  type DatabaseConnection,
-} from 'kysely';
-import { messageOf, OperatorError } from '../errors';
-import { withFastRows } from './fastRows';
+import { Kysely, Migrator, SqliteAdapter, SqliteDialect, sql } from 'kysely';
+import { messageOf, OperatorError, type StorageError } from '../errors';
+import { createDrivers } from './driver';
 import { MIGRATIONS } from './migrations';
 import type { Database, Tables } from './schema';
 
 const LOCK_WAIT_MS = 15_000;
+const QUICK_LOCK_WAIT_MS = 1000;
 
-/** Takes the write lock at the start, so what a transaction reads still holds when it writes, in any process. */
-class LockingDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
+export interface Storage {
+  db: Database;
+  /** The same database for someone who is waiting: a write soon gives up on another process's lock. */
+  quickDb: Database;
+  /** Why writes are failing, or null. */
+  fault(): StorageError['fault'] | null;
 }
 
 /** SQLite can roll a schema change back, so a migration is all or nothing. */
@@ -43,7 +36,7 @@ function makeFolder(path: string) {
   }
 }
 
-function connect(path: string): Database {
+function connect(path: string, now: () => number): Storage {
   makeFolder(dirname(path));
   // It holds push tokens, so only its owner may read it.
   closeSync(openSync(path, 'a', 0o600));
@@ -53,11 +46,14 @@ function connect(path: string): Database {
   // Or each statement that changes many rows copies their pages to a temporary file first.
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
-  const config = { database: withFastRows(database) };
-  const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new LockingDriver(config);
-  dialect.createAdapter = () => new AtomicMigrationAdapter();
-  return new Kysely<Tables>({ dialect });
+  const { driverThatWaits, fault } = createDrivers(database, now);
+  function databaseThatWaits(lockWaitMs: number): Database {
+    const dialect = new SqliteDialect({ database });
+    dialect.createDriver = () => driverThatWaits(lockWaitMs);
+    dialect.createAdapter = () => new AtomicMigrationAdapter();
+    return new Kysely<Tables>({ dialect });
+  }
+  return { db: databaseThatWaits(LOCK_WAIT_MS), quickDb: databaseThatWaits(QUICK_LOCK_WAIT_MS), fault };
 }
 
 async function migrate(db: Database) {
@@ -81,13 +77,16 @@ async function migrate(db: Database) {
   await sql`pragma foreign_keys = on`.execute(db);
 }
 
-export async function openDatabase(path: string): Promise<Database> {
-  let db: Database | undefined;
+export async function openStorage(path: string, now: () => number = Date.now): Promise<Storage> {
+  let storage: Storage | undefined;
   try {
-    await migrate((db = connect(path)));
-    return db;
+    storage = connect(path, now);
+    await migrate(storage.db);
+    return storage;
   } catch (error) {
-    await db?.destroy();
+    await storage?.db.destroy();
     throw new OperatorError(`Cannot use the database at ${path} (DATABASE_URL): ${messageOf(error)}`);
   }
 }
+
+export const openDatabase = async (path: string): Promise<Database> => (await openStorage(path)).db;

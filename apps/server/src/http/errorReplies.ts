@@ -1,6 +1,6 @@
 import { ERROR_STATUSES, type ErrorBody } from '@fpt/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError } from '../errors';
+import { ApiError, StorageError } from '../errors';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 
@@ -12,8 +12,17 @@ function invalidInput(issue: NonNullable<FastifyError['validation']>[number]): A
   return new ApiError('invalid', `${field ?? 'body'}: ${issue.message}`, field);
 }
 
+function storageUnavailable({ fault }: StorageError): ApiError {
+  const [message, seconds] =
+    fault === 'locked'
+      ? ['The server is busy. Try again in a moment.', 5]
+      : ['The server cannot save anything just now. Try again later.', 60];
+  return new ApiError('storage_unavailable', message, undefined, seconds);
+}
+
 function refusalFor(error: FastifyError): ApiError | undefined {
   if (error instanceof ApiError) return error;
+  if (error instanceof StorageError) return storageUnavailable(error);
   if (error.validation?.[0]) return invalidInput(error.validation[0]);
   if (error.statusCode === 413)
     return new ApiError('too_large', `A request body is at most ${MAX_BODY_BYTES / 1024} KB.`);
@@ -24,7 +33,8 @@ function refusalFor(error: FastifyError): ApiError | undefined {
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
-  if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  if (!refusal || error instanceof StorageError)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   const { code, message, field, retryAfterSeconds } =
     refusal ?? new ApiError('internal', 'Something went wrong on the server.');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);

@@ -12,6 +12,7 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
   internal: 500,
   prices_unavailable: 503,
+  storage_unavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 

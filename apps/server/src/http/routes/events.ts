@@ -1,15 +1,14 @@
+import { EVENT_NAMES, SCREEN_NAMES } from '@fpt/core/api';
 import { dayOf, toInstant } from '@fpt/core/dates';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { noContent, type Routes } from '../routeTypes';
 
-/** Anyone may post here, so made-up names must not fill the disk. */
-const MAX_KINDS_A_DAY = 1000;
-
-const label = z.string().regex(/^[\w ./-]{1,64}$/, 'Use 1 to 64 letters, digits, spaces or _ . / -');
-const eventsSchema = z.object({
-  events: z.array(z.object({ name: label, screen: label.nullish() })).max(200),
+const eventSchema = z.object({
+  name: z.enum(EVENT_NAMES, "must name one of the app's events"),
+  screen: z.enum(SCREEN_NAMES, "must name one of the app's screens").nullish(),
 });
+const eventsSchema = z.object({ events: z.array(eventSchema).max(200) });
 
 export const analyticsRoutes: Routes = (app, { db, now }) => {
   app.post(
@@ -18,18 +17,7 @@ export const analyticsRoutes: Routes = (app, { db, now }) => {
     async ({ body }, reply) => {
       const day = dayOf(toInstant(now()));
       await db.transaction().execute(async (trx) => {
-        const known = await trx
-          .selectFrom('event_counts')
-          .select(['name', 'screen'])
-          .where('day', '=', day)
-          .execute();
-        const kinds = new Set(known.map(({ name, screen }) => `${name}\n${screen}`));
         for (const { name, screen } of body.events) {
-          const kind = `${name}\n${screen ?? ''}`;
-          if (!kinds.has(kind) && kinds.add(kind).size > MAX_KINDS_A_DAY) {
-            kinds.delete(kind);
-            continue;
-          }
           await trx
             .insertInto('event_counts')
             .values({ day, name, screen: screen ?? '', count: 1 })
