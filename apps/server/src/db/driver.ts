@@ -17,6 +17,10 @@ const FAULTS: [RegExp, StorageError['fault']][] = [
 const faultOf = (error: unknown) =>
   error instanceof Sqlite.SqliteError ? FAULTS.find(([codes]) => codes.test(error.code))?.[1] : undefined;
 
+/** A statement with `returning` gives its rows, and no count. */
+const changesRows = ({ sql }: CompiledQuery, { numAffectedRows, rows }: QueryResult<unknown>) =>
+  Boolean(numAffectedRows) || (rows.length > 0 && /^(insert|update|delete) /.test(sql));
+
 /**
  * Kysely drivers for one SQLite connection. SQLite's own wait for a lock would freeze the whole process, so
  * a statement that meets another process's lock hands the connection to other queries, and tries again soon.
@@ -42,7 +46,7 @@ export function createDrivers(sqlite: Sqlite.Database, now: () => number) {
       for (let pollMs = 1; ; pollMs = Math.min(2 * pollMs, LONGEST_LOCK_POLL_MS)) {
         try {
           const result = await connection.executeQuery<Row>(query);
-          hasChangedRows = query.sql !== 'rollback' && (hasChangedRows || Boolean(result.numAffectedRows));
+          hasChangedRows = query.sql !== 'rollback' && (hasChangedRows || changesRows(query, result));
           if (hasChangedRows && !sqlite.inTransaction) noteWrite();
           return result;
         } catch (error) {

@@ -2,7 +2,12 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 import { version } from '../../../../package.json';
@@ -56,6 +61,11 @@ const requestLog = (log: Logger): FastifyBaseLogger =>
     },
   );
 
+/** No shared cache may keep an API reply. A browser may keep what it reads, but must ask whether it has changed. */
+async function keepPrivate({ method }: FastifyRequest, reply: FastifyReply) {
+  reply.header('cache-control', method === 'GET' ? 'private, no-cache' : 'no-store');
+}
+
 export async function buildApp(services: Services, webRoot: string): Promise<FastifyInstance> {
   const { settings, standIn } = services;
   const app = Fastify({
@@ -82,7 +92,7 @@ export async function buildApp(services: Services, webRoot: string): Promise<Fas
   await app.register(cors, {
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     maxAge: 86_400,
-    exposedHeaders: ['ETag'],
+    exposedHeaders: ['ETag', 'Retry-After'],
   });
   await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   await app.register(swagger, {
@@ -96,15 +106,17 @@ export async function buildApp(services: Services, webRoot: string): Promise<Fas
   });
   const limits = await createRateLimits(app, settings.RATE_LIMIT_PER_MINUTE);
 
+  const forRequests = { ...services, db: services.storage.quickDb };
   const behind = (guard: typeof limits.address, routes: Routes[]) =>
     app.register(async (scope) => {
+      scope.addHook('onRequest', keepPrivate);
       scope.addHook('onRequest', guard);
-      for (const addRoutes of routes) addRoutes(scope.withTypeProvider(), services, limits);
+      for (const addRoutes of routes) addRoutes(scope.withTypeProvider(), forRequests, limits);
     });
   const openApiRoutes: Routes = (scope) =>
     void scope.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   await behind(limits.address, [...OPEN_ROUTES, openApiRoutes, ...(standIn ? [sampleSellerRoutes] : [])]);
-  await behind(authenticate(services, limits), [...USER_ROUTES, ...(standIn ? [demoRoutes] : [])]);
+  await behind(authenticate(forRequests, limits), [...USER_ROUTES, ...(standIn ? [demoRoutes] : [])]);
   await serveWebApp(app, webRoot);
   return app;
 }

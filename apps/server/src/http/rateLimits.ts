@@ -1,7 +1,7 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { MINUTE_MS } from '@fpt/core/dates';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError } from '../errors';
+import { DAY_MS, MINUTE_MS } from '@fpt/core/dates';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { rateLimited } from '../errors';
 
 const COUNTERS_KEPT = 100_000;
 const TEST_PUSHES_A_MINUTE = 6;
@@ -15,25 +15,27 @@ export function addressOf({ ip = '' }: FastifyRequest): string {
 const byUser = (request: FastifyRequest) => request.user.id;
 
 export async function createRateLimits(app: FastifyInstance, perMinute: number) {
-  await app.register(rateLimit, { global: false, cache: COUNTERS_KEPT });
+  await app.register(rateLimit, { global: false });
 
-  const counter = (max: number, keyGenerator: (request: FastifyRequest) => string) =>
-    app.createRateLimit({ max, timeWindow: MINUTE_MS, keyGenerator });
+  function counter(max: number, keyGenerator: (request: FastifyRequest) => string, timeWindow = MINUTE_MS) {
+    // Each counter reads `cache` from its own options, though their type leaves it out.
+    const options = { max, timeWindow, keyGenerator, cache: COUNTERS_KEPT };
+    return app.createRateLimit(options);
+  }
   const aFifth = Math.ceil(perMinute / 5);
   const lookups = counter(aFifth, byUser);
 
-  const guard =
-    (count: typeof lookups, what: string) => async (request: FastifyRequest, reply: FastifyReply) => {
-      const usage = await count(request);
-      if (usage.isAllowed || !usage.isExceeded) return;
-      reply.header('retry-after', usage.ttlInSeconds);
-      throw new ApiError('rate_limited', `Too many ${what}. Try again in ${usage.ttlInSeconds} s.`);
-    };
+  const guard = (count: typeof lookups, what: string) => async (request: FastifyRequest) => {
+    const usage = await count(request);
+    if (usage.isAllowed || !usage.isExceeded) return;
+    throw rateLimited(what, usage.ttl);
+  };
 
   return {
     address: guard(counter(perMinute, addressOf), 'requests'),
     user: guard(counter(perMinute, byUser), 'requests'),
     signIn: guard(counter(aFifth, addressOf), 'sign-ins'),
+    newAccount: guard(counter(perMinute, addressOf, DAY_MS), 'new accounts from this address'),
     testPush: guard(counter(TEST_PUSHES_A_MINUTE, byUser), 'test notifications'),
     fareLookup: guard(lookups, 'fare look-ups'),
     async allowsFareLookup(request: FastifyRequest) {

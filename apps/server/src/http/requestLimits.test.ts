@@ -1,5 +1,8 @@
-import { expect, it } from 'vitest';
+import { tmpdir } from 'node:os';
+import { MINUTE_MS } from '@fpt/core/dates';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { clientOf, startServer } from '../testing/server';
+import { buildApp } from './app';
 import { refusal } from '../testing/watch';
 
 const env = { RATE_LIMIT_PER_MINUTE: '10' };
@@ -43,4 +46,43 @@ it('gives all fare look-ups one fifth between them', async () => {
     await user.send('GET', '/me'),
   ];
   expect(replies.map(({ status }) => status)).toEqual([429, 429, 429, 429, 200]);
+});
+
+it('gives an address as many new accounts in a day as requests in a minute', async () => {
+  const { url } = await startServer({ env });
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const signUp = () => clientOf(url).send('POST', '/auth/anonymous');
+  const made = [];
+  for (let minute = 0; minute < 6; minute++) {
+    vi.setSystemTime(Date.now() + MINUTE_MS);
+    made.push(await answeredOf(2, signUp));
+  }
+  expect(made).toEqual([2, 2, 2, 2, 2, 0]);
+  vi.setSystemTime(Date.now() + MINUTE_MS);
+  expect((await signUp()).body.error.message).toBe(
+    'Too many new accounts from this address. Try again in 24 h.',
+  );
+  vi.setSystemTime(Date.now() + 24 * 60 * MINUTE_MS);
+  expect(await signUp()).toMatchObject({ status: 201 });
+});
+
+it('remembers a client after 5,000 others', async () => {
+  const { services } = await startServer({ env: { RATE_LIMIT_PER_MINUTE: '1' } });
+  const app = await buildApp(services, tmpdir());
+  const statusFrom = async (remoteAddress: string) =>
+    (await app.inject({ url: '/me', remoteAddress })).statusCode;
+  await statusFrom('203.0.113.1');
+  for (let other = 0; other <= 5000; other++) await statusFrom(`10.0.${other >> 8}.${other & 255}`);
+  expect(await statusFrom('203.0.113.1')).toBe(429);
+});
+
+it('keeps replies out of shared caches, and lets a page of another origin read Retry-After', async () => {
+  const server = await startServer();
+  const headers = { authorization: `Bearer ${(await server.signUp()).token}`, origin: 'http://app.example' };
+  const read = await fetch(`${server.url}/alerts`, { headers });
+  expect(read.headers.get('cache-control')).toBe('private, no-cache');
+  expect(read.headers.get('access-control-expose-headers')).toContain('Retry-After');
+  const session = await fetch(`${server.url}/auth/anonymous`, { method: 'POST' });
+  expect(session.headers.get('cache-control')).toBe('no-store');
 });

@@ -37,6 +37,7 @@ export function createQuota(db: Database, now: () => number, callsPerDay: number
   }
 
   return {
+    callsPerDay,
     checksPerDay,
 
     /** Today's calls, and how many of them were checks. */
