@@ -1,5 +1,5 @@
 import { pino, destination, stdTimeFunctions, type Logger } from 'pino';
-import { openDatabase } from './db/open';
+import { openStorage, type Storage } from './db/open';
 import type { Database } from './db/schema';
 import { createFareSource, type FareSource } from './source/source';
 import { createHttpProvider } from './source/httpProvider';
@@ -11,6 +11,7 @@ import type { Settings } from './settings';
 export interface Services {
   settings: Settings;
   db: Database;
+  storage: Storage;
   /** The one clock. */
   now(): number;
   log: Logger;
@@ -41,7 +42,8 @@ function openLog(level: Settings['LOG_LEVEL']): Logger {
 
 export async function openServices(settings: Settings, now: () => number = Date.now): Promise<Services> {
   const log = openLog(settings.LOG_LEVEL);
-  const db = await openDatabase(settings.DATABASE_URL);
+  const storage = await openStorage(settings.DATABASE_URL, now);
+  const { db } = storage;
   const stopper = new AbortController();
   const background = new Set<Promise<void>>();
 
@@ -54,10 +56,11 @@ export async function openServices(settings: Settings, now: () => number = Date.
   const services: Services = {
     settings,
     db,
+    storage,
     now,
     log,
     standIn,
-    fares: createFareSource(provider, { settings, db, now, log, stopping: stopper.signal }),
+    fares: createFareSource(provider, { settings, db: storage.quickDb, now, log, stopping: stopper.signal }),
     senders,
     outbox: createOutbox({ db, now, log, stopping: stopper.signal }, senders),
     stopping: stopper.signal,

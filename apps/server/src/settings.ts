@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import envPaths from 'env-paths';
 import * as z from 'zod';
-import { parseEnvFile, readEnvText } from './envFile';
+import { readEnvText, settingsInEnvironment, settingsInFile, type Environment } from './envFile';
 import { OperatorError } from './errors';
 
 function wholeNumber(min: number, max: number) {
@@ -86,7 +86,6 @@ const settingsSchema = z
   .readonly();
 
 export type Settings = z.output<typeof settingsSchema>;
-type Environment = Record<string, string | undefined>;
 
 export function parseSettings(environment: Environment): Settings {
   const given = Object.entries(environment).flatMap(([name, value]) =>
@@ -107,13 +106,8 @@ export function loadSettings(
   environment: Environment = process.env,
   warn: (line: string) => void = console.error,
 ): Settings {
-  const fromFile: Environment = {};
-  for (const { number, name, value } of parseEnvFile(envText)) {
-    // The app's build reads the same file.
-    if (name.startsWith('EXPO_')) continue;
-    if (!SETTING_NAMES.includes(name)) warn(`.env line ${number}: ${name} is not a setting, and is ignored.`);
-    else if (fromFile[name]) warn(`.env line ${number}: ${name} is set again, and this value wins.`);
-    fromFile[name] = value;
-  }
-  return parseSettings({ ...fromFile, ...environment });
+  return parseSettings({
+    ...settingsInFile(envText, SETTING_NAMES, warn),
+    ...settingsInEnvironment(environment),
+  });
 }

@@ -1,4 +1,4 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { hasEnded, tokenEnded } from '../accounts/devices';
 import { findCaller, type Caller } from '../accounts/users';
 import { ApiError } from '../errors';
@@ -15,11 +15,11 @@ declare module 'fastify' {
 
 export const authenticate =
   ({ db, now }: Services, limits: RateLimits) =>
-  async (request: FastifyRequest, reply: FastifyReply) => {
+  async (request: FastifyRequest) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const caller = token && (await findCaller(db, token, now()));
     if (!caller) {
-      await limits.address(request, reply);
+      await limits.address(request);
       if (token && (await hasEnded(db, token))) throw tokenEnded();
       throw new ApiError(
         'unauthorized',
@@ -28,5 +28,5 @@ export const authenticate =
     }
     request.user = caller.user;
     request.device = caller.device;
-    await limits.user(request, reply);
+    await limits.user(request);
   };

@@ -26,7 +26,11 @@ export const serverFactsSchema = z.object({
 export type ServerFacts = z.output<typeof serverFactsSchema>;
 
 export const healthSchema = z.object({
-  status: z.literal('ok'),
+  /** `failing` while the database takes no writes, and `storage` then says why. */
+  status: z.enum(['ok', 'failing']),
+  storage: z.enum(['ok', 'locked', 'full', 'broken']),
+  /** Today's calls against the daily limit, or null with no limit. */
+  fare_calls: z.object({ today: z.int(), limit: z.int() }).nullable(),
   ...serverFactsSchema.shape,
   last_check_at: instant.nullable(),
   last_check: cycleReportSchema.nullable(),

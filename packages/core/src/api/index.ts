@@ -4,6 +4,7 @@ export * from './alerts';
 export * from './browse';
 export * from './drops';
 export * from './errors';
+export * from './events';
 export * from './handoff';
 export * from './health';
 export * from './sync';

@@ -27,7 +27,10 @@ const appOriginSchema = z
 export const signInRoutes: Routes = (app, { db, now }, limits) => {
   app.post(
     '/auth/anonymous',
-    { onRequest: limits.signIn, schema: { security: [], response: { 201: sessionSchema } } },
+    {
+      onRequest: [limits.signIn, limits.newAccount],
+      schema: { security: [], response: { 201: sessionSchema } },
+    },
     async (_request, reply) => reply.code(201).send(await registerUser(db, now())),
   );
 

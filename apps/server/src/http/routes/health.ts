@@ -13,12 +13,15 @@ export const serverFactsOf = ({ standIn, senders, settings }: Services): ServerF
 });
 
 export const healthRoutes: Routes = (app, services) => {
-  const { db } = services;
+  const { db, storage, fares } = services;
   app.get('/health', { schema: { security: [], response: { 200: healthSchema } } }, async () => {
     const last = await readState(db, 'last_cycle');
     const waiting = await waitingPushes(db);
+    const fault = storage.fault();
     return {
-      status: 'ok' as const,
+      status: fault ? ('failing' as const) : ('ok' as const),
+      storage: fault ?? ('ok' as const),
+      fare_calls: fares.quota && { today: (await fares.quota.spent()).calls, limit: fares.quota.callsPerDay },
       ...serverFactsOf(services),
       last_check_at: last ? toInstant(last.ended_at) : null,
       last_check: last?.report ?? null,
