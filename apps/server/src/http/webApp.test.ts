@@ -6,12 +6,15 @@ import { expect, it } from 'vitest';
 import { clientOf, startServer, temporaryFolder } from '../testing/server';
 import { refusal } from '../testing/watch';
 
+const INSTALL_FILES = { 'worker.js': 'javascript', 'manifest.webmanifest': 'application/manifest+json' };
+
 async function startWithWebApp() {
   const folder = temporaryFolder();
   const webRoot = join(folder, 'web');
   mkdirSync(join(webRoot, '_expo'), { recursive: true });
   writeFileSync(join(webRoot, 'index.html'), 'the app');
   writeFileSync(join(webRoot, '_expo', 'entry-1a2b.js'), 'the bundle');
+  for (const file of Object.keys(INSTALL_FILES)) writeFileSync(join(webRoot, file), '{}');
   writeFileSync(join(folder, 'private.txt'), 'not for the web');
   return startServer({ webRoot });
 }
@@ -23,6 +26,18 @@ it('serves the app, never cached, at the root and at any of its screens', async 
     expect([reply.status, await reply.text(), reply.headers.get('cache-control')], path).toEqual([
       200,
       'the app',
+      'public, max-age=0',
+    ]);
+  }
+});
+
+it("leads into the service worker's scope, and lets the worker and the manifest update", async () => {
+  const { url } = await startWithWebApp();
+  for (const path of ['/', '/app']) expect((await fetch(url + path)).url).toBe(`${url}/app/`);
+  for (const [file, type] of Object.entries(INSTALL_FILES)) {
+    const { headers } = await fetch(`${url}/app/${file}`);
+    expect([headers.get('content-type'), headers.get('cache-control')]).toEqual([
+      expect.stringContaining(type),
       'public, max-age=0',
     ]);
   }

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../errors';
 
 const HASHED_FILE = /^(_expo|assets)\//;
-const APP_FILE = /^(_expo\/|assets\/|[\w-]+\.(ico|png|js)$)/;
+const APP_FILE = /^(_expo\/|assets\/|[\w-]+\.(ico|png|js|webmanifest)$)/;
 
 export const hasWebApp = (root: string): boolean => existsSync(join(root, 'index.html'));
 
@@ -13,13 +13,12 @@ export const hasWebApp = (root: string): boolean => existsSync(join(root, 'index
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(fastifyStatic, { root, serve: false, preCompressed: true, suppressWarning: true });
   const options = { schema: { hide: true }, compress: false } as const;
-  app.get('/', options, (_request, reply) => reply.redirect('/app'));
-  for (const url of ['/app', '/app/*']) {
-    app.get<{ Params: { '*'?: string } }>(url, options, (request, reply) => {
-      if (!hasWebApp(root)) throw new ApiError('not_found', 'The web app is not built. Run "npm start".');
-      const path = request.params['*'] ?? '';
-      const caching = HASHED_FILE.test(path) ? { maxAge: '1y', immutable: true } : { maxAge: 0 };
-      return reply.sendFile(APP_FILE.test(path) ? path : 'index.html', caching);
-    });
-  }
+  // With its slash, or the page would be outside the service worker's scope.
+  for (const url of ['/', '/app']) app.get(url, options, (_request, reply) => reply.redirect('/app/'));
+  app.get<{ Params: { '*': string } }>('/app/*', options, (request, reply) => {
+    if (!hasWebApp(root)) throw new ApiError('not_found', 'The web app is not built. Run "npm start".');
+    const path = request.params['*'];
+    const caching = HASHED_FILE.test(path) ? { maxAge: '1y', immutable: true } : { maxAge: 0 };
+    return reply.sendFile(APP_FILE.test(path) ? path : 'index.html', caching);
+  });
 }
