@@ -7,19 +7,31 @@ import { json } from 'node:stream/consumers';
 const PORT = Number(process.argv[2] ?? 9200);
 const TOKEN = process.env.PUSH_WEBHOOK_TOKEN;
 const IDS_REMEMBERED = 100_000;
+const CHANNEL = 'price-drops';
+const LIFE_SECONDS = 24 * 60 * 60;
 
 /** The message for the phone's push service, shaped as expo-notifications reads it. */
 function messageFor({ id, platform, title, body, data }) {
   if (platform === 'ios') return { aps: { alert: { title, body }, sound: 'default' }, body: data };
   return {
-    android: { priority: 'high' },
-    data: { title, message: body, tag: id, body: JSON.stringify(data) },
+    // Without `notification`, an app in the foreground discards the message.
+    notification: { title, body },
+    android: { priority: 'high', ttl: `${LIFE_SECONDS}s`, notification: { channel_id: CHANNEL, tag: id } },
+    // A tap on a closed app is given only these.
+    data: { title, message: body, body: JSON.stringify(data), channelId: CHANNEL, tag: id },
   };
 }
 
+const apnsHeaders = ({ id }) => ({
+  'apns-push-type': 'alert',
+  'apns-collapse-id': id,
+  'apns-expiration': String(Math.floor(Date.now() / 1000) + LIFE_SECONDS),
+});
+
 /** Sends the message to push.token. Gives 204, or 410 if the service calls the token dead; else throws. */
 async function sendToPhone(push) {
-  console.log(JSON.stringify({ id: push.id, platform: push.platform, message: messageFor(push) }));
+  const headers = push.platform === 'ios' ? apnsHeaders(push) : undefined;
+  console.log(JSON.stringify({ id: push.id, platform: push.platform, headers, message: messageFor(push) }));
   return 204;
 }
 

@@ -1,6 +1,6 @@
 import type { DropState, Message } from '@fpt/core/api';
 import { screenOf } from '@fpt/core/drops';
-import { TOLD_CACHE, type WorkerMessage } from './messages';
+import { MUTED_ALERTS, TOLD_CACHE, type WorkerMessage } from './messages';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -26,6 +26,11 @@ async function isStillCurrent({ id, offer_id }: Message): Promise<boolean> {
   }
 }
 
+async function isMuted({ alert_id }: Message): Promise<boolean> {
+  const muted = await caches.match(MUTED_ALERTS.url, { cacheName: MUTED_ALERTS.cache });
+  return muted !== undefined && ((await muted.json()) as unknown[]).includes(alert_id);
+}
+
 /** Notes a drop as told. False when it was told before: a sender that crashed pushes it again. */
 async function noteAsTold(message: Message): Promise<boolean> {
   if (!message.alert_id) return true;
@@ -39,7 +44,8 @@ async function noteAsTold(message: Message): Promise<boolean> {
 /** Browsers end a subscription whose pushes show nothing, so one that is late or repeated is shown without a sound. */
 export async function showPush(event: MessagePush): Promise<void> {
   const { data: message } = event.notification ?? (event.data!.json() as Required<MessagePush>).notification;
-  const isCurrent = await isStillCurrent(message);
+  const isUnwanted = await isMuted(message).catch(() => false);
+  const isCurrent = !isUnwanted && (await isStillCurrent(message));
   const isNews = isCurrent && (await noteAsTold(message).catch(() => true));
   const options = {
     body: isCurrent
@@ -54,6 +60,8 @@ export async function showPush(event: MessagePush): Promise<void> {
     ...(event.notification && { navigate: self.registration.scope + screenOf(message) }),
   };
   await self.registration.showNotification(isCurrent ? message.title : 'A price drop has passed', options);
+  if (isUnwanted)
+    for (const shown of await self.registration.getNotifications({ tag: message.id })) shown.close();
   for (const page of await openPages()) page.postMessage({ type: 'push', message } satisfies WorkerMessage);
 }
 
