@@ -61,6 +61,13 @@ test('a drop on the example gateway reaches the example relay, which passes each
       .map((line) => JSON.parse(line));
   await expect.poll(passedOn).toMatchObject([
     { id, message: { aps: { alert: { title, body } }, body: data } },
-    { id: 'another', message: { data: { title, message: body, body: JSON.stringify(data) } } },
+    {
+      id: 'another',
+      message: {
+        notification: { title, body },
+        android: { notification: { channel_id: 'price-drops' } },
+        data: { title, message: body, body: JSON.stringify(data), channelId: 'price-drops' },
+      },
+    },
   ]);
 });
