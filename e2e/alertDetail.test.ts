@@ -95,7 +95,7 @@ describe('Edit', () => {
     await passTime(server, page, Date.parse('2027-07-03T12:00Z') - server.now());
     await page.goto(`/app/alert/${alert.id}/edit`);
     await button(page, 'Save').click();
-    await sees(card(page), 'Triggered');
+    await sees(card(page), 'Under budget');
     expect(await alert.read()).toMatchObject({ depart_from: '2027-07-01', last_notified_price: 74 });
   });
 

@@ -34,14 +34,14 @@ describe("the web app's download", () => {
 
   it('fetches the rest on reconnecting, when it failed at first', async () => {
     const page = await openApp(await startProduct());
-    await page.route('**/AirportMap-*', (route) => route.abort());
+    await page.route('**/maps-*', (route) => route.abort());
     await Promise.all([
-      page.waitForEvent('requestfailed', (one) => one.url().includes('AirportMap')),
+      page.waitForEvent('requestfailed', (one) => one.url().includes('maps')),
       page.reload(),
     ]);
     await page.context().setOffline(true);
     await page.unrouteAll();
-    const download = page.waitForEvent('requestfinished', (one) => one.url().includes('AirportMap'));
+    const download = page.waitForEvent('requestfinished', (one) => one.url().includes('maps'));
     await page.context().setOffline(false);
     expect((await (await download).response())?.status()).toBe(200);
   });

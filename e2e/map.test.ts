@@ -123,7 +123,7 @@ describe('the airport map', () => {
 
   it('says when it could not be downloaded, and tries again', async () => {
     const page = await openApp(await startProduct());
-    await page.route('**/AirportMap-*', (route) => route.abort());
+    await page.route('**/maps-*', (route) => route.abort());
     await page.reload();
     await openPicker(page);
     await button(page, /^Map/).click();

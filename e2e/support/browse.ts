@@ -31,7 +31,7 @@ export async function restartWithPreferences(page: Page, change: object) {
 }
 
 /** The code that is kept out of the first download. */
-const LATER_CODE = ['AirportMap', 'DestinationDeck', 'ruleParser'];
+const LATER_CODE = ['maps', 'DestinationDeck', 'ruleParser'];
 
 /** Waits until the browser has fetched all of the app. */
 export async function fullyDownloaded(page: Page) {

@@ -8,14 +8,14 @@ import { useSearchResults, type ResultsParams } from '@/hooks/useSearchResults';
 
 export default function ResultsScreen() {
   const results = useSearchResults(useLocalSearchParams<ResultsParams>());
-  const { search, problem, watch } = results;
+  const { search, summary, canWatch, watch } = results;
   return (
     <Screen
       name="results"
       kind="page"
-      title={problem ? 'Flights' : routeName(search)}
+      title={summary ? routeName(search) : 'Flights'}
       hasOwnList
-      footer={!problem && <Button label="Watch this trip" glyph={Bell} onPress={watch} />}
+      footer={canWatch && <Button label="Watch this trip" glyph={Bell} onPress={watch} />}
     >
       <ResultsList {...results} />
     </Screen>

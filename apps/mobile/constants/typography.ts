@@ -30,6 +30,7 @@ export const typography = StyleSheet.create({
   cardPrice: figures(18, -0.2),
   rowPrice: figures(14),
   cellPrice: figures(11),
+  cellNote: face('Jakarta500', 11, 14),
 });
 
 export type TextVariant = keyof typeof typography;

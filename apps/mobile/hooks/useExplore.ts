@@ -1,15 +1,21 @@
 import type { DestinationCard } from '@fpt/core/api';
 import { HOUR_MS } from '@fpt/core/dates';
+import { todayAt, type Trip } from '@fpt/core/trips';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { countEvent } from '@/lib/analytics';
 import { api } from '@/lib/api/endpoints';
+import { tripOfCard } from '@/lib/browse/explore';
+import { notePrice } from '@/lib/browse/seenPrices';
 import { usePreferences } from '@/lib/stores/account';
 import { useIsOnline } from '@/lib/stores/device';
+import { useNow } from './useNow';
 
 export function useDestinations() {
   const { home_airport_code: origin, currency } = usePreferences();
-  const [isOnline, isFocused] = [useIsOnline(), useIsFocused()];
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const today = todayAt(origin ?? undefined, useNow());
   const query = useQuery({
     queryKey: ['explore', origin, currency],
     queryFn: origin ? () => api.explore({ origin, currency }) : skipToken,
@@ -17,25 +23,19 @@ export function useDestinations() {
     enabled: isOnline && isFocused,
     staleTime: HOUR_MS,
   });
-  return { origin, query };
+  return { origin, query, cards: query.data?.destinations.filter(({ depart_date }) => depart_date >= today) };
 }
 
-const checkLivePrice: typeof api.lowest = (trip) => {
+async function checkLivePrice(trip: Trip) {
   countEvent('live_price_checked');
-  return api.lowest(trip);
-};
+  const price = await api.lowest(trip);
+  notePrice(trip, price);
+  return price;
+}
 
 /** The fare of the flipped card, asked for afresh at each flip. */
 export function useLivePrice(origin: string, card: DestinationCard | undefined) {
-  const trip = card && {
-    origin_codes: [origin],
-    dest_codes: [card.dest_code],
-    depart_from: card.depart_date,
-    depart_to: card.depart_date,
-    return_from: card.return_date,
-    return_to: card.return_date,
-    currency: card.currency,
-  };
+  const trip = card && tripOfCard(origin, card);
   return useQuery({
     queryKey: ['live-price', trip],
     queryFn: trip ? () => checkLivePrice(trip) : skipToken,

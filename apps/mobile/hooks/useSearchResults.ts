@@ -1,10 +1,13 @@
-import { todayAt } from '@fpt/core/trips';
+import { departureTime } from '@fpt/core/itineraries';
+import { todayAt, type Trip } from '@fpt/core/trips';
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { countEvent } from '@/lib/analytics';
 import { api } from '@/lib/api/endpoints';
+import { failedWith, toFailure } from '@/lib/api/failure';
 import { readSearch, searchFormHref, type SearchParams } from '@/lib/browse/links';
-import { describeSearch, readOrder, sortOffers, type Order } from '@/lib/browse/results';
+import { describeSearch, fromToday, lowestOf, readOrder, sortOffers, type Order } from '@/lib/browse/results';
+import { notePrice } from '@/lib/browse/seenPrices';
 import { useIsPremium, usePreferences } from '@/lib/stores/account';
 import { useIsOnline } from '@/lib/stores/device';
 import { tripErrors } from '@/lib/trips/form';
@@ -13,32 +16,46 @@ import { useNow } from './useNow';
 
 export type ResultsParams = SearchParams & { sort?: string };
 
+async function runSearch(search: Trip) {
+  countEvent('search_run');
+  const result = await api.search(search);
+  const lowest = lowestOf(result, search.currency);
+  if (lowest) notePrice(search, lowest);
+  return result;
+}
+
 export function useSearchResults(params: ResultsParams) {
-  const [router, { toNewAlert }] = [useRouter(), useNavigate()];
-  const [isOnline, isPremium, now] = [useIsOnline(), useIsPremium(), useNow()];
-  const search = readSearch(params, usePreferences());
-  const [problem] = Object.values(tripErrors(search, now));
+  const router = useRouter();
+  const { toNewAlert } = useNavigate();
+  const isOnline = useIsOnline();
+  const isPremium = useIsPremium();
+  const now = useNow();
+  const asked = readSearch(params, usePreferences());
+  const today = todayAt(asked.origin_codes[0], now);
+  const search = fromToday(asked, today);
+  const [mistake] = Object.values(tripErrors(search, now));
   const query = useQuery({
     // Upgrading in the queue asks again, without the wait.
-    queryKey: ['search', search, isPremium],
-    queryFn() {
-      countEvent('search_run');
-      return api.search(search);
-    },
-    enabled: isOnline && !problem,
+    queryKey: ['search', asked, isPremium],
+    queryFn: () => runSearch(search),
+    enabled: isOnline && !mistake,
     // One search a visit: none is reused later, and none repeats under the reader.
     staleTime: Infinity,
     gcTime: 0,
   });
   const order = readOrder(params.sort);
+  const offers = mistake ? [] : (query.data?.offers ?? []).filter((offer) => departureTime(offer) > now);
+  // Only the server knows how wide a search its source can afford.
+  const refusal = failedWith(query.error, 'invalid') ? toFailure(query.error).message : undefined;
 
   return {
     search,
-    problem,
-    summary: problem ? '' : describeSearch(search, todayAt(search.origin_codes[0], now)),
+    problem: mistake ?? refusal,
+    summary: describeSearch(search, today),
+    canWatch: !mistake,
     query,
     isQueued: query.isFetching && !isPremium,
-    offers: sortOffers(query.data?.offers ?? [], order),
+    offers: sortOffers(offers, order),
     order,
     setOrder: (sort: Order) => router.setParams({ sort }),
     watch: () => toNewAlert(search),

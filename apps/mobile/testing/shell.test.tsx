@@ -10,19 +10,19 @@ const touch = (control: Parameters<typeof fireEvent.press>[0]) =>
   fireEvent.press(control, { nativeEvent: { pageX: 330, pageY: 700 } });
 
 describe('the spot of a tap', () => {
+  it('is not covered after a press with no spot, as from a screen reader', async () => {
+    await launchOnboarded();
+    await press('Create alert');
+    await button(/^Save/);
+    expect(guards()).toHaveLength(0);
+  });
+
   it('is covered for a moment when a screen opens', async () => {
     await launchOnboarded('/settings');
     await touch(await button(/Free plan/));
     expect(guards()).toHaveLength(1);
     expect(guards()[0]).toHaveStyle({ left: 298, top: 668 });
     await act(() => jest.advanceTimersByTime(GUARD_MS));
-    expect(guards()).toHaveLength(0);
-  });
-
-  it('is not covered after a press with no spot, as from a screen reader', async () => {
-    await launchOnboarded();
-    await press('Create alert');
-    await button(/^Save/);
     expect(guards()).toHaveLength(0);
   });
 });

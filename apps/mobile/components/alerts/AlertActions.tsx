@@ -4,52 +4,34 @@ import { useRouter } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Flex';
-import { FailureNotice } from '@/components/ui/ProblemNotices';
-import { useAlertSave } from '@/hooks/useAlertSave';
-import { useNavigate } from '@/hooks/useNavigate';
-import { deleteAlert, setPaused } from '@/lib/alerts/actions';
+import { PillButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
 import { editAlertHref } from '@/lib/links';
 import { useIsOnline } from '@/lib/stores/device';
 
-export function AlertActions({ alert: { id, status } }: { alert: Alert }) {
-  const [router, { toAlerts }, isOnline] = [useRouter(), useNavigate(), useIsOnline()];
-  const pausing = useAlertSave((isPaused: boolean) => setPaused(id, isPaused));
-  const runs = isRunning(status);
-
-  function remove() {
-    deleteAlert(id);
-    toAlerts();
-  }
-
-  return (
-    <Column>
-      <FailureNotice error={pausing.error} />
-      <Row wrap>
-        <Button
-          kind="secondary"
-          glyph={Pencil}
-          label="Edit"
-          onPress={() => router.push(editAlertHref(id))}
-          style={styles.half}
-        />
-        {status !== 'expired' && (
-          <Button
-            kind="secondary"
-            glyph={runs ? Pause : Play}
-            label={runs ? 'Pause' : 'Resume'}
-            isBusy={pausing.isPending}
-            disabled={!isOnline}
-            onPress={() => pausing.run(runs)}
-            style={styles.half}
-          />
-        )}
-      </Row>
-      <Button kind="danger" label="Delete" onPress={remove} />
-    </Column>
-  );
+interface Props {
+  alert: Alert;
+  isPausing: boolean;
+  onPause: (isPaused: boolean) => void;
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });
+/** In the header, so that they stay in reach however many offers there are. */
+export function AlertActions({ alert: { id, status }, isPausing, onPause }: Props) {
+  const router = useRouter();
+  const isOnline = useIsOnline();
+  const runs = isRunning(status);
+  return (
+    <Row>
+      {status !== 'expired' && (
+        <PillButton
+          glyph={runs ? Pause : Play}
+          label={runs ? 'Pause' : 'Resume'}
+          aria-busy={isPausing}
+          disabled={!isOnline || isPausing}
+          onPress={() => onPause(runs)}
+        />
+      )}
+      <PillButton glyph={Pencil} label="Edit" onPress={() => router.push(editAlertHref(id))} />
+    </Row>
+  );
+}

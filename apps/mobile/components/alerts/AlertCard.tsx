@@ -1,7 +1,7 @@
 import type { Alert } from '@fpt/core/api';
 import { formatAge } from '@fpt/core/dates';
 import { formatMoney } from '@fpt/core/money';
-import { routeName } from '@fpt/core/trips';
+import { describeTripOptions, routeName } from '@fpt/core/trips';
 import { useRouter } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -10,16 +10,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type Glyph } from '@/components/ui/Icon';
+import { LargePrice } from '@/components/ui/LargePrice';
 import { Tag } from '@/components/ui/Tag';
 import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
 import { useAlertWarning } from '@/hooks/useAlertWarning';
 import { deleteAlert } from '@/lib/alerts/actions';
-import { priceTone, STATUS_TAGS, whyNoPrice } from '@/lib/alerts/wording';
+import { gapToBudget, priceTone, statusTag, whyNoPrice } from '@/lib/alerts/wording';
 import { alertHref } from '@/lib/links';
 import { useUnseenDrop } from '@/lib/stores/drops';
 import type { Tone } from '@/lib/tone';
 import { SwipeableCard } from './SwipeableCard';
+import { TrendLine } from './TrendLine';
 import { TripLine } from './TripLine';
 
 interface Props {
@@ -28,12 +30,42 @@ interface Props {
 }
 
 function LastPrice({ alert, now }: Props) {
-  if (alert.last_price === null) return <AppText variant="secondary">{whyNoPrice(alert, now)}</AppText>;
+  const { last_price, last_price_approx, last_checked_at, max_price, currency } = alert;
+  const budget = `Budget ${formatMoney(max_price, currency)} per person`;
+  if (last_price === null) {
+    return (
+      <Column gap="xs">
+        <AppText variant="section" tone="muted">
+          {whyNoPrice(alert, now)}
+        </AppText>
+        <AppText variant="secondary">{budget}</AppText>
+      </Column>
+    );
+  }
+  const tone = priceTone(alert, last_price);
   return (
-    <AppText variant="cardPrice" tone={priceTone(alert, alert.last_price)}>
-      {alert.last_price_approx && <AppText variant="secondary">approx. </AppText>}
-      {formatMoney(alert.last_price, alert.currency)}
-    </AppText>
+    <View>
+      <Row wrap spread>
+        <LargePrice
+          variant="detailPrice"
+          amount={last_price}
+          currency={currency}
+          approx={last_price_approx}
+          tone={tone}
+          inset={space.lg}
+        />
+        <View style={styles.trend}>
+          <TrendLine prices={alert.trend} budget={max_price} tone={tone === 'accent' ? tone : 'muted'} />
+          {last_checked_at && <AppText variant="secondary">{formatAge(last_checked_at, now)}</AppText>}
+        </View>
+      </Row>
+      <AppText variant="secondary">
+        <AppText variant="row" tone={tone}>
+          {last_price === max_price ? 'Just met' : gapToBudget(last_price, max_price, currency)}
+        </AppText>
+        {` · ${budget}`}
+      </AppText>
+    </View>
   );
 }
 
@@ -52,31 +84,20 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
   const router = useRouter();
   const drop = useUnseenDrop(alert.id);
   const warning = useAlertWarning(alert, now);
+  const options = describeTripOptions(alert);
   return (
     <SwipeableCard onPress={() => router.push(alertHref(alert.id))} onDelete={() => deleteAlert(alert.id)}>
       <Column gap="xs">
-        <Row wrap style={styles.line}>
+        <Row wrap style={styles.top}>
           <AppText variant="cardTitle" style={styles.words}>
             {routeName(alert)}
           </AppText>
-          <View style={styles.right}>
-            <LastPrice alert={alert} now={now} />
-          </View>
+          <Tag {...statusTag(alert)} />
         </Row>
         <TripLine trip={alert} now={now} variant="secondary" />
-        <Row wrap>
-          <AppText variant="secondary" style={styles.words}>
-            Budget{' '}
-            <AppText variant="secondary" tone="text">
-              {formatMoney(alert.max_price, alert.currency)}
-            </AppText>{' '}
-            per person
-          </AppText>
-          <View style={styles.right}>
-            <Tag {...STATUS_TAGS[alert.status]} />
-          </View>
-        </Row>
+        {options.length > 0 && <AppText variant="secondary">{options.join(' · ')}</AppText>}
       </Column>
+      <LastPrice alert={alert} now={now} />
       {drop && (
         <Footnote glyph={TrendingDown} tone="accent" text={`New drop, ${formatAge(drop.created_at, now)}`} />
       )}
@@ -86,8 +107,8 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
 });
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'flex-start' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
-  right: { marginLeft: 'auto', maxWidth: '100%' },
+  top: { alignItems: 'flex-start' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  trend: { alignItems: 'flex-end', marginLeft: 'auto' },
   footnote: { paddingTop: space.md, borderTopWidth: size.hairline, borderColor: colors.outline },
 });

@@ -1,11 +1,14 @@
 import { isRunning } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
-import { routeName } from '@fpt/core/trips';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { FailureNotice } from '@/components/ui/ProblemNotices';
 import { Screen } from '@/components/ui/Screen';
 import { useAlertDetail } from '@/hooks/useAlertDetail';
+import { useAlertSave } from '@/hooks/useAlertSave';
+import { useNavigate } from '@/hooks/useNavigate';
 import { useNow } from '@/hooks/useNow';
+import { deleteAlert, setPaused } from '@/lib/alerts/actions';
 import { useIsDemo } from '@/lib/stores/account';
 import { AlertActions } from './AlertActions';
 import { AlertDetailNotices } from './AlertDetailNotices';
@@ -17,20 +20,33 @@ import { SimulateDrop } from './SimulateDrop';
 
 export function AlertDetail({ alert }: { alert: Alert }) {
   const { history, offers, isLoading, error, retry } = useAlertDetail(alert);
-  const [now, isDemo] = [useNow(), useIsDemo()];
-  const runs = isRunning(alert.status);
+  const pausing = useAlertSave((isPaused: boolean) => setPaused(alert.id, isPaused));
+  const { toAlerts } = useNavigate();
+  const now = useNow();
+  const isDemo = useIsDemo();
+
+  function remove() {
+    deleteAlert(alert.id);
+    toAlerts();
+  }
+
   return (
-    <Screen name="alert_detail" kind="page" title={routeName(alert)}>
+    <Screen
+      name="alert_detail"
+      kind="page"
+      accessory={<AlertActions alert={alert} isPausing={pausing.isPending} onPause={pausing.run} />}
+      footer={pausing.error && <FailureNotice error={pausing.error} />}
+    >
       <AlertHeadline alert={alert} now={now} />
-      {history.length > 0 && <PriceHistory alert={alert} history={history} />}
+      <PriceHistory alert={alert} history={history} />
       <Column>
         <AlertDetailNotices alert={alert} now={now} />
         <FailureNotice error={error} onRetry={retry} />
         <NextAlertCard alert={alert} now={now} />
-        {isDemo && runs && <SimulateDrop alertId={alert.id} />}
+        {isDemo && isRunning(alert.status) && <SimulateDrop alertId={alert.id} />}
       </Column>
       <AlertOffers alert={alert} offers={offers} isLoading={isLoading} />
-      <AlertActions alert={alert} />
+      <Button kind="danger" label="Delete" onPress={remove} />
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
 import { isRunning } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
 import { formatMoney } from '@fpt/core/money';
+import { isReturnTrip, routeName } from '@fpt/core/trips';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { CappedText } from '@/components/ui/CappedText';
 import { Column, Row } from '@/components/ui/Flex';
 import { LargePrice } from '@/components/ui/LargePrice';
 import { SampleFaresTag, Tag } from '@/components/ui/Tag';
-import { againstBudget, STATUS_TAGS, tripOptions, whyNoPrice } from '@/lib/alerts/wording';
+import { againstBudget, statusTag, tripOptions, whyNoPrice } from '@/lib/alerts/wording';
 import { TripLine } from './TripLine';
 
 interface Props {
@@ -38,7 +40,7 @@ function Price({ alert, now }: Props) {
           approx={last_price_approx}
         />
         <AppText variant="secondary">
-          {alert.return_from ? 'per person, return' : 'per person, one way'}
+          {isReturnTrip(alert) ? 'per person, return' : 'per person, one way'}
         </AppText>
       </Row>
       <AppText variant="row" tone={isRunning(alert.status) ? standing.tone : 'muted'}>
@@ -51,14 +53,17 @@ function Price({ alert, now }: Props) {
 export function AlertHeadline({ alert, now }: Props) {
   return (
     <Column gap="md">
-      <Row wrap>
-        <Tag {...STATUS_TAGS[alert.status]} />
-        <SampleFaresTag />
-      </Row>
       <Column gap="xs">
+        <CappedText variant="sheetTitle" role="heading" mostGrowth={1.3}>
+          {routeName(alert)}
+        </CappedText>
         <TripLine trip={alert} now={now} variant="row" />
         <AppText variant="secondary">{tripOptions(alert)}</AppText>
       </Column>
+      <Row wrap>
+        <Tag {...statusTag(alert)} />
+        <SampleFaresTag />
+      </Row>
       <Price alert={alert} now={now} />
     </Column>
   );

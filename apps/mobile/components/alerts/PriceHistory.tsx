@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import type { Reading } from '@/lib/alerts/chart';
 import { PriceChart } from './PriceChart';
 
+/** There once the price has changed: one price makes no chart. */
 export function PriceHistory({ alert, history }: { alert: Alert; history: PricePoint[] }) {
   const { last_checked_at, last_price, last_price_approx, max_price, currency } = alert;
   // History has a point only for each change, so the last check carries the line on to the present.
@@ -14,11 +15,12 @@ export function PriceHistory({ alert, history }: { alert: Alert; history: PriceP
       ? [...history, { checked_at: last_checked_at, price: last_price }]
       : history;
   const prices = readings.map(({ price }) => price);
+  if (new Set(prices).size < 2) return null;
   const [low, high] = [Math.min(...prices), Math.max(...prices)].map((price) =>
     formatMoney(price, currency, last_price_approx),
   );
   const since = `Since ${dayjs(readings[0]?.checked_at).format('D MMM')}`;
-  const range = low === high ? 'No change yet' : `Low ${low} · High ${high}`;
+  const range = `Low ${low} · High ${high}`;
   const budgetLabel = `Budget ${formatMoney(max_price, currency)}`;
   return (
     <Column accessible role="img" aria-label={`Price history. ${since}. ${range}. ${budgetLabel}.`}>

@@ -19,7 +19,15 @@ export function CheapestMark({ width }: { width: number }) {
   );
 }
 
-export function DayPrice({ price, isCheapest }: { price: string; isCheapest?: boolean }) {
+export function DayPrice({
+  price,
+  age,
+  isCheapest,
+}: {
+  price: string;
+  age?: string | null;
+  isCheapest?: boolean;
+}) {
   return (
     <>
       <CappedText
@@ -31,6 +39,11 @@ export function DayPrice({ price, isCheapest }: { price: string; isCheapest?: bo
       >
         {price}
       </CappedText>
+      {age && (
+        <CappedText mostGrowth={CELL_GROWTH} variant="cellNote" tone="muted">
+          {age}
+        </CappedText>
+      )}
       {isCheapest && (
         <View style={styles.corner}>
           <CheapestMark width={size.dot} />

@@ -1,34 +1,41 @@
 import type { CalendarDay } from '@fpt/core/api';
-import { formatMoney } from '@fpt/core/money';
 import type { ReactNode } from 'react';
 import { MonthGrid, type DayLook } from '@/components/ui/MonthGrid';
 import type { PriceCalendar } from '@/hooks/usePriceCalendar';
-import { cellPrice, cheapestDates } from '@/lib/browse/calendar';
+import { shortAgeOfPrice } from '@/lib/browse/age';
+import { cellPrice, cheapestDates, describeDayAge, describeDayPrice, isPriced } from '@/lib/browse/calendar';
 import { useIsOnline } from '@/lib/stores/device';
 import { DayPrice, LockedPrice } from './DayPrice';
 
 // It keeps the day's number level with those that have a price under them.
-const BLANK: DayLook = { isDisabled: true, content: <DayPrice price={'\u00a0'} /> };
-
-function lookOfDay({ locked, min_price, currency, approx }: CalendarDay, isCheapest: boolean): DayLook {
-  if (locked) return { content: <LockedPrice />, spoken: 'price shown with Premium' };
-  if (min_price === null) return { content: <DayPrice price="–" />, spoken: 'no fare found' };
-  return {
-    fill: isCheapest ? 'tinted' : undefined,
-    content: <DayPrice price={cellPrice(min_price, currency)} isCheapest={isCheapest} />,
-    spoken: formatMoney(min_price, currency, approx) + (isCheapest ? ', among the cheapest' : ''),
-  };
-}
+const NO_PRICE = <DayPrice price={'\u00a0'} />;
 
 export function PriceGrid({ standIn, ...calendar }: PriceCalendar & { standIn?: ReactNode }) {
-  const { days, month, firstMonth, setMonth, openDay, upgrade } = calendar;
+  const { days, query, now, month, firstMonth, setMonth, openDay, upgrade } = calendar;
   const isOnline = useIsOnline();
   const cheapest = cheapestDates(days);
   const dayAt = (date: string) => days.find((day) => day.date === date);
 
+  function lookOfDay(day: CalendarDay): DayLook {
+    if (day.locked) return { content: <LockedPrice />, spoken: 'price shown with Premium' };
+    if (!isPriced(day)) {
+      return query.data?.complete || day.seen_at
+        ? { content: <DayPrice price="–" />, spoken: 'no fare found' }
+        : { content: NO_PRICE, spoken: 'price not known' };
+    }
+    const isCheapest = cheapest.includes(day.date);
+    // When every day was priced together, the line above the grid gives their age once.
+    const age = day.seen_at && !query.data?.complete ? shortAgeOfPrice(Date.parse(day.seen_at), now) : null;
+    return {
+      fill: isCheapest ? 'tinted' : undefined,
+      content: <DayPrice price={cellPrice(day.min_price, day.currency)} age={age} isCheapest={isCheapest} />,
+      spoken: describeDayPrice(day) + describeDayAge(day, now) + (isCheapest ? ', among the cheapest' : ''),
+    };
+  }
+
   function lookOf(date: string): DayLook {
     const day = dayAt(date);
-    return day ? { ...lookOfDay(day, cheapest.includes(date)), isDisabled: !isOnline } : BLANK;
+    return day ? { ...lookOfDay(day), isDisabled: !isOnline } : { content: NO_PRICE, isDisabled: true };
   }
 
   return (

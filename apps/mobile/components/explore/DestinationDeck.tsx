@@ -2,7 +2,7 @@ import type { DestinationCard } from '@fpt/core/api';
 import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import { AppText } from '@/components/ui/AppText';
@@ -12,12 +12,15 @@ import { timing } from '@/constants/motion';
 import { size, space } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLivePrice } from '@/hooks/useExplore';
-import { backOf } from '@/lib/browse/explore';
+import { useNow } from '@/hooks/useNow';
+import { ageOfPrice } from '@/lib/browse/age';
+import { backOf, frontOf, tripOfCard } from '@/lib/browse/explore';
 import { calendarHref } from '@/lib/browse/links';
+import { LIST_AGE_MS, priceSeen, useSeenPrices } from '@/lib/browse/seenPrices';
 import { useIsOnline } from '@/lib/stores/device';
 import { DestinationTile } from './DestinationTile';
 
-const CARD_HEIGHT = { least: 320, most: 460 };
+const CARD_HEIGHT = { least: 360, most: 560 };
 const CARDS_RENDERED = 5;
 /** Full-size cards, with an edge of each neighbour showing in the gutter. */
 const PEEKING = { type: 'parallax', scale: 1, adjacentScale: 1, offset: space.xl } as const;
@@ -31,19 +34,28 @@ function leaveVerticalDragsToThePage(gesture: CarouselPanGesture) {
 export interface DestinationDeckProps {
   origin: string;
   cards: DestinationCard[];
+  fetchedAt: number;
 }
 
-export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
-  const [router, isOnline, { width }] = [useRouter(), useIsOnline(), useWindowDimensions()];
+export function DestinationDeck({ origin, cards, fetchedAt }: DestinationDeckProps) {
+  const router = useRouter();
+  const isOnline = useIsOnline();
+  const { width } = useWindowDimensions();
+  const now = useNow();
+  const seenPrices = useSeenPrices();
   const carousel = useRef<CarouselRef>(null);
   const [index, setIndex] = useState(0);
   const [isFlipped, setIsFlipped] = useState(false);
   const [isSliding, setIsSliding] = useState(false);
   // The carousel lays its cards over each other, so the stage cannot take its height from them by itself.
   const [leastHeight, setLeastHeight] = useState(CARD_HEIGHT.least);
+  const growTo = useCallback((height: number) => setLeastHeight((least) => Math.max(least, height)), []);
   const current = cards[index]!;
   const live = useLivePrice(origin, isFlipped ? current : undefined);
-  const back = isFlipped ? backOf(current, live.data, live.error) : undefined;
+  const seenFor = (card: DestinationCard) =>
+    priceSeen(seenPrices, tripOfCard(origin, card), fetchedAt - LIST_AGE_MS);
+  const livePrice = live.isFetching ? undefined : priceSeen(seenPrices, tripOfCard(origin, current), 0);
+  const back = isFlipped ? backOf(current, livePrice, live.isFetching ? null : live.error, now) : undefined;
   const position = `${current.city}, ${index + 1} of ${cards.length}`;
   useAnnouncement(back ? [back.label, back.price, back.note].filter(Boolean).join(', ') : position);
 
@@ -58,15 +70,18 @@ export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
     if (next !== index) setIsFlipped(false);
   }
 
-  function openCalendar({ dest_code, depart_date }: DestinationCard) {
+  function openCalendar(card: DestinationCard) {
     // A mouse drag ends in a click.
-    if (!isSliding)
-      router.push(calendarHref({ origin_codes: [origin], dest_codes: [dest_code] }, depart_date));
+    if (!isSliding) router.push(calendarHref(tripOfCard(origin, card)));
   }
 
-  const flip = live.error
-    ? { label: 'Retry', onPress: () => void live.refetch() }
-    : { label: isFlipped ? 'Flip back' : 'Flip for live price', onPress: () => setIsFlipped(!isFlipped) };
+  function mainAction() {
+    const check = () => void live.refetch();
+    if (!isFlipped) return { label: 'Flip for live price', onPress: () => setIsFlipped(true) };
+    if (live.error) return { label: 'Retry', onPress: check };
+    if (livePrice && ageOfPrice(livePrice.at, now)) return { label: 'Check again', onPress: check };
+    return { label: 'Flip back', onPress: () => setIsFlipped(false) };
+  }
 
   return (
     <Column gap="md" style={styles.deck}>
@@ -93,11 +108,12 @@ export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
               <DestinationTile
                 origin={origin}
                 card={item}
+                front={frontOf(item, seenFor(item), now)}
                 back={item.dest_code === current.dest_code ? back : undefined}
                 isCurrent={item.dest_code === current.dest_code}
                 disabled={!isOnline}
                 onPress={() => openCalendar(item)}
-                onMeasure={(height) => setLeastHeight((least) => Math.max(least, height))}
+                onMeasure={growTo}
               />
             </View>
           )}
@@ -110,7 +126,7 @@ export function DestinationDeck({ origin, cards }: DestinationDeckProps) {
           disabled={!isOnline || index === 0}
           onPress={() => carousel.current?.prev()}
         />
-        <Button {...flip} disabled={!isOnline} style={styles.fill} />
+        <Button {...mainAction()} disabled={!isOnline} style={styles.fill} />
         <IconButton
           glyph={ChevronRight}
           label="Next destination"

@@ -1,28 +1,29 @@
 import type { DestinationCard } from '@fpt/core/api';
 import { LinearGradient } from 'expo-linear-gradient';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useRef } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
   useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { LazyRouteMap } from '@/components/map/LazyAirportMap';
 import { AppText } from '@/components/ui/AppText';
 import { CappedText } from '@/components/ui/CappedText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { GLOW_OPACITY, withOpacity } from '@/constants/colors';
+import { colors, GLOW_OPACITY, withOpacity } from '@/constants/colors';
 import { timing } from '@/constants/motion';
-import { radius, space } from '@/constants/spacing';
+import { space } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
-import { describeCardDates, frontOf, type CardFace } from '@/lib/browse/explore';
+import { describeCardDates, type CardFace } from '@/lib/browse/explore';
 
 const PERSPECTIVE = 1200;
-/** Above it, between its two parts and below it. */
-const AROUND_THE_TEXT = 3 * space.card;
+/** Above it, below it, and for the route between its two parts. */
+const AROUND_THE_TEXT = 2 * space.card + 80;
 /** Any more, and a name or a price breaks in the middle. */
 const HEADLINE_GROWTH = 1.3;
 const LONGEST_HEADLINE_PRICE = 8;
@@ -30,6 +31,7 @@ const LONGEST_HEADLINE_PRICE = 8;
 interface Props {
   origin: string;
   card: DestinationCard;
+  front: CardFace;
   /** Set while the card is flipped. */
   back?: CardFace;
   isCurrent: boolean;
@@ -60,13 +62,21 @@ function Fare({ label, price, note, noteTone }: CardFace) {
   );
 }
 
-export function DestinationTile({ origin, card, back, isCurrent, disabled, onPress, onMeasure }: Props) {
+export function DestinationTile({
+  origin,
+  card,
+  front,
+  back,
+  isCurrent,
+  disabled,
+  onPress,
+  onMeasure,
+}: Props) {
   const { accent, glow } = useTheme();
-  const heights = useRef({ head: 0, foot: 0 });
-  function measure(part: 'head' | 'foot', { nativeEvent }: LayoutChangeEvent) {
-    heights.current[part] = nativeEvent.layout.height;
-    onMeasure(heights.current.head + heights.current.foot + AROUND_THE_TEXT);
-  }
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const [head, setHead] = useState(0);
+  const [foot, setFoot] = useState(0);
+  useEffect(() => onMeasure(head + foot + AROUND_THE_TEXT), [head, foot, onMeasure]);
   const isFlipped = back !== undefined;
   const [top, bottom] = isFlipped ? [glow, accent] : [accent, glow];
   const turn = useDerivedValue(() => withTiming(isFlipped ? 1 : 0, timing.settle));
@@ -84,9 +94,26 @@ export function DestinationTile({ origin, card, back, isCurrent, disabled, onPre
         <LinearGradient
           colors={[withOpacity(top, 2 * GLOW_OPACITY), withOpacity(bottom, GLOW_OPACITY / 2)]}
           locations={[0, 0.7]}
-          style={styles.gradient}
+          style={styles.layer}
+          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         />
-        <Column gap="xs" onLayout={(event) => measure('head', event)}>
+        {frame.width > 0 && (
+          <LazyRouteMap
+            origin={origin}
+            dest={card.dest_code}
+            width={frame.width}
+            height={frame.height}
+            above={head + space.card}
+            below={foot + space.card}
+          />
+        )}
+        {/* Fades the land away behind the price. */}
+        <LinearGradient
+          colors={[withOpacity(colors.card, 0), colors.card]}
+          locations={[0, 0.7]}
+          style={[styles.fade, { height: foot + space.card }]}
+        />
+        <Column gap="xs" onLayout={({ nativeEvent }) => setHead(nativeEvent.layout.height)}>
           <AppText variant="label" tone="text">
             {card.country}
           </AppText>
@@ -97,8 +124,8 @@ export function DestinationTile({ origin, card, back, isCurrent, disabled, onPre
             {origin} → {card.dest_code}
           </AppText>
         </Column>
-        <Column onLayout={(event) => measure('foot', event)}>
-          <Fare {...(back ?? frontOf(card))} />
+        <Column onLayout={({ nativeEvent }) => setFoot(nativeEvent.layout.height)}>
+          <Fare {...(back ?? front)} />
           <AppText tone="muted">{describeCardDates(card)}</AppText>
           <Row gap="xs">
             <AppText variant="row" tone="accent" style={styles.link}>
@@ -116,10 +143,12 @@ const styles = StyleSheet.create({
   slot: { flex: 1, marginHorizontal: space.lg },
   card: {
     flex: 1,
+    overflow: 'hidden',
     justifyContent: 'space-between',
     paddingVertical: space.card,
     paddingHorizontal: space.card,
   },
   link: { flexShrink: 1 },
-  gradient: { position: 'absolute', inset: 0, borderRadius: radius.card },
+  layer: { position: 'absolute', inset: 0 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -1,10 +1,12 @@
 import { airportLabel } from '@fpt/core/itineraries';
+import { useRouter } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import { StyleSheet } from 'react-native';
 import { PriceStatus } from '@/components/search/PriceStatus';
 import { AirportField } from '@/components/trip/AirportField';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Flex';
 import { SampleFaresTag } from '@/components/ui/Tag';
@@ -26,7 +28,8 @@ function AskForHome({ origin, title, text }: { origin: string | null; title: str
   );
 }
 
-export function Destinations({ origin, query }: ReturnType<typeof useDestinations>) {
+export function Destinations({ origin, query, cards }: ReturnType<typeof useDestinations>) {
+  const router = useRouter();
   if (!origin) {
     return (
       <AskForHome
@@ -36,7 +39,17 @@ export function Destinations({ origin, query }: ReturnType<typeof useDestination
       />
     );
   }
-  const cards = query.data;
+  if (query.data?.offered === false) {
+    return (
+      <EmptyState
+        glyph={Compass}
+        title="No destinations to explore"
+        text="This server's fare source has no list of destinations. You can still search for a trip, and watch it."
+      >
+        <Button label="Search flights" onPress={() => router.navigate('/search')} />
+      </EmptyState>
+    );
+  }
   return (
     <Column gap="md" style={styles.page}>
       <Row wrap spread>
@@ -46,7 +59,7 @@ export function Destinations({ origin, query }: ReturnType<typeof useDestination
       <PriceStatus
         query={query}
         offlineText="Explore needs a connection."
-        loading={<Loading label="Finding destinations" />}
+        loading={!cards && <Loading label="Finding destinations" />}
       />
       {cards?.length === 0 && (
         <AskForHome origin={origin} title="No destinations found" text="Try a bigger airport near you." />
@@ -57,6 +70,7 @@ export function Destinations({ origin, query }: ReturnType<typeof useDestination
           key={origin + cards.map(({ dest_code }) => dest_code).join()}
           origin={origin}
           cards={cards}
+          fetchedAt={query.dataUpdatedAt}
         />
       )}
     </Column>

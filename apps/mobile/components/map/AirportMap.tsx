@@ -1,4 +1,4 @@
-import { findAirport } from '@fpt/core/airports';
+import { getLocales } from 'expo-localization';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
@@ -9,13 +9,14 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { colors } from '@/constants/colors';
-import { radius } from '@/constants/spacing';
+import { space } from '@/constants/spacing';
 import { useMapCamera } from '@/hooks/useMapCamera';
 import { countEvent } from '@/lib/analytics';
 import { MAX_ZOOM } from '@/lib/map/camera';
 import { landPath } from '@/lib/map/land';
-import { cameraInto, markersIn, type Marker } from '@/lib/map/markers';
+import { cameraInto, isCluster, markersIn, type Marker } from '@/lib/map/markers';
 import { viewOf, type Size } from '@/lib/map/projection';
+import { startingCamera } from '@/lib/map/start';
 import { usePreferences } from '@/lib/stores/account';
 import { MapMarker } from './MapMarker';
 
@@ -23,21 +24,17 @@ export interface AirportMapProps {
   onPick: (code: string) => void;
 }
 
-const EUROPE = { lon: 10, lat: 46 };
-
-/** A globe of every airport, which fills its parent and starts over the home airport. */
+/** A globe of every airport, which fills its parent and starts near home. */
 export function AirportMap({ onPick }: AirportMapProps) {
-  const { lon, lat } = findAirport(usePreferences().home_airport_code ?? '') ?? EUROPE;
+  const home = usePreferences().home_airport_code;
+  const [start] = useState(() => startingCamera(home, getLocales()[0].regionCode));
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
-  const { camera, isGliding, gesture, wasDragged, glideTo, zoomBy } = useMapCamera(
-    { lon, lat, zoom: 0 },
-    frame,
-  );
+  const { camera, isGliding, gesture, wasDragged, glideTo, zoomBy } = useMapCamera(start, frame);
   const view = viewOf(camera, frame);
   useEffect(() => countEvent('screen_view', 'map'), []);
 
   function press(marker: Marker) {
-    if (marker.sites.length > 1) return glideTo(cameraInto(marker, camera, frame));
+    if (isCluster(marker)) return glideTo(cameraInto(marker, camera, frame));
     countEvent('map_airport_picked');
     onPick(marker.sites[0].airport.code);
   }
@@ -70,7 +67,7 @@ export function AirportMap({ onPick }: AirportMapProps) {
       </GestureDetector>
       <Row>
         <AppText variant="secondary" style={styles.hint}>
-          Drag to turn the globe. Tap a number to zoom in, and a code to pick it.
+          Drag to turn the globe. Tap a code to pick it.
         </AppText>
         <IconButton glyph={Minus} label="Zoom out" disabled={camera.zoom <= 0} onPress={() => zoomBy(-1)} />
         <IconButton
@@ -85,7 +82,7 @@ export function AirportMap({ onPick }: AirportMapProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.canvas },
+  map: { flex: 1, overflow: 'hidden', marginHorizontal: -space.lg, backgroundColor: colors.canvas },
   globe: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   hint: { flex: 1 },
 });

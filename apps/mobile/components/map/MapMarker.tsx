@@ -4,7 +4,7 @@ import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
-import { MARKER_SIZE, markerLabel, type Marker } from '@/lib/map/markers';
+import { isCluster, MARKER_HEIGHT, markerLabel, type Marker } from '@/lib/map/markers';
 
 /** A marker's room is fixed, so its text can grow only a little. */
 const ONE_LINE = { numberOfLines: 1, mostGrowth: 1.2 };
@@ -15,11 +15,15 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'wasDragged'> {
 
 export function MapMarker({ marker, ...touch }: Props) {
   const { accent } = useTheme();
-  const { x, y, sites } = marker;
+  const { x, y, width, sites } = marker;
   const { code, city, scheduled } = sites[0].airport;
   return (
-    <Touchable aria-label={markerLabel(marker)} {...touch} style={[styles.marker, { left: x, top: y }]}>
-      {sites.length > 1 ? (
+    <Touchable
+      aria-label={markerLabel(marker)}
+      {...touch}
+      style={[styles.marker, { left: x - width / 2, top: y - MARKER_HEIGHT / 2, width }]}
+    >
+      {isCluster(marker) ? (
         <View style={[styles.cluster, { borderColor: accent }]}>
           <CappedText variant="cellPrice" {...ONE_LINE}>
             {sites.length}
@@ -32,7 +36,7 @@ export function MapMarker({ marker, ...touch }: Props) {
           </CappedText>
         </View>
       )}
-      <CappedText variant="tag" style={styles.city} {...ONE_LINE}>
+      <CappedText variant="tag" centered style={[styles.city, { width: 2 * width }]} {...ONE_LINE}>
         {city}
       </CappedText>
     </Touchable>
@@ -41,10 +45,8 @@ export function MapMarker({ marker, ...touch }: Props) {
 
 const styles = StyleSheet.create({
   marker: {
-    ...MARKER_SIZE,
     position: 'absolute',
-    marginLeft: -MARKER_SIZE.width / 2,
-    marginTop: -MARKER_SIZE.height / 2,
+    height: MARKER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
   },
   pin: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.pill },
   code: { color: colors.canvas },
-  city: { maxWidth: '100%', flexShrink: 0 },
+  // A marker's width is an estimate, so its name may run past it.
+  city: { maxWidth: '200%', flexShrink: 0, pointerEvents: 'none' },
 });

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { FlatList, StyleSheet } from 'react-native';
 import { OfferRow } from '@/components/flight/OfferRow';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useContentStyle } from '@/components/ui/Screen';
@@ -15,8 +16,9 @@ const NO_FLIGHTS = {
 };
 
 export function ResultsList(results: SearchResults) {
-  const { search, problem, query, offers, changeSearch } = results;
-  const [{ toFlight }, contentStyle] = [useNavigate(), useContentStyle('page')];
+  const { search, summary, problem, query, offers, changeSearch } = results;
+  const { toFlight } = useNavigate();
+  const contentStyle = useContentStyle('page');
   const deadEnd = problem ? { title: 'This search needs a change', text: problem } : query.data && NO_FLIGHTS;
   return (
     <FlatList
@@ -24,7 +26,9 @@ export function ResultsList(results: SearchResults) {
       keyExtractor={({ id }) => id}
       contentContainerStyle={[contentStyle, styles.rows]}
       renderItem={({ item }) => <OfferRow offer={item} onPress={() => toFlight(item, { picked: search })} />}
-      ListHeaderComponent={problem ? undefined : <ResultsHeader {...results} />}
+      ListHeaderComponent={
+        problem ? <AppText variant="secondary">{summary}</AppText> : <ResultsHeader {...results} />
+      }
       ListEmptyComponent={
         deadEnd && (
           <EmptyState glyph={SearchX} {...deadEnd}>

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 /** What a list adds at its foot to scroll clear of the button. */
 export const ADD_BUTTON_ROOM = size.addButton + space.md;
 
-/** Floats over a tab. It is in the middle because prices scroll by on the right. */
+/** Floats over a tab. It is at the right, and a card's price is at the left. */
 export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
   const { accent } = useTheme();
   const bottom = useTabBarTop() + space.md;
@@ -27,7 +27,7 @@ export function AddButton({ label, onPress }: { label: string; onPress: () => vo
 const styles = StyleSheet.create({
   circle: {
     position: 'absolute',
-    alignSelf: 'center',
+    right: space.lg,
     width: size.addButton,
     height: size.addButton,
     borderRadius: radius.pill,

@@ -3,6 +3,7 @@ import { colors } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { CappedText } from './CappedText';
 import { Icon, type Glyph } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -74,6 +75,22 @@ export function IconButton({
   );
 }
 
+/** A small button for a header, where an icon alone would be a guess. */
+export function PillButton({ glyph, label, ...props }: TouchableProps & { glyph: Glyph; label: string }) {
+  return (
+    <Touchable {...props} style={styles.pill}>
+      {props['aria-busy'] ? (
+        <ActivityIndicator aria-hidden size={size.smallIcon} color={colors.text} />
+      ) : (
+        <Icon glyph={glyph} tone="text" small />
+      )}
+      <CappedText variant="row" mostGrowth={1.15}>
+        {label}
+      </CappedText>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: size.button,
@@ -87,6 +104,15 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: size.hairline, borderColor: colors.thumb },
   words: { flexShrink: 1 },
+  pill: {
+    minHeight: size.touch,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   round: {
     width: size.touch,
     height: size.touch,

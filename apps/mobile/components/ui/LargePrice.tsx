@@ -8,7 +8,6 @@ import { Row } from './Flex';
 
 /** The width of a character of a price, as a share of its height, with a little to spare. */
 const FIGURE_WIDTH = 0.66;
-const ROOM = `(min(100vw, ${size.column}px) - ${2 * space.lg}px)`;
 
 interface Props {
   amount: number;
@@ -18,14 +17,26 @@ interface Props {
   tone?: Tone;
   centered?: boolean;
   isStruck?: boolean;
+  /** The padding on each side of a card that it is in. */
+  inset?: number;
 }
 
 /** A screen's main price. It shrinks to the screen's width, since a price cut short is a wrong price. */
-export function LargePrice({ amount, currency, approx, variant, tone, centered, isStruck }: Props) {
+export function LargePrice({
+  amount,
+  currency,
+  approx,
+  variant,
+  tone,
+  centered,
+  isStruck,
+  inset = 0,
+}: Props) {
   const price = formatMoney(amount, currency);
+  const room = `(min(100vw, ${size.column}px) - ${2 * (space.lg + inset)}px)`;
   // Browsers have no adjustsFontSizeToFit.
   const fitted = {
-    fontSize: `min(${typography[variant].fontSize}, ${ROOM} / ${price.length * FIGURE_WIDTH})`,
+    fontSize: `min(${typography[variant].fontSize}, ${room} / ${price.length * FIGURE_WIDTH})`,
   };
   return (
     <Row wrap style={[styles.line, centered && styles.centered]}>

@@ -28,6 +28,7 @@ interface Props {
   name: ScreenName;
   /** A tab has a large title, a page has a way back, and a bare screen has no header. */
   kind: 'tab' | 'page' | 'bare';
+  /** Without one, the content brings its own heading. */
   title?: string;
   /** At the right of the title. */
   accessory?: ReactNode;
@@ -49,17 +50,19 @@ export function Screen({ name, kind, title, accessory, footer, hasOwnList, scrol
     <KeyboardAvoidingView behavior="padding" role="main" style={[styles.fill, { paddingTop: insets.top }]}>
       <Backdrop />
       {kind !== 'bare' && (
-        <Row gap="md" style={[styles.header, kind === 'tab' && styles.tabHeader]}>
+        <Row gap="md" spread style={[styles.header, kind === 'tab' && styles.tabHeader]}>
           {kind === 'page' && <IconButton glyph={ArrowLeft} label="Back" onPress={back} />}
-          <CappedText
-            mostGrowth={1.3}
-            variant={kind === 'tab' ? 'tabTitle' : 'sheetTitle'}
-            role="heading"
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </CappedText>
+          {title && (
+            <CappedText
+              mostGrowth={1.3}
+              variant={kind === 'tab' ? 'tabTitle' : 'sheetTitle'}
+              role="heading"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </CappedText>
+          )}
           {accessory}
         </Row>
       )}

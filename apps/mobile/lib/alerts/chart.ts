@@ -14,14 +14,20 @@ interface Frame {
 
 export type Point = [x: number, y: number];
 
+/** 0 for the highest price and 1 for the lowest. */
+const shareDown = (price: number, low: number, high: number) =>
+  high === low ? 0.5 : (high - price) / (high - low);
+
 /** Places readings, oldest first, by their time. A price holds until the next reading. */
 export function plotPrices(readings: Reading[], budget: number, { right, top, bottom, ramp }: Frame) {
   const prices = readings.map(({ price }) => price);
-  const [low, high] = [Math.min(budget, ...prices), Math.max(budget, ...prices)];
-  const yOf = (price: number) => top + (high === low ? 0.5 : (high - price) / (high - low)) * (bottom - top);
+  const low = Math.min(budget, ...prices);
+  const high = Math.max(budget, ...prices);
+  const yOf = (price: number) => top + shareDown(price, low, high) * (bottom - top);
 
   const times = readings.map(({ checked_at }) => Date.parse(checked_at));
-  const [start, end] = [Math.min(...times), Math.max(...times)];
+  const start = Math.min(...times);
+  const end = Math.max(...times);
   const xOf = (time: number) => (end === start ? right : ((time - start) / (end - start)) * right);
 
   let last: Point = [0, yOf(prices[0] ?? budget)];
@@ -32,4 +38,20 @@ export function plotPrices(readings: Reading[], budget: number, { right, top, bo
     line.push((last = next));
   });
   return { line, end: last, budgetY: yOf(budget) };
+}
+
+/** Spreads prices evenly over a small frame. A budget outside their range is left out, or it would flatten them. */
+export function plotTrend(
+  prices: number[],
+  budget: number,
+  { width, height, inset }: { width: number; height: number; inset: number },
+) {
+  const low = Math.min(...prices);
+  const high = Math.max(...prices);
+  const yOf = (price: number) => inset + shareDown(price, low, high) * (height - 2 * inset);
+  const step = (width - 2 * inset) / (prices.length - 1);
+  return {
+    line: prices.map((price, index): Point => [inset + index * step, yOf(price)]),
+    budgetY: budget >= low && budget <= high ? yOf(budget) : null,
+  };
 }

@@ -1,5 +1,5 @@
 import { placeTag } from '@fpt/core/airports';
-import { isRunning, notifyThreshold, type AlertStatus } from '@fpt/core/alerts';
+import { isRunning, notifyThreshold } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
 import { formatAge, formatDayRange, MINUTE_MS } from '@fpt/core/dates';
 import { formatMoney, subtractAmounts, toMajor, toMinor, type Currency } from '@fpt/core/money';
@@ -8,15 +8,19 @@ import type { Tone } from '@/lib/tone';
 
 const MISSED_CYCLES_TO_WARN = 3;
 
-export const STATUS_TAGS: Record<AlertStatus, { label: string; tone: Tone }> = {
-  active: { label: 'Active', tone: 'text' },
-  triggered: { label: 'Triggered', tone: 'accent' },
-  paused: { label: 'Paused', tone: 'warning' },
-  expired: { label: 'Expired', tone: 'muted' },
-};
+/** An alert stays `triggered` after it has notified, so its words follow the fare. */
+export function statusTag({ status, last_price, max_price }: Alert): { label: string; tone: Tone } {
+  if (status === 'active') return { label: 'Active', tone: 'text' };
+  if (status === 'paused') return { label: 'Paused', tone: 'warning' };
+  if (status === 'expired') return { label: 'Expired', tone: 'muted' };
+  if (last_price === null) return { label: 'Fare gone', tone: 'warning' };
+  return last_price <= max_price
+    ? { label: 'Under budget', tone: 'accent' }
+    : { label: 'Fare rose', tone: 'warning' };
+}
 
 /** "LHR → BCN", with "+100 km" where nearby airports count. */
-export function routeTags(trip: Trip): string {
+export function routeTags(trip: Pick<Trip, `${'origin' | 'dest'}_${'codes' | 'nearby_km'}`>): string {
   const side = (codes: string[], km: number | null) => placeTag(codes) + (km ? ` +${km} km` : '');
   return `${side(trip.origin_codes, trip.origin_nearby_km)} → ${side(trip.dest_codes, trip.dest_nearby_km)}`;
 }
@@ -46,18 +50,21 @@ export function whyNoPrice(alert: Alert, now: number): string {
     : 'No price yet';
 }
 
+/** "€6 under", "€45 over" or "Exactly" */
+export function gapToBudget(price: number, budget: number, currency: Currency): string {
+  const gap = subtractAmounts(price, budget, currency);
+  return gap === 0 ? 'Exactly' : `${formatMoney(Math.abs(gap), currency)} ${gap < 0 ? 'under' : 'over'}`;
+}
+
 export function againstBudget(
   price: number,
   budget: number,
   currency: Currency,
 ): { text: string; tone: Tone } {
-  const gap = subtractAmounts(price, budget, currency);
-  const yours = `your ${formatMoney(budget, currency)} budget`;
-  if (gap === 0) return { text: `Exactly ${yours}`, tone: 'accent' };
-  const amount = formatMoney(Math.abs(gap), currency);
-  return gap < 0
-    ? { text: `${amount} under ${yours}`, tone: 'accent' }
-    : { text: `${amount} over ${yours}`, tone: 'warning' };
+  return {
+    text: `${gapToBudget(price, budget, currency)} your ${formatMoney(budget, currency)} budget`,
+    tone: price <= budget ? 'accent' : 'warning',
+  };
 }
 
 export function whatComesNext({ status, max_price, last_notified_price, currency }: Alert): string {

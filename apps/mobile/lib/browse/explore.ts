@@ -1,8 +1,11 @@
 import type { DestinationCard, LowestPrice } from '@fpt/core/api';
 import { formatDay } from '@fpt/core/dates';
 import { formatMoney, subtractAmounts } from '@fpt/core/money';
+import { TRIP_DEFAULTS, type Trip } from '@fpt/core/trips';
 import { toFailure } from '@/lib/api/failure';
 import type { Tone } from '@/lib/tone';
+import { ageOfPrice } from './age';
+import type { SeenPrice } from './seenPrices';
 
 /** What one side of a destination card says about the fare. */
 export interface CardFace {
@@ -17,13 +20,30 @@ export const describeCardDates = ({ depart_date, return_date }: DestinationCard)
     ? `${formatDay(depart_date)} to ${formatDay(return_date)}`
     : `${formatDay(depart_date)}, one way`;
 
-const faceWithPrice = (label: string, amount: number, { currency, approx }: LowestPrice): CardFace => ({
-  label: approx ? `${label}, approx.` : label,
-  price: formatMoney(amount, currency),
+export const tripOfCard = (origin: string, card: DestinationCard): Trip => ({
+  ...TRIP_DEFAULTS,
+  origin_codes: [origin],
+  dest_codes: [card.dest_code],
+  depart_from: card.depart_date,
+  depart_to: card.depart_date,
+  return_from: card.return_date,
+  return_to: card.return_date,
+  currency: card.currency,
 });
 
-export const frontOf = (card: DestinationCard): CardFace =>
-  faceWithPrice('Lowest price', card.min_price, card);
+function faceOf(label: string, { min_price, currency, approx }: LowestPrice): CardFace {
+  if (min_price === null) return { label, note: 'No fares left on these dates. Try other days.' };
+  return { label: approx ? `${label}, approx.` : label, price: formatMoney(min_price, currency) };
+}
+
+function faceOfSeen(labelWhileCurrent: string, seen: SeenPrice, now: number): CardFace {
+  const age = ageOfPrice(seen.at, now);
+  return faceOf(age ? `Price ${age}` : labelWhileCurrent, seen);
+}
+
+/** The listed price, until the card's own flights have been seen at another. */
+export const frontOf = (card: DestinationCard, seen: SeenPrice | undefined, now: number): CardFace =>
+  seen ? faceOfSeen('Lowest price', seen, now) : faceOf('Lowest price', card);
 
 function describeChange({ min_price, currency }: DestinationCard, livePrice: number): Partial<CardFace> {
   const rise = subtractAmounts(livePrice, min_price, currency);
@@ -34,10 +54,17 @@ function describeChange({ min_price, currency }: DestinationCard, livePrice: num
     : { note: `Up ${change}`, noteTone: 'warning' };
 }
 
-export function backOf(card: DestinationCard, live: LowestPrice | undefined, error: unknown): CardFace {
+/** `seen` is missing while the fare is being checked. */
+export function backOf(
+  card: DestinationCard,
+  seen: SeenPrice | undefined,
+  error: unknown,
+  now: number,
+): CardFace {
   const label = 'Live price';
   if (error) return { label, note: toFailure(error).message, noteTone: 'warning' };
-  if (!live) return { label, note: 'Checking the fare…' };
-  if (live.min_price === null) return { label, note: 'No fares left on these dates. Try other days.' };
-  return { ...faceWithPrice(label, live.min_price, live), ...describeChange(card, live.min_price) };
+  if (!seen) return { label, note: 'Checking the fare…' };
+  const face = faceOfSeen(label, seen, now);
+  if (seen.min_price === null || ageOfPrice(seen.at, now)) return face;
+  return { ...face, ...describeChange(card, seen.min_price) };
 }

@@ -1,6 +1,8 @@
-import { formatDayRange } from '@fpt/core/dates';
-import { departureTime, type Offer } from '@fpt/core/itineraries';
-import { CABIN_NAMES, countOf, STOP_LIMIT_NAMES, type SearchRequest } from '@fpt/core/trips';
+import type { LowestPrice, SearchResult } from '@fpt/core/api';
+import { laterDay } from '@fpt/core/dates';
+import { departureTime, priceEach, type Offer } from '@fpt/core/itineraries';
+import type { Currency } from '@fpt/core/money';
+import { describeTripDates, describeTripOptions, isReturnTrip, type Trip } from '@fpt/core/trips';
 
 export const ORDER_NAMES = { price: 'Price', duration: 'Duration', departure: 'Departure' };
 export type Order = keyof typeof ORDER_NAMES;
@@ -20,17 +22,32 @@ export function sortOffers(offers: Offer[], order: Order): Offer[] {
   return [...offers].sort((a, b) => measure(a) - measure(b) || a.price - b.price);
 }
 
-/** "1–15 Jul · One way · 2 travellers · Economy" */
-export function describeSearch(search: SearchRequest, today: string): string {
-  const { return_from, return_to } = search;
+/** "1–15 Jul · One way · 2 travellers · Business". Empty until the search has a route and dates. */
+export function describeSearch(search: Trip, today: string): string {
+  if (search.origin_codes.length === 0 || search.dest_codes.length === 0) return '';
+  if (!search.depart_from || search.depart_to < search.depart_from) return '';
   return [
-    formatDayRange(search.depart_from, search.depart_to, today),
-    return_from && return_to ? `Back ${formatDayRange(return_from, return_to, today)}` : 'One way',
-    countOf(search.passengers, 'traveller'),
-    CABIN_NAMES[search.cabin],
-    search.stops !== 'any' && STOP_LIMIT_NAMES[search.stops],
+    describeTripDates(search, today),
+    !isReturnTrip(search) && 'One way',
+    ...describeTripOptions(search),
     (search.origin_nearby_km ?? search.dest_nearby_km) !== null && 'With nearby airports',
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** A search left open past midnight goes on from today, for as long as it has a day left. */
+export function fromToday(search: Trip, today: string): Trip {
+  if (!search.depart_from || search.depart_from >= today || search.depart_to < today) return search;
+  return {
+    ...search,
+    depart_from: today,
+    return_from: search.return_from && laterDay(search.return_from, today),
+  };
+}
+
+/** What a search says of its lowest fare per person, or nothing when it may have missed every fare. */
+export function lowestOf({ offers: [best], complete }: SearchResult, currency: Currency): LowestPrice | null {
+  if (best) return { min_price: priceEach(best), currency, approx: best.approx };
+  return complete ? { min_price: null, currency, approx: false } : null;
 }

@@ -4,68 +4,86 @@
  */
 import { allAirports, type Airport } from '@fpt/core/airports';
 import { aimed, MAX_ZOOM, radiusAt, zoomForRadius, type Camera } from './camera';
-import { capAround, positionOf, reachOf, vectorOf, type Size, type Vector, type View } from './projection';
+import { dot, reachOf, vectorOf, type Size, type Vector, type View } from './projection';
 
 interface Site extends Vector {
   airport: Airport;
 }
 
-/** A pin when it has one site, else a cluster. It sits on the best known, which is the first. */
+/** A pin or a cluster. It sits on the best known of its sites, which is the first. */
 export interface Marker {
   x: number;
   y: number;
+  /** Wide enough for its city's name. */
+  width: number;
   sites: [Site, ...Site[]];
 }
 
-/** The room that a marker has to itself. */
-export const MARKER_SIZE: Size = { width: 72, height: 52 };
-const { width: WIDTH, height: HEIGHT } = MARKER_SIZE;
+export const MARKER_HEIGHT = 52;
+const LEAST_WIDTH = 64;
+const LETTER_WIDTH = 7.5;
 /** Airports this far off the screen still count, so that clusters hold steady during a drag. */
-const MARGIN = 2 * WIDTH;
+const MARGIN = 2 * LEAST_WIDTH;
+/** A tap on a cluster zooms in by at least this many levels. */
+const LEAST_STEP = 2;
 const NONE: readonly Marker[] = [];
 
 let allSites: Site[] | undefined;
 const siteOf = (airport: Airport): Site => ({ airport, ...vectorOf(airport.lon, airport.lat) });
 
-/** Each marker is filed under its own cell and the eight around it, so a look-up reads one cell. */
-function createGrid() {
+const widthFor = ({ airport }: Site) => Math.max((airport.city.length + 1) * LETTER_WIDTH, LEAST_WIDTH);
+
+/** The nearest of `markers` that one of this width would overlap here. */
+function overlapped(markers: readonly Marker[], x: number, y: number, width: number): Marker | undefined {
+  let nearest: Marker | undefined;
+  let least = Infinity;
+  for (let at = 0; at < markers.length; at++) {
+    const marker = markers[at]!;
+    const along = marker.y - y;
+    if (along >= MARKER_HEIGHT || along <= -MARKER_HEIGHT) continue;
+    const across = marker.x - x;
+    const reach = (marker.width + width) / 2;
+    const distance = across * across + along * along;
+    if (across >= reach || across <= -reach || distance >= least) continue;
+    least = distance;
+    nearest = marker;
+  }
+  return nearest;
+}
+
+/** Each marker is filed under its own cell and the eight around it, so most look-ups read one cell. */
+function createLayout() {
+  const markers: Marker[] = [];
   const cells = new Map<number, Marker[]>();
   const ROW = 4096;
-  const cellOf = (x: number, y: number) => ((y / HEIGHT + ROW) | 0) * ROW + ((x / WIDTH + ROW) | 0);
+  const cellOf = (x: number, y: number) =>
+    ((y / MARKER_HEIGHT + ROW) | 0) * ROW + ((x / LEAST_WIDTH + ROW) | 0);
   return {
+    markers,
     add(marker: Marker) {
+      markers.push(marker);
       const own = cellOf(marker.x, marker.y);
       for (const row of [own - ROW, own, own + ROW]) {
         for (const cell of [row - 1, row, row + 1]) cells.set(cell, [...(cells.get(cell) ?? NONE), marker]);
       }
     },
-    /** The nearest marker that another one here would overlap. */
-    overlapping(x: number, y: number): Marker | undefined {
-      const near = cells.get(cellOf(x, y)) ?? NONE;
-      let nearest: Marker | undefined;
-      let least = Infinity;
-      for (let at = 0; at < near.length; at++) {
-        const marker = near[at]!;
-        const across = marker.x - x;
-        const along = marker.y - y;
-        if (across >= WIDTH || across <= -WIDTH || along >= HEIGHT || along <= -HEIGHT) continue;
-        const distance = across * across + along * along;
-        if (distance >= least) continue;
-        least = distance;
-        nearest = marker;
-      }
-      return nearest;
-    },
+    inTheWayOf: (site: Site, x: number, y: number) =>
+      overlapped(cells.get(cellOf(x, y)) ?? NONE, x, y, LEAST_WIDTH) ??
+      overlapped(markers, x, y, widthFor(site)),
   };
 }
 
+const liesWhollyIn = ({ width, height }: Size, marker: Marker) =>
+  Math.abs(marker.x - width / 2) <= (width - marker.width) / 2 &&
+  Math.abs(marker.y - height / 2) <= (height - MARKER_HEIGHT) / 2;
+
+/** The markers to draw. One that the map's edge would cut is left out. */
 export function markersIn(view: View): Marker[] {
   const { width, height, radius, right, down, forward } = view;
   const sites = (allSites ??= allAirports().map(siteOf));
   const leastDepth = Math.cos(reachOf(view, MARGIN));
   const isDeepest = radius >= radiusAt(MAX_ZOOM);
-  const grid = createGrid();
-  const markers: Marker[] = [];
+  const layout = createLayout();
 
   for (let at = 0; at < sites.length; at++) {
     const site = sites[at]!;
@@ -74,29 +92,30 @@ export function markersIn(view: View): Marker[] {
     let y = height / 2 + radius * (site.x * down.x + site.y * down.y + site.z * down.z);
     if (x < -MARGIN || x > width + MARGIN || y < -MARGIN || y > height + MARGIN) continue;
 
-    let taken = grid.overlapping(x, y);
+    let taken = layout.inTheWayOf(site, x, y);
     // No zoom parts airports at one spot, so at the deepest they are listed one under another.
-    while (isDeepest && taken) taken = grid.overlapping(x, (y = taken.y + HEIGHT + 1));
+    while (isDeepest && taken) taken = layout.inTheWayOf(site, x, (y = taken.y + MARKER_HEIGHT + 1));
     if (taken) taken.sites.push(site);
-    else {
-      const marker: Marker = { x, y, sites: [site] };
-      markers.push(marker);
-      grid.add(marker);
-    }
+    else layout.add({ x, y, width: widthFor(site), sites: [site] });
   }
-  return markers.filter(({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height);
+  return layout.markers.filter((marker) => liesWhollyIn(view, marker));
 }
 
-/** Fits the cluster's airports to the map, and always at least a level closer, so that tapping on ends in pins. */
+/** A cluster holds a choice. Airfields with no flights make none beside an airport that has them. */
+export const isCluster = ({ sites: [first, second] }: Marker): boolean =>
+  second !== undefined && second.airport.scheduled === first.airport.scheduled;
+
+/** Zooms in on the airport that names a cluster: far enough to part the others from it, or by a full step. */
 export function cameraInto({ sites }: Marker, camera: Camera, { width, height }: Size): Camera {
-  const { centre, angle } = capAround(sites);
-  const room = Math.max(Math.min(width, height) - WIDTH, WIDTH) / 2;
-  const zoom = Math.max(zoomForRadius(room / Math.sin(angle)), camera.zoom + 1);
-  return aimed(camera, { ...positionOf(centre), zoom });
+  const [first] = sites;
+  const angle = Math.acos(sites.reduce((least, site) => Math.min(least, dot(site, first)), 1));
+  const room = Math.max(Math.min(width, height) / 2 - LEAST_WIDTH, LEAST_WIDTH);
+  const zoom = Math.max(zoomForRadius(room / Math.sin(angle)), camera.zoom + LEAST_STEP);
+  return aimed(camera, { lon: first.airport.lon, lat: first.airport.lat, zoom });
 }
 
-export function markerLabel({ sites }: Marker): string {
-  const { code, name, city, country, scheduled } = sites[0].airport;
-  if (sites.length > 1) return `${sites.length} airports around ${city}, zoom in`;
+export function markerLabel(marker: Marker): string {
+  const { code, name, city, country, scheduled } = marker.sites[0].airport;
+  if (isCluster(marker)) return `${marker.sites.length} airports around ${city}, zoom in`;
   return `${code} ${city}: ${name}, ${country}${scheduled ? '' : ', no scheduled flights'}`;
 }

@@ -1,29 +1,61 @@
 import { FREE_CALENDAR_DAYS } from '@fpt/core/accounts';
-import type { CalendarDay } from '@fpt/core/api';
-import { daysOfMonth } from '@fpt/core/dates';
-import type { Currency } from '@fpt/core/money';
-import { todayAt } from '@fpt/core/trips';
-import { ApiError, pricesUnavailable } from '../errors';
-import type { Services } from '../services';
+import type { CalendarMonth, CalendarRequest } from '@fpt/core/api';
+import { dayFromNumber, daysOfMonth, laterDay, toInstant } from '@fpt/core/dates';
+import { allowedDepartures, dateRulesOf, daySpan, lastDayFor, todayAt, tripProblems } from '@fpt/core/trips';
+import { refuseProblems } from '../errors';
 import type { Caller } from '../source/callQueue';
+import { pricesByDay, type PriceSources } from './dayPrices';
+
+/** The days of the month that the trip may leave on. */
+function departureDays(request: CalendarRequest, today: string): string[] {
+  const month = daysOfMonth(request.month);
+  const lastDay = lastDayFor('departure', today);
+  return allowedDepartures(dateRulesOf(request), daySpan(laterDay(month[0]!, today), month.at(-1)!))
+    .map(({ day }) => dayFromNumber(day))
+    .filter((day) => day <= lastDay);
+}
+
+/** A free account's days: those around `around` when it is one of them, and otherwise the first. */
+function freeDays(days: string[], around: string | null): string[] {
+  const middle =
+    around?.slice(0, 7) === days[0]?.slice(0, 7) ? days.filter((day) => day < around!).length : 0;
+  const start = Math.max(
+    Math.min(middle - (FREE_CALENDAR_DAYS - 1) / 2, days.length - FREE_CALENDAR_DAYS),
+    0,
+  );
+  return days.slice(start, start + FREE_CALENDAR_DAYS);
+}
 
 export async function monthOfPrices(
-  { fares, now }: Services,
-  { origin, dest, month, currency }: { origin: string; dest: string; month: string; currency: Currency },
+  sources: PriceSources,
+  request: CalendarRequest,
   isPremium: boolean,
   caller: Caller,
-): Promise<CalendarDay[]> {
-  if (origin === dest) throw new ApiError('invalid', 'Origin and destination must differ.', 'dest');
-  const today = todayAt(origin, now());
-  const days = daysOfMonth(month).filter((day) => day >= today);
-  const open = isPremium ? days : days.slice(0, FREE_CALENDAR_DAYS);
-  if (open.length === 0) return [];
-  const prices = await fares.calendar({ origin, dest, from: open[0]!, to: open.at(-1)!, currency }, caller);
-  if (!prices) throw pricesUnavailable();
-  prices.sort((a, b) => a.min_price - b.min_price);
-  return days.map((date) => {
-    const locked = !open.includes(date);
-    const price = locked ? undefined : prices.find((entry) => entry.date === date);
-    return { date, min_price: price?.min_price ?? null, currency, approx: price?.approx ?? false, locked };
-  });
+): Promise<CalendarMonth> {
+  const { month: _, around, ...terms } = request;
+  const days = departureDays(request, todayAt(terms.origin_codes[0], sources.now()));
+  const open = isPremium ? days : freeDays(days, around);
+  const [first] = open;
+  if (!first) return { days: [], complete: true };
+
+  const return_from = terms.return_from && laterDay(terms.return_from, first);
+  const trip = { ...terms, depart_from: first, depart_to: open.at(-1)!, return_from };
+  refuseProblems(tripProblems(trip, sources.now()));
+  const { prices, complete } = await pricesByDay(sources, trip, caller);
+  prices.sort((a, b) => a.price - b.price);
+  return {
+    complete,
+    days: days.map((date) => {
+      const locked = !open.includes(date);
+      const lowest = locked ? undefined : prices.find((price) => price.date === date);
+      return {
+        date,
+        min_price: lowest?.price ?? null,
+        currency: trip.currency,
+        approx: lowest?.approx ?? false,
+        seen_at: lowest?.seenAt ? toInstant(lowest.seenAt) : null,
+        locked,
+      };
+    }),
+  };
 }

@@ -1,23 +1,22 @@
 import { findAirport } from '@fpt/core/airports';
-import type { DestinationCard } from '@fpt/core/api';
+import type { DestinationCard, Destinations } from '@fpt/core/api';
 import { todayAt } from '@fpt/core/trips';
-import { pricesUnavailable } from '../errors';
 import type { Caller } from '../source/callQueue';
 import type { ExploreQuery } from '../source/provider';
-import type { Services } from '../services';
+import type { FareSource } from '../source/source';
 
 const MAX_CARDS = 50;
 
 /** The cheapest card for each destination, cheapest first. */
 export async function destinationsFrom(
-  { fares, now }: Services,
+  { fares, now }: { fares: FareSource; now(): number },
   query: ExploreQuery,
   caller: Caller,
-): Promise<DestinationCard[]> {
+): Promise<Destinations> {
   const today = todayAt(query.origin, now());
   const cards = new Map<string, DestinationCard>();
   const entries = await fares.explore(query, caller);
-  if (!entries) throw pricesUnavailable();
+  if (!entries) return { destinations: [], offered: false };
   for (const entry of entries.sort((a, b) => a.min_price - b.min_price)) {
     const airport = findAirport(entry.dest_code);
     const datesHold =
@@ -30,5 +29,5 @@ export async function destinationsFrom(
       return_date: entry.return_date ?? null,
     });
   }
-  return [...cards.values()].slice(0, MAX_CARDS);
+  return { destinations: [...cards.values()].slice(0, MAX_CARDS), offered: true };
 }

@@ -9,7 +9,7 @@ import type { Caller } from '../source/callQueue';
 import { searchTrip } from '../source/searchTrip';
 import { offerOf, storeFares } from '../offers/store';
 import { distinctFares } from '../source/fare';
-import type { Services } from '../services';
+import type { PriceSources } from './dayPrices';
 import type { RecentSearches } from './recentSearches';
 
 const MAX_RESULTS = 200;
@@ -17,7 +17,7 @@ const MAX_RESULTS = 200;
 const TIMER_SLACK_MS = 5;
 
 export async function searchOffers(
-  services: Services,
+  services: PriceSources & { stopping: AbortSignal },
   recentSearches: RecentSearches,
   request: Trip,
   isPremium: boolean,
@@ -47,7 +47,11 @@ export async function searchOffers(
 /** What the query of /lowest calls the trip's fields. */
 const QUERY_NAMES: Record<string, string> = { dest_codes: 'dest', depart_from: 'from', depart_to: 'to' };
 
-export async function lowestPrice(services: Services, trip: Trip, caller: Caller): Promise<LowestPrice> {
+export async function lowestPrice(
+  services: Omit<PriceSources, 'db'>,
+  trip: Trip,
+  caller: Caller,
+): Promise<LowestPrice> {
   // Days already past are left out, not refused.
   const problems = tripProblems(trip, services.now(), trip);
   refuseProblems(problems.map(({ field, message }) => ({ field: QUERY_NAMES[field] ?? field, message })));

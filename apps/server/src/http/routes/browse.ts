@@ -1,10 +1,12 @@
 import {
-  calendarDaySchema,
-  destinationCardSchema,
+  calendarMonthSchema,
+  calendarRequestSchema,
+  destinationsSchema,
   lowestPriceSchema,
   priceGuideRequestSchema,
   priceGuideSchema,
   searchResultSchema,
+  type CalendarRequest,
 } from '@fpt/core/api';
 import {
   airportCodeSchema,
@@ -14,6 +16,7 @@ import {
   tripRequestSchema,
   TRIP_DEFAULTS,
 } from '@fpt/core/trips';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { hasPremium } from '../../accounts/premium';
 import { callerOf } from '../caller';
@@ -26,10 +29,12 @@ import { lowestPrice, searchOffers } from '../../browse/search';
 
 const exploreQuery = z.object({ origin: airportCodeSchema, currency: currencySchema });
 
-const calendarQuery = exploreQuery.extend({
-  dest: airportCodeSchema,
-  month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Give a month as YYYY-MM.'),
-});
+const calendarQuery = exploreQuery
+  .extend({ dest: airportCodeSchema, month: calendarRequestSchema.shape.month })
+  .refine(({ origin, dest }) => origin !== dest, {
+    path: ['dest'],
+    error: 'Origin and destination must differ.',
+  });
 
 const codeList = z
   .string()
@@ -68,23 +73,28 @@ export const browseRoutes: Routes = (app, services, limits) => {
       priceGuide(services, recentSearches, request.body, callerOf(request, reply, 'search')),
   );
 
+  const calendarFor = (terms: CalendarRequest, request: FastifyRequest, reply: FastifyReply) =>
+    monthOfPrices(
+      services,
+      terms,
+      hasPremium(request.user, services.now()),
+      callerOf(request, reply, 'search'),
+    );
+
+  app.post(
+    '/calendar',
+    { preHandler, schema: { body: calendarRequestSchema, response: { 200: calendarMonthSchema } } },
+    (request, reply) => calendarFor(request.body, request, reply),
+  );
+
   app.get(
     '/calendar',
-    {
-      preHandler,
-      schema: {
-        querystring: calendarQuery,
-        response: { 200: z.object({ days: z.array(calendarDaySchema) }) },
-      },
+    { preHandler, schema: { querystring: calendarQuery, response: { 200: calendarMonthSchema } } },
+    (request, reply) => {
+      const { origin, dest, ...terms } = request.query;
+      const route = { origin_codes: [origin], dest_codes: [dest] };
+      return calendarFor({ ...TRIP_DEFAULTS, ...terms, ...route, around: null }, request, reply);
     },
-    async (request, reply) => ({
-      days: await monthOfPrices(
-        services,
-        request.query,
-        hasPremium(request.user, services.now()),
-        callerOf(request, reply, 'search'),
-      ),
-    }),
   );
 
   app.get(
@@ -106,15 +116,7 @@ export const browseRoutes: Routes = (app, services, limits) => {
 
   app.get(
     '/explore',
-    {
-      preHandler,
-      schema: {
-        querystring: exploreQuery,
-        response: { 200: z.object({ destinations: z.array(destinationCardSchema) }) },
-      },
-    },
-    async (request, reply) => ({
-      destinations: await destinationsFrom(services, request.query, callerOf(request, reply, 'search')),
-    }),
+    { preHandler, schema: { querystring: exploreQuery, response: { 200: destinationsSchema } } },
+    (request, reply) => destinationsFrom(services, request.query, callerOf(request, reply, 'search')),
   );
 };
