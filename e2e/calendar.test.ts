@@ -90,7 +90,7 @@ describe('the Calendar', () => {
       await sees(page, 'Cheapest shown');
     }
     await tapDay(page, '2 July 2027');
-    await sees(page, '2 Jul · One way · 1 traveller · Economy');
+    await sees(page, '2 Jul · One way');
     await sees(page, 'Free searches wait 10 seconds');
   });
 

@@ -49,8 +49,9 @@ describe('Explore', () => {
     await sees(page, 'Sample fares');
     expect(await seriousAxeFindings(page)).toEqual([]);
     const [, dest] = /LHR → (\w{3})/.exec(await card(page).innerText())!;
+    await card(page).getByTestId('route-map').waitFor();
     await card(page).click();
-    await sees(page, new RegExp(`\\(LHR\\) to .*\\(${dest}\\)`));
+    await sees(page, `LHR → ${dest} · `);
     await sees(page, 'Cheapest shown');
   });
 

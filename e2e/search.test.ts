@@ -66,7 +66,7 @@ describe('the Search form', () => {
     await sees(page, 'Free searches wait 10 seconds');
     expect(await seriousAxeFindings(page)).toEqual([]);
     await rows(page).first().waitFor();
-    await sees(page, '9–10 Apr · One way · 1 traveller · Economy');
+    await sees(page, '9–10 Apr · One way');
     await sees(page, 'Sample fares');
     expect(await queue(page).count()).toBe(0);
 
@@ -86,7 +86,7 @@ describe('the Search form', () => {
     await button(page, 'More travellers').click();
     await button(page, 'Search flights').click();
 
-    await sees(page, '9–10 Jul · Back 20–21 Jul · 3 travellers · Business · Direct · With nearby airports');
+    await sees(page, '9–10 Jul, back 20–21 Jul · 3 travellers · Business · Direct · With nearby airports');
     await sees(page, 'for 3');
     expect(gateway.calls.map(({ body }) => body)).toMatchObject([
       {
@@ -172,7 +172,7 @@ describe('the results', () => {
 
   it('say when prices are unavailable, partial or none, and go back to the form filled in', async () => {
     const { page, gateway } = await premiumApp(status(500));
-    await openWithDraft(page, '/results', TRIP, { passengers: '2' });
+    await openWithDraft(page, '/results', { ...TRIP, passengers: 2 });
     await sees(page, 'Prices unavailable, try again');
     expect(await seriousAxeFindings(page)).toEqual([]);
     gateway.respond = () => ({ offers: [offer(74)], complete: false });
@@ -204,7 +204,7 @@ describe('the results', () => {
     const { page, gateway } = await appOnGateway(THREE_FLIGHTS);
     await openWithDraft(page, '/results', { ...TRIP, depart_from: '2027-03-01', depart_to: '2027-03-02' });
     await sees(page, 'departure day has passed');
-    await page.goto('/app/results?draft=%7B&passengers=99&sort=toString');
+    await page.goto('/app/results?draft=%7B&sort=toString');
     await sees(page, 'This search needs a change');
     expect(gateway.calls).toEqual([]);
   });

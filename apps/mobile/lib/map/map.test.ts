@@ -6,8 +6,10 @@ import { describe, expect, it } from 'vitest';
 import atlas from 'world-atlas/land-110m.json';
 import { aimed, MAX_ZOOM, panned, radiusAt, zoomed, type Camera } from './camera';
 import { landPath } from './land';
-import { cameraInto, MARKER_SIZE, markerLabel, markersIn, type Marker } from './markers';
-import { viewOf } from './projection';
+import { cameraInto, isCluster, MARKER_HEIGHT, markerLabel, markersIn, type Marker } from './markers';
+import { dot, vectorOf, viewOf } from './projection';
+import { drawRoute } from './route';
+import { startingCamera } from './start';
 
 const FRAME = { width: 358, height: 580 };
 const RUNS = { seed: 20270106, numRuns: 60 };
@@ -88,7 +90,7 @@ describe('the land', () => {
 });
 
 describe('the markers', () => {
-  it('sit on their best-known airport, and never overlap', () => {
+  it('sit on their best-known airport, wholly on the map, and never overlap', () => {
     fc.assert(
       fc.property(anyCamera, (camera) => {
         const markers = markersAt(camera);
@@ -98,10 +100,12 @@ describe('the markers', () => {
           expect(Math.hypot(marker.x - x, marker.y - y)).toBeLessThan(0.01);
           const touching = markers.filter(
             (other) =>
-              Math.abs(other.x - marker.x) < MARKER_SIZE.width &&
-              Math.abs(other.y - marker.y) < MARKER_SIZE.height,
+              Math.abs(other.x - marker.x) < (other.width + marker.width) / 2 &&
+              Math.abs(other.y - marker.y) < MARKER_HEIGHT,
           );
           expect(touching.length).toBe(1);
+          expect(marker.width).toBeGreaterThan(7 * marker.sites[0].airport.city.length);
+          expect(Math.min(x, FRAME.width - x)).toBeGreaterThan(marker.width / 2 - 0.01);
         }
       }),
       RUNS,
@@ -110,7 +114,7 @@ describe('the markers', () => {
 
   it('count each airport on the near side once', () => {
     const near = allAirports().filter(({ lon, lat }) => geoDistance([lon, lat], [10, 46]) < Math.PI / 2);
-    const shown = markersAt({ lon: 10, lat: 46, zoom: 0 }).flatMap(codesOf);
+    const shown = markersAt({ lon: 10, lat: 46, zoom: 0 }, { width: 600, height: 600 }).flatMap(codesOf);
     expect(shown.sort()).toEqual(near.map(({ code }) => code).sort());
   });
 
@@ -127,16 +131,28 @@ describe('the markers', () => {
       let camera = aimed({ lon, lat, zoom: 0 }, { lon, lat, zoom: 4 });
       for (let taps = 0; taps <= MAX_ZOOM; taps++) {
         const find = () => markersAt(camera).find((one) => codesOf(one).includes(code));
-        // Near the edge its cluster can be just off the screen, until a drag brings it in.
-        if (!find()) camera = aimed(camera, { lon, lat, zoom: camera.zoom });
+        // Near the edge its cluster can be just off the screen, until a drag and a pinch bring it in.
+        if (!find()) camera = aimed(camera, { lon, lat, zoom: camera.zoom + 1 });
         const marker = find();
         if (!marker) return true;
-        if (marker.sites.length === 1) return false;
+        if (!isCluster(marker) && codesOf(marker)[0] === code) return false;
         camera = cameraInto(marker, camera, FRAME);
       }
       return true;
     });
     expect(unreached.map(({ code }) => code)).toEqual([]);
+  });
+
+  it.each([
+    ['from home', 'LHR'],
+    ['from Madrid', 'MAD'],
+    ['before there is a home', null],
+  ])('reach Heathrow %s in three taps', (_name, home) => {
+    let camera = startingCamera(home);
+    const heathrow = () => markersAt(camera).find((marker) => codesOf(marker)[0] === 'LHR')!;
+    let taps = 1;
+    for (; isCluster(heathrow()); taps++) camera = cameraInto(heathrow(), camera, FRAME);
+    expect(taps).toBeLessThanOrEqual(3);
   });
 
   it('say what they are', () => {
@@ -145,4 +161,32 @@ describe('the markers', () => {
     expect(labelAt(MAX_ZOOM)).toContain('BCN Barcelona: Barcelona El Prat, Spain');
     expect(labelAt(3)).toContainEqual(expect.stringMatching(/^\d+ airports around Barcelona, zoom in$/));
   });
+});
+
+it("starts over the device's country until there is a home airport", () => {
+  const { lon, lat } = findAirport('SYD')!;
+  expect(startingCamera(null, 'AU')).toMatchObject({ lon, lat });
+  expect(startingCamera('SYD', 'GB')).toMatchObject({ lon, lat });
+});
+
+it("draws a route's ends on their airports, and inside the stage", () => {
+  const airport = fc.constantFrom(...allAirports().slice(0, 500));
+  const stage = { top: 120, width: 260, height: 140 };
+  fc.assert(
+    fc.property(airport, airport, (origin, dest) => {
+      fc.pre(origin !== dest);
+      const { view, top, from, to } = drawRoute(origin, dest, FRAME, stage);
+      for (const [point, { lon, lat }] of [
+        [from, origin],
+        [to, dest],
+      ] as const) {
+        const site = vectorOf(lon, lat);
+        expect(point.x).toBeCloseTo(view.width / 2 + view.radius * dot(site, view.right));
+        expect(point.y).toBeCloseTo(view.height / 2 + view.radius * dot(site, view.down));
+        expect(Math.abs(point.x - FRAME.width / 2)).toBeLessThan(stage.width / 2 + 1);
+        expect(Math.abs(point.y - top - stage.top - stage.height / 2)).toBeLessThan(stage.height / 2 + 1);
+      }
+    }),
+    RUNS,
+  );
 });

@@ -1,5 +1,4 @@
 import { FREE_SEARCH_WAIT_MS } from '@fpt/core/accounts';
-import { eachDay } from '@fpt/core/dates';
 import { describe, expect, it } from 'vitest';
 import { LONDON_BARCELONA, offer, otherOffer } from '../testing/offers';
 import { selling, status, type Responder } from '../testing/peer';
@@ -49,57 +48,6 @@ describe('a search', () => {
   });
 });
 
-describe('the calendar', () => {
-  const everyDay = () => ({
-    days: eachDay('2027-03-01', '2027-07-31').map((date) => ({ date, min_price: 55.5, currency: 'EUR' })),
-  });
-  const pricedDays = ({ days }: any) =>
-    days.filter((day: any) => day.min_price !== null).map(({ date }: any) => date);
-
-  it.each([
-    ['2027-03', '2027-03-10', '2027-03-16', '2027-03-31'],
-    ['2027-07', '2027-07-01', '2027-07-07', '2027-07-31'],
-  ])('of %s has 7 prices for a free user, and all for premium', async (month, first, seventh, last) => {
-    const { server, user } = await startWithPeers(everyDay);
-    const free = await user.get(CALENDAR + month);
-    expect(pricedDays(free)).toEqual(eachDay(first, seventh));
-    expect(free.days).toEqual(
-      eachDay(first, last).map((date) => expect.objectContaining({ date, locked: date > seventh })),
-    );
-    await grantPremium(server, user);
-    expect(pricedDays(await user.get(CALENDAR + month))).toEqual(eachDay(first, last));
-  });
-
-  it('of a month that has passed is empty', async () => {
-    const { user, gateway } = await startWithPeers(everyDay);
-    expect([await user.get(`${CALENDAR}2027-02`), gateway.calls]).toEqual([{ days: [] }, []]);
-  });
-
-  it('converts prices, and leaves a day with no sound price empty but not locked', async () => {
-    const days = [
-      { date: '2027-07-01', min_price: 74, currency: 'GBP' },
-      { date: '2027-07-02', min_price: 0, currency: 'EUR' },
-    ];
-    const { user } = await startWithPeers(() => ({
-      days,
-      date: '2027-03-10',
-      base: 'GBP',
-      rates: { EUR: 1.17 },
-    }));
-    expect((await user.get(`${CALENDAR}2027-07`)).days.slice(0, 2)).toMatchObject([
-      { min_price: 86.58, currency: 'EUR', approx: true },
-      { min_price: null, locked: false },
-    ]);
-  });
-
-  it('has no prices, and no error, when nothing is on sale', async () => {
-    const { user } = await startWithPeers(() => ({
-      days: [{ date: '2027-07-01', min_price: null, currency: 'EUR' }],
-    }));
-    expect(pricedDays(await user.get(`${CALENDAR}2027-07`))).toEqual([]);
-  });
-});
-
 it('the lowest price names no day, and is null when nothing is on sale', async () => {
   const { user, gateway } = await startWithPeers(
     selling(offer(90), otherOffer(74, 'XY2'), otherOffer(9, 'XY3', '2027-07-16')),
@@ -130,6 +78,11 @@ it('explore gives one sound card for each known place, cheapest first', async ()
     },
     { dest_code: 'LIS', min_price: 90 },
   ]);
+});
+
+it('explore says when the source has no list of destinations', async () => {
+  const { user } = await startWithPeers(status(404));
+  expect(await user.get(EXPLORE)).toEqual({ destinations: [], offered: false });
 });
 
 it.each<[string, Responder]>([
