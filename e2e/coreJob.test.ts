@@ -45,7 +45,7 @@ test('in demo mode, a budget is set, the fare drops, and one notification leads 
   await sees(page, 'Sample fares');
   await button(page, /^London to Barcelona €/).click();
   await button(page, 'Simulate a drop').click();
-  await sees(page, 'Triggered');
+  await sees(page, 'Under budget');
   expect((await server.check()).drops_listed).toBe(0);
   await expect.poll(() => raisedNotifications(page)).toMatchObject([{ title: 'London to Barcelona: €74' }]);
 

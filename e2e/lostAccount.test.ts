@@ -49,7 +49,7 @@ describe('after a 401', () => {
     const { page, server, user, fareBecomes } = await appWithAlert();
     await fareBecomes(74);
     await refresh(page);
-    await sees(card(page), 'Triggered');
+    await sees(card(page), 'Under budget');
     await loseAccount(server, user.id);
     await bringToFront(page);
     const renewed = await newUserOf(page, server, user.id);

@@ -25,7 +25,7 @@ describe('a drop', () => {
     server.services.standIn!.script.offers = [offer(74)];
     expect(await server.check()).toMatchObject({ drops_listed: 1 });
     await refresh(page);
-    for (const shown of ['Triggered', '€74']) await sees(card(page), shown);
+    for (const shown of ['Under budget', '€74']) await sees(card(page), shown);
     await expect.poll(() => titles(page)).toEqual([AT_74]);
 
     expect(await server.check()).toMatchObject({ checked: 1, drops_listed: 0 });
@@ -116,7 +116,7 @@ describe('a tap with the app closed', () => {
     await opened.goto(address);
     await button(opened, /^Book for €74/).waitFor();
     await button(opened, 'Back').click();
-    await sees(card(opened), 'Triggered');
+    await sees(card(opened), 'Under budget');
     await expect.poll(() => text(opened, 'New drop').count()).toBe(1);
   });
 });

@@ -25,9 +25,9 @@ test("the README's pictures, on sample fares", async () => {
 
   await card(page).click();
   await button(page, 'Simulate a drop').click();
-  await sees(page, 'Triggered');
+  await sees(page, 'Under budget');
   await button(page, 'Back').click();
-  await shoot('alerts', 'Triggered');
+  await shoot('alerts', 'Under budget');
   await card(page).click();
   await shoot('alert', 'under your €80 budget');
   await button(page, 'Edit').click();

@@ -31,7 +31,6 @@ export function useSearchForm(params: SearchParams, onRefused: () => void) {
     },
     change: (change: Partial<Trip>) => setEdits((earlier) => ({ ...earlier, ...change })),
     openResults: () => open('flights', errors, resultsHref(search)),
-    openCalendar: () =>
-      open('calendar', routeErrors, calendarHref(search, search.depart_from, search.passengers)),
+    openCalendar: () => open('calendar', routeErrors, calendarHref(search)),
   };
 }

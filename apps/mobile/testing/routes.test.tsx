@@ -1,5 +1,4 @@
 import { readdirSync } from 'node:fs';
-import { calendarHref } from '@/lib/browse/links';
 import { draftHref, flightHref, newAlertHref, paywallHref, type Draft } from '@/lib/links';
 import { launch, launchOnboarded, ROUTES_FOLDER, sees } from './app';
 import { ALERT, OFFER } from './fixtures';
@@ -24,7 +23,7 @@ const ROUTES: Record<string, [address: string, ...shown: (string | RegExp)[]]> =
   'alert/[id]/edit.tsx': [`/alert/${ALERT.id}/edit`, 'Thu 15 Jul', /^Save/],
   'flight/[id].tsx': [flightHref(OFFER.id), /21:55/, /British Airways/, 'Book for €74'],
   'results.tsx': [draftHref('/results', TRIP), /21:55/, 'Watch this trip'],
-  'calendar.tsx': [calendarHref(TRIP, '2027-07-09'), 'July 2027', '€67'],
+  'calendar.tsx': [draftHref('/calendar', TRIP), 'July 2027', '€67'],
   'paywall.tsx': [paywallHref('search'), 'Skip the queue', 'Week', 'Month', 'Year'],
   '+not-found.tsx': ['/nowhere', /LHR → BCN/],
 };

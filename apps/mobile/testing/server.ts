@@ -49,14 +49,16 @@ const ROUTES: Record<string, (request: AxiosRequestConfig) => unknown> = {
   }),
   'POST /search': (): Api.SearchResult => ({ offers: [server.offer], has_more: false, complete: true }),
   'GET /lowest': (): Api.LowestPrice => priced(OFFER.price),
-  'GET /calendar': ({ params }): { days: Api.CalendarDay[] } => ({
-    days: daysOfMonth(params.month).map((date, index) =>
+  'POST /calendar': ({ data }): Api.CalendarMonth => ({
+    complete: true,
+    days: daysOfMonth(data.month).map((date, index) =>
       index < 7
-        ? { date, ...priced(61 + index), locked: false }
-        : { date, ...priced(0), min_price: null, locked: true },
+        ? { date, ...priced(61 + index), seen_at: null, locked: false }
+        : { date, ...priced(0), min_price: null, seen_at: null, locked: true },
     ),
   }),
-  'GET /explore': (): { destinations: Api.DestinationCard[] } => ({
+  'GET /explore': (): Api.Destinations => ({
+    offered: true,
     destinations: [
       {
         dest_code: 'LIS',
