@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, toInstant } from '@fpt/core/dates';
-import { journeyOf, SAMPLE_SELLER_PATH, type Offer } from '@fpt/core/itineraries';
+import { journeyOf, SAMPLE_SELLER_PATH, type Offer, type OfferFacts } from '@fpt/core/itineraries';
 import { toMinor } from '@fpt/core/money';
 import { sql } from 'kysely';
 import type { Database, OfferRow } from '../db/schema';
 import { ApiError } from '../errors';
-import { distinctFares, offerIdOf, type Fare, type OfferFacts } from '../source/fare';
+import { distinctFares, offerIdOf, type Fare } from '../source/fare';
 
 /** How long an offer that nothing names stays readable. */
 export const OFFER_CACHE_MS = 6 * HOUR_MS;

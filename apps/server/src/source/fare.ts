@@ -1,9 +1,6 @@
 import { hash } from 'node:crypto';
-import type { Offer } from '@fpt/core/itineraries';
+import type { OfferFacts } from '@fpt/core/itineraries';
 import type { Journey } from '@fpt/core/trips';
-
-/** Everything that an offer's id stands for. */
-export type OfferFacts = Omit<Offer, 'id' | 'booking_url' | 'fetched_at'>;
 
 /** A sound offer, priced in minor units of the currency asked for. */
 export interface Fare extends Journey {

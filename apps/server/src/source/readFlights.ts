@@ -1,116 +1,98 @@
-import { findAirport } from '@fpt/core/airports';
-import { DAY_MS, dayNumber, dayOf, localTimeText, MINUTE_MS, timeOfClock, zoneOffset } from '@fpt/core/dates';
-import type { Segment } from '@fpt/core/itineraries';
-import * as z from 'zod';
+import { currentAirportCode, findAirport } from '@fpt/core/airports';
+import { MINUTE_MS } from '@fpt/core/dates';
+import { surfaceVehicleOf, tidyFlightNumber, type Segment } from '@fpt/core/itineraries';
+import { MalformedOffer, momentInZone, readTime, settleTimes, type Moment, type Place } from './readTimes';
 import type { SourceOffer, SourceSegment } from './replies';
 
-export class MalformedOffer extends Error {}
-
-const TIME =
-  /^\d{4}-\d\d-\d\d[T ]([01]\d|2[0-3]):([0-5]\d)(?::\d\d(?:\.\d+)?)?(?:(Z)|([+-])([01]\d):?([0-5]\d)?)?$/;
 const IN_UTC = /(Z|[+-]00:?00)$/;
-
-interface Moment {
-  time: number;
-  text: string;
-}
-
-const toMinutes = (hours?: string, minutes?: string) => Number(hours) * 60 + Number(minutes);
-
-function momentAt(time: number, airportCode: string, fallbackOffset: number): Moment {
-  const zone = findAirport(airportCode)?.time_zone;
-  return { time, text: localTimeText(time, zone ? zoneOffset(zone, time) : fallbackOffset) };
-}
-
-const MAX_REMEMBERED_DAYS = 2000;
-const dayNumbers = new Map<string, number>();
-
-/** The number of a `YYYY-MM-DD` day that exists. A cycle meets the same few hundred days millions of times. */
-export function readDay(text: string): number | undefined {
-  let day = dayNumbers.get(text);
-  if (day === undefined && z.regexes.date.test(text)) {
-    if (dayNumbers.size >= MAX_REMEMBERED_DAYS) dayNumbers.clear();
-    dayNumbers.set(text, (day = dayNumber(text)));
-  }
-  return day;
-}
-
-/** A source's time as the clock at that airport, with its offset. */
-function readMoment(text: string, airportCode: string, sourceUsesUtc: boolean): Moment {
-  const parts = TIME.exec(text);
-  const day = parts ? readDay(dayOf(text)) : undefined;
-  if (!parts || day === undefined) throw new MalformedOffer(`"${text.slice(0, 40)}" is not a time`);
-  const [, hour, minute, zulu, sign, offsetHours, offsetMinutes = '00'] = parts;
-  const clock = day * DAY_MS + toMinutes(hour, minute) * MINUTE_MS;
-  const zone = findAirport(airportCode)?.time_zone;
-  if (!zulu && !sign) {
-    if (!zone) throw new MalformedOffer(`a time at ${airportCode} needs an offset: its time zone is unknown`);
-    return momentAt(timeOfClock(zone, clock), airportCode, 0);
-  }
-  const offset = zulu ? 0 : (sign === '-' ? -1 : 1) * toMinutes(offsetHours, offsetMinutes);
-  const time = clock - offset * MINUTE_MS;
-  // Within an hour the source's own offset wins, as its summer-time rules may be newer than ours.
-  const isLocal = !zulu && !sourceUsesUtc && (!zone || Math.abs(zoneOffset(zone, time) - offset) <= 60);
-  return isLocal
-    ? { time, text: `${dayOf(text)}T${hour}:${minute}${sign}${offsetHours}:${offsetMinutes}` }
-    : momentAt(time, airportCode, offset);
-}
-
-function flightNumber({ airline_code, flight_no }: SourceSegment): string {
-  const number = flight_no.replaceAll(' ', '').toUpperCase();
-  return /^\d+$/.test(number) ? airline_code + number : number;
-}
+/** The letters that most stations' codes start with. */
+const STATION_CODE = /^[QXZ]/;
 
 export interface Flights {
   segments: Segment[];
+  stops: number;
   departsAt: number;
   arrivesAt: number;
 }
 
-function readDirection(
-  sources: SourceSegment[],
-  statedMinutes: number | null | undefined,
-  usesUtc: boolean,
-): Flights {
-  const flights: Flights = { segments: [], departsAt: NaN, arrivesAt: NaN };
-  for (const source of sources) {
-    const departure = readMoment(source.depart_at, source.from_code, usesUtc);
-    let arrival: Moment;
-    if (source.arrive_at) arrival = readMoment(source.arrive_at, source.to_code, usesUtc);
-    else if (sources.length === 1 && statedMinutes && findAirport(source.to_code)) {
-      arrival = momentAt(departure.time + statedMinutes * MINUTE_MS, source.to_code, 0);
-    } else throw new MalformedOffer('a flight has no arrive_at');
-    if (arrival.time <= departure.time) throw new MalformedOffer('a flight lands before it leaves');
+type Stated = number | null | undefined;
 
-    const previous = flights.segments.at(-1);
-    if (!previous) flights.departsAt = departure.time;
-    else if (departure.time < flights.arrivesAt)
-      throw new MalformedOffer('a flight leaves before the last one lands');
-    else previous.layover_minutes = (departure.time - flights.arrivesAt) / MINUTE_MS;
-    flights.arrivesAt = arrival.time;
-    flights.segments.push({
-      airline_code: source.airline_code,
-      airline_name: source.airline_name || undefined,
-      operated_by: source.operated_by || undefined,
-      flight_no: flightNumber(source),
-      from_code: source.from_code,
-      to_code: source.to_code,
-      depart_at: departure.text,
-      arrive_at: arrival.text,
-      aircraft: source.aircraft || null,
-      layover_minutes: null,
-    });
+const zoneAt = (code: string) => findAirport(code)?.time_zone;
+
+/** `farEnd` is the leg's other end. A flight to an unknown airport may be in any zone, so it borrows none. */
+function placeOf(code: string, farEnd: string, leg: SourceSegment, legs: SourceSegment[]): Place {
+  const zone = zoneAt(code);
+  if (zone) return { code, zone };
+  const isOnSurface = (each: SourceSegment) =>
+    each.aircraft ? surfaceVehicleOf(each.aircraft) !== null : STATION_CODE.test(code);
+  if (!isOnSurface(leg)) return { code, zone };
+  const index = legs.indexOf(leg);
+  const neighbours = [farEnd, legs[index - 1]?.to_code, legs[index + 1]?.from_code];
+  return { code, zone, neighbourZone: neighbours.map((each) => zoneAt(each ?? '')).find(Boolean) };
+}
+
+function readTimes(legs: SourceSegment[], statedMinutes: Stated, usesUtc: boolean): Moment[] {
+  const meanings: Moment[][] = [];
+  for (const leg of legs) {
+    const departures = readTime(leg.depart_at, placeOf(leg.from_code, leg.to_code, leg, legs), usesUtc);
+    const end = placeOf(leg.to_code, leg.from_code, leg, legs);
+    const zone = end.zone ?? end.neighbourZone;
+    if (leg.arrive_at) meanings.push(departures, readTime(leg.arrive_at, end, usesUtc));
+    else if (legs.length === 1 && statedMinutes && zone) {
+      meanings.push(departures, [momentInZone(departures[0]!.time + statedMinutes * MINUTE_MS, zone)]);
+    } else throw new MalformedOffer('a flight has no arrive_at');
   }
-  return flights;
+  return settleTimes(meanings, statedMinutes);
+}
+
+const countStops = (legs: SourceSegment[]) =>
+  legs.reduce((stops, leg) => stops + (leg.stops ?? 0), legs.length - 1);
+
+function readDirection(legs: SourceSegment[], minutes: Stated, stops: Stated, usesUtc: boolean): Flights {
+  const times = readTimes(legs, minutes, usesUtc);
+  const segments = legs.map((leg, index): Segment => {
+    const arrival = times[2 * index + 1]!;
+    const nextDeparture = times[2 * index + 2];
+    return {
+      airline_code: leg.airline_code,
+      airline_name: leg.airline_name || undefined,
+      operated_by: leg.operated_by || undefined,
+      flight_no: tidyFlightNumber(leg.airline_code, leg.flight_no),
+      from_code: currentAirportCode(leg.from_code),
+      to_code: currentAirportCode(leg.to_code),
+      depart_at: times[2 * index]!.text,
+      arrive_at: arrival.text,
+      aircraft: leg.aircraft || null,
+      stops: leg.stops || (legs.length === 1 && stops) || undefined,
+      layover_minutes: nextDeparture ? (nextDeparture.time - arrival.time) / MINUTE_MS : null,
+    };
+  });
+  return {
+    segments,
+    stops: Math.max(countStops(legs), stops ?? 0),
+    departsAt: times[0]!.time,
+    arrivesAt: times.at(-1)!.time,
+  };
+}
+
+/** Some sources give one count for both directions, which says nothing new when the legs account for it. */
+function outboundStopsOf({ stops, return_stops, segments, return_segments }: SourceOffer): Stated {
+  if (!return_segments?.length || typeof return_stops === 'number') return stops;
+  return (stops ?? 0) > countStops(segments) + countStops(return_segments) ? stops : undefined;
 }
 
 export function readFlights(offer: SourceOffer): { outbound: Flights; homeward?: Flights } {
   const isInUtc = ({ depart_at, arrive_at }: SourceSegment) =>
     IN_UTC.test(depart_at) && IN_UTC.test(arrive_at ?? 'Z');
   const usesUtc = offer.segments.every(isInUtc) && (offer.return_segments ?? []).every(isInUtc);
-  const outbound = readDirection(offer.segments, offer.total_minutes, usesUtc);
+  const outbound = readDirection(offer.segments, offer.total_minutes, outboundStopsOf(offer), usesUtc);
   if (!offer.return_segments?.length) return { outbound };
-  const homeward = readDirection(offer.return_segments, offer.return_total_minutes, usesUtc);
+  const homeward = readDirection(
+    offer.return_segments,
+    offer.return_total_minutes,
+    offer.return_stops,
+    usesUtc,
+  );
   if (homeward.departsAt < outbound.arrivesAt)
     throw new MalformedOffer('the return leaves before the way out lands');
   return { outbound, homeward };

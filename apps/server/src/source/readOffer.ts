@@ -1,11 +1,13 @@
+import { currentAirportCode } from '@fpt/core/airports';
 import { dayOf, MINUTE_MS } from '@fpt/core/dates';
-import { journeyOf, safeSellerLink, SAMPLE_SELLER_PATH } from '@fpt/core/itineraries';
+import { journeyOf, safeSellerLink, SAMPLE_SELLER_PATH, type OfferFacts } from '@fpt/core/itineraries';
 import { toMajor } from '@fpt/core/money';
 import type { Journey } from '@fpt/core/trips';
-import type { Fare, OfferFacts } from './fare';
+import type { Fare } from './fare';
 import type { FareQuery } from './provider';
 import { priceIn, type Rates } from './rates';
-import { MalformedOffer, readDay, readFlights, type Flights } from './readFlights';
+import { readFlights, type Flights } from './readFlights';
+import { MalformedOffer, readDay } from './readTimes';
 import { describeIssues, offerTraceSchema, sourceOfferSchema, type SourceOffer } from './replies';
 
 export interface ReadOffer {
@@ -22,7 +24,12 @@ function malformed(raw: unknown, problem: string): Malformed {
   const segments = offerTraceSchema.parse(raw)?.segments;
   if (!segments) return { problem };
   const day = readDay(dayOf(segments[0]!.depart_at));
-  return { problem, origin: segments[0]!.from_code, dest: segments.at(-1)!.to_code, day };
+  return {
+    problem,
+    origin: currentAirportCode(segments[0]!.from_code),
+    dest: currentAirportCode(segments.at(-1)!.to_code),
+    day,
+  };
 }
 
 export function readOffer(raw: unknown): ReadOffer | Malformed {
@@ -62,10 +69,10 @@ export function priceOffer({ source, outbound, homeward }: ReadOffer, context: R
     cabin_stated: Boolean(source.cabin),
     segments: outbound.segments,
     total_minutes: minutesOf(outbound),
-    stops: outbound.segments.length - 1,
+    stops: outbound.stops,
     return_segments: homeward?.segments,
     return_total_minutes: homeward && minutesOf(homeward),
-    return_stops: homeward && homeward.segments.length - 1,
+    return_stops: homeward?.stops,
     seller: source.seller || undefined,
     self_transfer: source.self_transfer ?? undefined,
     bags: source.bags

@@ -66,3 +66,30 @@ it('names a nearby airport with its distance from the nearest one picked', () =>
   ]);
   expect(tripNotices(offerWith(), { origin_codes: ['LGW', 'LHR'], dest_codes: ['BCN'] })).toEqual([]);
 });
+
+it('gives each airport its own time when the change is overnight', () => {
+  const [, overnight] = tripNotices(offerWith({ segments: viaParis('09T21:20', '10T06:00', 'ORY') }));
+  expect(overnight?.text).toMatch(
+    /^8 h 40 to get from .*\(CDG\) to .*\(ORY\): you land at 21:20 and leave at 06:00/,
+  );
+});
+
+it.each([
+  ['BUS', 'Part by bus'],
+  ['Motor coach', 'Part by bus'],
+  ['trn', 'Part by train'],
+  ['TGV', 'Part by train'],
+  ['High-speed train', 'Part by train'],
+  ['LCH', 'Part by boat'],
+  ['Airbus A320', undefined],
+])('a leg on %s is named: %s', (aircraft, title) => {
+  const segments = [leg('LHR 09T06:00+01:00', 'BCN 09T09:00+02:00', { aircraft })];
+  expect(tripNotices(offerWith({ segments }))[0]?.title).toBe(title);
+});
+
+it('warns of a stop made under one flight number', () => {
+  const segments = [leg('LHR 09T06:00+01:00', 'BCN 09T11:00+02:00', { stops: 1 })];
+  expect(tripNotices(offerWith({ segments, stops: 1 }))).toMatchObject([
+    { text: 'BA478 makes 1 stop with no change of flight number.' },
+  ]);
+});

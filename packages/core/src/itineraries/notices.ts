@@ -1,6 +1,6 @@
-import { distanceKm, findAirport } from '../airports';
+import { currentAirportCode, distanceKm, findAirport } from '../airports';
 import { formatDuration } from '../dates';
-import type { Trip } from '../trips';
+import { countOf, type Trip } from '../trips';
 import { airportLabel } from './names';
 import type { Offer } from './offer';
 import { directionsOf, type Direction, type Layover } from './timeline';
@@ -10,15 +10,20 @@ const LONG_LAYOVER_MINUTES = 8 * 60;
 const OVERNIGHT_MIN_MINUTES = 4 * 60;
 const DEAD_OF_NIGHT_MINUTES = 3 * 60;
 
+const WORST_FIRST = [
+  'airport_change',
+  'self_transfer',
+  'surface_leg',
+  'short_connection',
+  'overnight_layover',
+  'other_return_airport',
+  'long_layover',
+  'stop_on_the_way',
+  'nearby_airport',
+] as const;
+
 export interface TripNotice {
-  kind:
-    | 'airport_change'
-    | 'short_connection'
-    | 'overnight_layover'
-    | 'long_layover'
-    | 'self_transfer'
-    | 'other_return_airport'
-    | 'nearby_airport';
+  kind: (typeof WORST_FIRST)[number];
   title: string;
   text: string;
 }
@@ -26,7 +31,8 @@ export interface TripNotice {
 export type PickedAirports = Pick<Trip, 'origin_codes' | 'dest_codes'>;
 
 function kmApart(a: string, b: string): number | null {
-  const [from, to] = [findAirport(a), findAirport(b)];
+  const from = findAirport(a);
+  const to = findAirport(b);
   return from && to ? Math.round(distanceKm(from, to)) : null;
 }
 
@@ -43,8 +49,12 @@ function isOvernight({ minutes, arrival }: Layover): boolean {
 
 function* layoverNotices(layover: Layover, when: string): Generator<TripNotice> {
   const { arrival, departure, minutes } = layover;
-  const wait = `${formatDuration(minutes)} at ${airportLabel(arrival.code)}${when}`;
-  if (arrival.code !== departure.code) {
+  const changesAirport = arrival.code !== departure.code;
+  const place = changesAirport
+    ? `to get from ${airportLabel(arrival.code)} to ${airportLabel(departure.code)}`
+    : `at ${airportLabel(arrival.code)}`;
+  const wait = `${formatDuration(minutes)} ${place}${when}`;
+  if (changesAirport) {
     const text =
       `You land at ${airportLabel(arrival.code)}${when} and leave from ${airportLabel(departure.code)}` +
       `${awayFrom(arrival.code, departure.code)}, ${formatDuration(minutes)} later.`;
@@ -53,10 +63,31 @@ function* layoverNotices(layover: Layover, when: string): Generator<TripNotice> 
   if (minutes < SHORT_CONNECTION_MINUTES) {
     yield { kind: 'short_connection', title: 'Short connection', text: `Only ${wait}.` };
   } else if (isOvernight(layover)) {
-    const text = `${wait}, from ${arrival.clock} to ${departure.clock}.`;
+    const text = changesAirport
+      ? `${wait}: you land at ${arrival.clock} and leave at ${departure.clock}.`
+      : `${wait}, from ${arrival.clock} to ${departure.clock}.`;
     yield { kind: 'overnight_layover', title: 'Overnight layover', text };
   } else if (minutes >= LONG_LAYOVER_MINUTES) {
     yield { kind: 'long_layover', title: 'Long layover', text: `${wait}.` };
+  }
+}
+
+function* directionNotices({ name, flights, stops }: Direction): Generator<TripNotice> {
+  const when = name === 'Return' ? ' on the way back' : '';
+  for (const { vehicle, departure, arrival, layover } of flights) {
+    if (vehicle) {
+      const leg = `${airportLabel(departure.code)} to ${airportLabel(arrival.code)}${when}`;
+      const by = vehicle.toLowerCase();
+      yield { kind: 'surface_leg', title: `Part by ${by}`, text: `${leg} is by ${by}, not by air.` };
+    }
+    if (layover) yield* layoverNotices(layover, when);
+  }
+  const landings = stops - (flights.length - 1);
+  if (landings > 0) {
+    const stopping = flights.filter((flight) => flight.stops > 0).map(({ number }) => number);
+    const which = stopping.length === 1 ? stopping[0] : 'The journey';
+    const text = `${which} makes ${countOf(landings, 'stop')}${when} with no change of flight number.`;
+    yield { kind: 'stop_on_the_way', title: 'Stop on the way', text };
   }
 }
 
@@ -75,7 +106,7 @@ function* returnNotices(outbound: Direction, homeward: Direction): Generator<Tri
 }
 
 function* nearbyNotice(verb: string, used: string, picked: readonly string[]): Generator<TripNotice> {
-  if (picked.includes(used)) return;
+  if (picked.map(currentAirportCode).includes(used)) return;
   const [nearest] = picked
     .map((code) => ({ code, km: kmApart(used, code) ?? 0 }))
     .sort((a, b) => a.km - b.km);
@@ -84,15 +115,11 @@ function* nearbyNotice(verb: string, used: string, picked: readonly string[]): G
   yield { kind: 'nearby_airport', title: 'Nearby airport', text };
 }
 
-/** What is awkward about a trip. `picked` are the airports the traveller asked for, where known. */
+/** What is awkward about a trip, worst first. `picked` are the airports the traveller asked for, where known. */
 export function tripNotices(offer: Offer, picked?: PickedAirports): TripNotice[] {
   const directions = directionsOf(offer);
   const [outbound, homeward] = directions;
-  const notices = directions.flatMap(({ name, flights }) =>
-    flights.flatMap(({ layover }) =>
-      layover ? [...layoverNotices(layover, name === 'Return' ? ' on the way back' : '')] : [],
-    ),
-  );
+  const notices = directions.flatMap((direction) => [...directionNotices(direction)]);
   if (offer.self_transfer) {
     const text = 'Separate tickets: you check in again, and a missed connection may not be covered.';
     notices.push({ kind: 'self_transfer', title: 'Self-transfer', text });
@@ -102,5 +129,5 @@ export function tripNotices(offer: Offer, picked?: PickedAirports): TripNotice[]
     notices.push(...nearbyNotice('Leaves from', outbound.departure.code, picked.origin_codes));
     notices.push(...nearbyNotice('Lands at', outbound.arrival.code, picked.dest_codes));
   }
-  return notices;
+  return notices.sort((a, b) => WORST_FIRST.indexOf(a.kind) - WORST_FIRST.indexOf(b.kind));
 }

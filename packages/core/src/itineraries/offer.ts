@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import { clockOf, dayNumber, dayOf } from '../dates';
 import { CURRENCY_CODES } from '../money';
-import { CABINS, daySpan, journeyFits, routeOf, type Journey, type Trip } from '../trips';
+import { CABINS } from '../trips';
 
 const segmentSchema = z.object({
   airline_code: z.string(),
@@ -13,6 +12,8 @@ const segmentSchema = z.object({
   depart_at: z.string(),
   arrive_at: z.string(),
   aircraft: z.string().nullable(),
+  /** Landings on the way, under the one flight number. */
+  stops: z.int().optional(),
   layover_minutes: z.int().nullable(),
 });
 export type Segment = z.output<typeof segmentSchema>;
@@ -42,7 +43,11 @@ export const offerSchema = z.object({
 });
 export type Offer = z.output<typeof offerSchema>;
 
-export type Itinerary = Pick<Offer, 'segments' | 'return_segments'>;
+/** Everything that an offer's id stands for. */
+export type OfferFacts = Omit<Offer, 'id' | 'booking_url' | 'fetched_at'>;
+
+export type Itinerary = Pick<Offer, 'segments' | 'return_segments'> &
+  Partial<Pick<Offer, 'stops' | 'return_stops'>>;
 
 /** A direction always has at least one flight. */
 export const endsOf = (segments: readonly Segment[]) => ({
@@ -57,34 +62,3 @@ export const allSegments = (itinerary: Itinerary): Segment[] => [
 
 export const departureTime = (itinerary: Itinerary): number =>
   Date.parse(endsOf(itinerary.segments).first.depart_at);
-
-/** Equal for the same flights on the same days, whatever their times, seller or price. */
-export const flightsKey = (itinerary: Itinerary): string =>
-  allSegments(itinerary)
-    .map((flight) => `${flight.flight_no}/${flight.from_code}/${flight.to_code}/${dayOf(flight.depart_at)}`)
-    .join(' ');
-
-export function journeyOf(offer: Omit<Offer, 'id' | 'booking_url' | 'fetched_at'>): Journey {
-  const { first, last } = endsOf(offer.segments);
-  const homeward = offer.return_segments?.[0];
-  return {
-    origin: first.from_code,
-    dest: last.to_code,
-    day: dayNumber(dayOf(first.depart_at)),
-    departsAt: departureTime(offer),
-    returnDay: homeward ? dayNumber(dayOf(homeward.depart_at)) : null,
-    stops: Math.max(offer.segments.length, offer.return_segments?.length ?? 0) - 1,
-    clock: clockOf(first.depart_at),
-    returnClock: homeward ? clockOf(homeward.depart_at) : null,
-    minutes: Math.max(offer.total_minutes, offer.return_total_minutes ?? 0),
-    cabin: offer.cabin,
-    hasCheckedBag: Boolean(offer.bags?.checked),
-    isSelfTransfer: offer.self_transfer === true,
-  };
-}
-
-/** With no `now`, a flight that has left fits too. */
-export function fitsTrip(trip: Trip, now = -Infinity) {
-  const [route, days] = [routeOf(trip), daySpan(trip.depart_from, trip.depart_to)];
-  return (journey: Journey) => journeyFits(journey, route, days, now);
-}

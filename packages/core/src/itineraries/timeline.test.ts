@@ -1,12 +1,12 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { formatDuration } from '../dates';
 import {
+  areSameFlights,
   describeBags,
   describeFlights,
   describePartyPrice,
   describeTimes,
   directionsOf,
-  flightsKey,
   movedFlights,
   originalPrice,
   type Segment,
@@ -74,7 +74,7 @@ it('knows the same flights at other times, but not on another day', () => {
     { segments: [leg('LHR 09T20:00+01:00', 'BCN 09T23:20+02:00')] },
     { segments: [leg('LHR 10T21:55+01:00', 'BCN 11T01:15+02:00')] },
   ];
-  expect([moved, nextDay].map((after) => flightsKey(after) === flightsKey(before))).toEqual([true, false]);
+  expect([moved, nextDay].map((after) => areSameFlights(after, before))).toEqual([true, false]);
   expect(movedFlights(before, moved)).toEqual([
     { number: 'BA478', was: '21:55 – 01:15 +1', now: '20:00 – 23:20' },
   ]);

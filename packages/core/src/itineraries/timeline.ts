@@ -1,6 +1,8 @@
+import { currentAirportCode } from '../airports';
 import { clockOf, dayOf, daysBetween, minutesBetween } from '../dates';
 import { aircraftName, airlineByCode, airlineName } from './names';
 import { endsOf, type Itinerary, type Segment } from './offer';
+import { surfaceVehicleOf, type SurfaceVehicle } from './vehicles';
 
 export interface TimelinePoint {
   code: string;
@@ -21,6 +23,10 @@ export interface TimelineFlight {
   airline: string;
   operator: string | null;
   aircraft: string | null;
+  /** Set when this leg is no flight. */
+  vehicle: SurfaceVehicle | null;
+  /** Landings on the way, under the one flight number. */
+  stops: number;
   minutes: number;
   departure: TimelinePoint;
   arrival: TimelinePoint;
@@ -36,12 +42,12 @@ export interface Direction {
   flights: TimelineFlight[];
 }
 
-function directionOf(name: Direction['name'], segments: readonly Segment[]): Direction {
+function directionOf(name: Direction['name'], segments: readonly Segment[], statedStops = 0): Direction {
   const { first, last } = endsOf(segments);
   const point = (code: string, localTime: string): TimelinePoint => {
     const days = daysBetween(dayOf(first.depart_at), dayOf(localTime));
     const dayMark = days === 0 ? '' : `${days > 0 ? '+' : ''}${days}`;
-    return { code, clock: clockOf(localTime), day: dayOf(localTime), dayMark };
+    return { code: currentAirportCode(code), clock: clockOf(localTime), day: dayOf(localTime), dayMark };
   };
   const flights = segments.map((segment, index): TimelineFlight => {
     const next = segments[index + 1];
@@ -53,6 +59,8 @@ function directionOf(name: Direction['name'], segments: readonly Segment[]): Dir
       airline,
       operator: operator === airline || segment.operated_by === segment.airline_code ? null : operator,
       aircraft: segment.aircraft && aircraftName(segment.aircraft),
+      vehicle: surfaceVehicleOf(segment.aircraft),
+      stops: segment.stops ?? 0,
       minutes: minutesBetween(segment.depart_at, segment.arrive_at),
       departure: point(segment.from_code, segment.depart_at),
       arrival,
@@ -70,15 +78,15 @@ function directionOf(name: Direction['name'], segments: readonly Segment[]): Dir
     departure: point(first.from_code, first.depart_at),
     arrival: point(last.to_code, last.arrive_at),
     minutes: minutesBetween(first.depart_at, last.arrive_at),
-    stops: segments.length - 1,
+    stops: Math.max(segments.length - 1, statedStops),
     flights,
   };
 }
 
 export function directionsOf(itinerary: Itinerary): [outbound: Direction, ...homeward: Direction[]] {
-  const outbound = directionOf('Outbound', itinerary.segments);
+  const outbound = directionOf('Outbound', itinerary.segments, itinerary.stops);
   return itinerary.return_segments
-    ? [outbound, directionOf('Return', itinerary.return_segments)]
+    ? [outbound, directionOf('Return', itinerary.return_segments, itinerary.return_stops)]
     : [outbound];
 }
 

@@ -31,8 +31,9 @@ export function describeBags(count: number | undefined): string | null {
 }
 
 /** "Vueling VY7821". An airline known only by its code is already in the number. */
-export const flightLabel = ({ airline, number }: TimelineFlight): string =>
-  number.startsWith(airline) ? number : `${airline} ${number}`;
+export const flightLabel = ({ airline, number, vehicle }: TimelineFlight): string =>
+  (number.startsWith(airline) ? number : `${airline} ${number}`) +
+  (vehicle ? ` (${vehicle.toLowerCase()})` : '');
 
 const describeFlight = (flight: TimelineFlight): string =>
   `${flightLabel(flight)}, ${formatDay(flight.departure.day)}, ` +

@@ -1,6 +1,6 @@
 import { allAirports, findAirport } from '@fpt/core/airports';
 import { clockOf, DAY_MS, dayOf, timeInZone } from '@fpt/core/dates';
-import { allSegments, flightsKey, type Offer } from '@fpt/core/itineraries';
+import { allSegments, type Offer } from '@fpt/core/itineraries';
 import { CURRENCY_CODES } from '@fpt/core/money';
 import { CABINS } from '@fpt/core/trips';
 import fc from 'fast-check';
@@ -60,7 +60,7 @@ describe('sample fares', () => {
   it('come several to a flight, and differ in bags, sellers, hours and tickets', async () => {
     const offers: Offer[] = await (await startDemo()).search();
     const valuesOf = (read: (offer: Offer) => unknown) => new Set(offers.map(read));
-    expect(valuesOf(flightsKey).size).toBeLessThanOrEqual(offers.length / 2);
+    expect(valuesOf(({ segments }) => segments[0]!.flight_no).size).toBeLessThanOrEqual(offers.length / 2);
     expect(valuesOf(({ bags }) => bags?.checked)).toEqual(new Set([0, 1]));
     expect(valuesOf(({ seller }) => seller).size).toBe(2);
     expect(valuesOf(({ self_transfer }) => self_transfer)).toContain(true);
