@@ -1,13 +1,10 @@
 import type { Alert } from '@fpt/core/api';
-import { fitsTrip, journeyOf, type Offer } from '@fpt/core/itineraries';
+import { belongsTo, type Offer } from '@fpt/core/itineraries';
 import { useMemo } from 'react';
 import { useAlert } from '@/lib/stores/alerts';
 
 /** The alert that a flight came from, unless it has since been deleted or edited into another trip. */
 export function useSourceAlert(offer: Offer, alertId: string | undefined): Alert | undefined {
   const alert = useAlert(alertId);
-  return useMemo(
-    () => (alert?.currency === offer.currency && fitsTrip(alert)(journeyOf(offer)) ? alert : undefined),
-    [alert, offer],
-  );
+  return useMemo(() => (alert && belongsTo(offer, alert) ? alert : undefined), [alert, offer]);
 }

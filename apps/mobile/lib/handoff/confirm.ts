@@ -1,16 +1,47 @@
+import type { ConfirmRequest } from '@fpt/core/api';
 import type { Offer } from '@fpt/core/itineraries';
 import { refreshDetail } from '@/lib/alerts/actions';
 import { api } from '@/lib/api/endpoints';
-import { ApiFailure, PRICES_UNAVAILABLE } from '@/lib/api/failure';
-import { rememberConfirmation } from '@/lib/stores/flights';
-import type { Answer } from './standing';
+import { PRICES_UNAVAILABLE, toFailure } from '@/lib/api/failure';
+import type { FlightOrigin } from '@/lib/links';
+import type { HandOffEvent } from './reducer';
+import type { Check, Trouble } from './state';
 
-/** Asks the source again, and passes on what it says to the cached flight and its alert. */
-export async function confirmFare(offer: Offer, passengers: number, alertId?: string): Promise<Answer> {
-  const reply = await api.confirm(offer.id, { alert_id: alertId, passengers });
-  if (reply.status === 'unknown') throw new ApiFailure('prices_unavailable', PRICES_UNAVAILABLE);
-  if (passengers === offer.passengers) rememberConfirmation(offer, reply);
-  // The alert may have been deleted, and any other failure is the next sync's to report.
+const requestFor = ({ passengers }: Check, { alertId, search }: FlightOrigin): ConfirmRequest => ({
+  passengers,
+  alert_id: alertId,
+  search,
+});
+
+/** What the server finds corrects the alert. A failure to read it back is the next sync's to report. */
+function readBackAlert({ alertId }: FlightOrigin) {
   if (alertId) refreshDetail(alertId).catch(() => {});
-  return { ...reply, status: reply.status, receivedAt: Date.now() };
+}
+
+function troubleOf(error: unknown): Trouble {
+  const { code, message } = toFailure(error);
+  return code === 'not_found'
+    ? { kind: 'not stored', reason: 'This flight is no longer stored' }
+    : { kind: 'failed', reason: message };
+}
+
+/** Asks the source again, and gives the event that the check ends with. */
+export async function runCheck(check: Check, origin: FlightOrigin): Promise<HandOffEvent & { check: Check }> {
+  try {
+    const reply = await api.confirm(check.offer.id, requestFor(check, origin));
+    if (reply.status === 'unknown') {
+      return { type: 'failed', check, trouble: { kind: 'failed', reason: PRICES_UNAVAILABLE } };
+    }
+    readBackAlert(origin);
+    return { type: 'answered', check, answer: { ...reply, isGone: reply.status === 'gone' } };
+  } catch (error) {
+    return { type: 'failed', check, trouble: troubleOf(error) };
+  }
+}
+
+/** Flights on the other days and airports of the alert or search that a gone fare came from. */
+export async function searchAlternatives(gone: Offer, passengers: number, origin: FlightOrigin) {
+  const found = await api.alternatives(gone.id, requestFor({ offer: gone, passengers }, origin));
+  readBackAlert(origin);
+  return found;
 }

@@ -1,4 +1,3 @@
-import type { Confirmation } from '@fpt/core/api';
 import type { Offer } from '@fpt/core/itineraries';
 import { persistedStore } from './persisted';
 
@@ -6,15 +5,27 @@ const FLIGHTS_KEPT = 50;
 
 export interface CachedFlight {
   offer: Offer;
-  /** What the last confirmation found instead, so that a price known to be old is not shown again. */
+  /** What the last confirmation showed instead, so that a price known to be old is not shown again. */
   latest?: Offer;
   /** When a confirmation found it no longer on sale. */
   goneAt?: string;
-  /** The seller was opened and "Did you book?" has no answer. Phones often end the app meanwhile. */
-  isAtSeller?: boolean;
 }
 
-export const useFlights = persistedStore<{ flights: CachedFlight[] }>('flights', { flights: [] });
+/** A seller's page was opened, and "Did you book?" has no answer. Phones often end the app meanwhile. */
+export interface SellerVisit {
+  /** The fare whose link was opened, for its party. */
+  offer: Offer;
+  /** The alert that it was opened from. */
+  alertId?: string;
+}
+
+interface FlightsState {
+  flights: CachedFlight[];
+  /** Newest first: the last one of each alert, and the last of any search. */
+  visits: SellerVisit[];
+}
+
+export const useFlights = persistedStore<FlightsState>('flights', { flights: [], visits: [] });
 
 export const useCachedFlight = (offerId: string) =>
   useFlights((state) => state.flights.find(({ offer }) => offer.id === offerId));
@@ -23,7 +34,6 @@ export const useCachedFlight = (offerId: string) =>
 export function withLaterNews(offer: Offer, known: CachedFlight | undefined): CachedFlight {
   const isLater = (instant?: string) => Date.parse(instant ?? '') >= Date.parse(offer.fetched_at);
   return {
-    ...known,
     offer,
     latest: isLater(known?.latest?.fetched_at) ? known?.latest : undefined,
     goneAt: isLater(known?.goneAt) ? known?.goneAt : undefined,
@@ -40,12 +50,18 @@ function update(offer: Offer, change: (known: CachedFlight) => CachedFlight): vo
 
 export const rememberFlight = (offer: Offer): void => update(offer, (known) => withLaterNews(offer, known));
 
-export const rememberConfirmation = (offer: Offer, answer: Confirmation): void =>
-  update(offer, (known) =>
-    answer.status === 'gone'
-      ? { ...known, goneAt: answer.checked_at }
-      : { ...known, latest: answer.offer, goneAt: undefined },
-  );
+export const rememberLatest = (offer: Offer, latest: Offer): void =>
+  update(offer, (known) => ({ offer: known.offer, latest }));
 
-export const rememberAtSeller = (offer: Offer, isAtSeller: boolean): void =>
-  update(offer, (known) => ({ ...known, isAtSeller }));
+export const rememberGone = (offer: Offer, goneAt: string): void =>
+  update(offer, (known) => ({ ...known, goneAt }));
+
+export const forgetVisit = ({ alertId }: SellerVisit): void =>
+  void useFlights.setState(({ visits }) => ({ visits: visits.filter((visit) => visit.alertId !== alertId) }));
+
+/** Gives a way to take it back, for when no page opens after all. */
+export function rememberVisit(visit: SellerVisit): () => void {
+  const { visits } = useFlights.getState();
+  useFlights.setState({ visits: [visit, ...visits.filter(({ alertId }) => alertId !== visit.alertId)] });
+  return () => useFlights.setState({ visits });
+}
