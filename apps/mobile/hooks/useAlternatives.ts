@@ -19,8 +19,11 @@ export function useAlternatives(handOff: HandOff, origin: FlightOrigin) {
   const isOnSameFlights = (offer: Offer) => areSameFlights(offer, chosen);
   return {
     sameFlights: alternatives.filter(isOnSameFlights),
-    sameDay: alternatives.filter((offer) => !isOnSameFlights(offer)),
-    wider: wider.data?.alternatives ?? [],
+    // Later ones go below, so that no row moves under a finger.
+    otherFlights: [
+      ...alternatives.filter((offer) => !isOnSameFlights(offer)),
+      ...(wider.data?.alternatives ?? []),
+    ],
     isPartial: wider.data?.complete === false,
     isLooking: check !== null || wider.isFetching,
     error: wider.error,

@@ -7,7 +7,8 @@ import { rememberFlight, useCachedFlight } from '@/lib/stores/flights';
 
 /** A flight from the cache, fetched only when it is not there. */
 export function useFlight(offerId: string, alertId: string | undefined) {
-  const [flight, isOnline] = [useCachedFlight(offerId), useIsOnline()];
+  const flight = useCachedFlight(offerId);
+  const isOnline = useIsOnline();
   const load = useQuery({
     // A change of connection is a reason to try again.
     queryKey: ['offer', offerId, isOnline],

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useAlert } from '@/lib/stores/alerts';
 
 /** The alert that a flight came from, unless it has since been deleted or edited into another trip. */
-export function useSourceAlert(offer: Offer, alertId: string | undefined): Alert | undefined {
+export function useSourceAlert(offer: Offer | undefined, alertId: string | undefined): Alert | undefined {
   const alert = useAlert(alertId);
-  return useMemo(() => (alert && belongsTo(offer, alert) ? alert : undefined), [alert, offer]);
+  return useMemo(() => (alert && offer && belongsTo(offer, alert) ? alert : undefined), [alert, offer]);
 }

@@ -4,7 +4,7 @@ import { MissingFlight } from '@/components/flight/MissingFlight';
 import { useFlight } from '@/hooks/useFlight';
 import { readFlightOrigin } from '@/lib/links';
 
-type Params = { id: string; alert?: string; from?: string; to?: string };
+type Params = { id: string; alert?: string; search?: string };
 
 export default function FlightScreen() {
   const { id, ...params } = useLocalSearchParams<Params>();

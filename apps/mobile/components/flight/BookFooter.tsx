@@ -1,20 +1,24 @@
-import { offerPrice } from '@fpt/core/itineraries';
-import { useBook } from '@/hooks/useBook';
-import type { FareCheck } from '@/hooks/useConfirmation';
+import { useRef } from 'react';
+import type { HandOffControl } from '@/hooks/useHandOff';
 import { bookingLinkOf } from '@/lib/handoff/link';
-import { isBookable } from '@/lib/handoff/standing';
-import { describeBookTarget } from '@/lib/handoff/wording';
+import { canBook, fareStateOf } from '@/lib/handoff/state';
+import { describeBookButton } from '@/lib/handoff/wording';
 import { BookButton, PriceCaveat } from './BookButton';
 import { CopyNotice } from './CopyNotice';
 
-export function BookFooter({ check }: { check: FareCheck }) {
-  const { standing } = check;
-  const book = useBook(check);
-  const link = bookingLinkOf(standing.offer);
-  if (standing.state === 'gone') return <PriceCaveat />;
+export function BookFooter({ handOff, send, now, unopened }: HandOffControl) {
+  const touchedAt = useRef<number>(undefined);
+  const link = bookingLinkOf(handOff.offer);
+  const state = fareStateOf(handOff, now);
+  if (state === 'gone') return <PriceCaveat />;
+
+  function tap() {
+    send({ type: 'tapped', touchedAt: touchedAt.current ?? Date.now() });
+    touchedAt.current = undefined;
+  }
   return (
     <>
-      {book.hasFailed && link && (
+      {unopened === handOff.offer && link && (
         <CopyNotice
           title="No browser opened"
           text="Tap Book again, or copy the link."
@@ -23,12 +27,12 @@ export function BookFooter({ check }: { check: FareCheck }) {
         />
       )}
       <BookButton
-        label={`Book for ${offerPrice(standing.offer)}`}
-        caption={book.isWaiting ? 'checking the price first' : describeBookTarget(standing, link?.site)}
-        disabled={!link || !isBookable(standing) || book.hasJustRisen}
-        isBusy={book.isWaiting}
-        onPressIn={book.touch}
-        onPress={() => void book.press()}
+        {...describeBookButton(handOff, link?.site)}
+        kind={state === 'unconfirmed' ? 'secondary' : 'primary'}
+        disabled={!canBook(handOff, now)}
+        isBusy={handOff.isWaiting}
+        onPressIn={() => (touchedAt.current = Date.now())}
+        onPress={tap}
       />
     </>
   );

@@ -1,43 +1,55 @@
 import { isRunning } from '@fpt/core/alerts';
-import type { Alert } from '@fpt/core/api';
+import { formatDay } from '@fpt/core/dates';
+import { directionsOf, itineraryName, offerPrice, type Offer } from '@fpt/core/itineraries';
+import { describeParty } from '@fpt/core/trips';
 import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, type NoticeAction } from '@/components/ui/Notice';
 import { FailureNotice } from '@/components/ui/ProblemNotices';
+import { useSourceAlert } from '@/hooks/useSourceAlert';
 import { changeAlert } from '@/lib/alerts/actions';
 import { countEvent } from '@/lib/analytics';
 import { feelSuccess } from '@/lib/device/haptics';
-import { rememberAtSeller, type CachedFlight } from '@/lib/stores/flights';
+import { forgetVisit, type SellerVisit } from '@/lib/stores/flights';
 
 interface Props {
-  flight: CachedFlight;
-  alert?: Alert;
-  onNotYet: () => void;
+  /** Missing when there is nothing to ask. */
+  visit: SellerVisit | undefined;
+  onNotYet?: () => void;
+  extraAction?: NoticeAction;
 }
 
-export function DidYouBook({ flight, alert, onNotYet }: Props) {
+function describeVisit(offer: Offer): string {
+  const day = formatDay(directionsOf(offer)[0].departure.day);
+  const party = offer.passengers > 1 ? ` for ${describeParty(offer.passengers)}` : '';
+  return `${itineraryName(offer)}, ${day}, ${offerPrice(offer)}${party}.`;
+}
+
+export function DidYouBook({ visit, onNotYet, extraAction }: Props) {
+  const alert = useSourceAlert(visit?.offer, visit?.alertId);
   const running = alert && isRunning(alert.status) ? alert : undefined;
   const booked = useMutation({
-    mutationFn: async () => running && changeAlert(running.id, { status: 'paused' }),
-    onSuccess() {
-      rememberAtSeller(flight.offer, false);
+    mutationFn: async (_answered: SellerVisit) => running && changeAlert(running.id, { status: 'paused' }),
+    onSuccess(_alert, answered) {
+      forgetVisit(answered);
       feelSuccess();
       countEvent('booked');
     },
   });
-  function keepWatching() {
-    booked.reset();
-    rememberAtSeller(flight.offer, false);
-    onNotYet();
-  }
 
-  if (!flight.isAtSeller) {
+  if (!visit) {
     const text = booked.data && 'Your alert is paused.';
     return (
       booked.isSuccess && <Notice tone="accent" glyph={CircleCheck} title="Have a good trip" text={text} />
     );
   }
+
+  const keepWatching = () => {
+    booked.reset();
+    forgetVisit(visit);
+    onNotYet?.();
+  };
   return (
     <>
       <FailureNotice error={booked.error} />
@@ -45,10 +57,11 @@ export function DidYouBook({ flight, alert, onNotYet }: Props) {
         tone="accent"
         glyph={Ticket}
         title="Did you book?"
-        text={running && 'Yes pauses this alert.'}
+        text={describeVisit(visit.offer) + (running ? ' Yes pauses its alert.' : '')}
         actions={[
-          { label: 'Yes', onPress: () => booked.mutate() },
+          { label: 'Yes', onPress: () => !booked.isPending && booked.mutate(visit) },
           { label: 'Not yet', onPress: keepWatching },
+          ...(extraAction ? [extraAction] : []),
         ]}
       />
     </>

@@ -1,4 +1,4 @@
-import { itineraryName, tripNotices } from '@fpt/core/itineraries';
+import { areSameFlights, itineraryName, priceEach, tripNotices } from '@fpt/core/itineraries';
 import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useRef, type ComponentRef } from 'react';
@@ -11,35 +11,43 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TravellersStepper } from '@/components/ui/TravellersStepper';
 import { space } from '@/constants/spacing';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useHandOff } from '@/hooks/useHandOff';
 import { useSourceAlert } from '@/hooks/useSourceAlert';
 import { shareText } from '@/lib/device/share';
 import { bookingLinkOf } from '@/lib/handoff/link';
-import { describeMoves, fareDetails, textToShare } from '@/lib/handoff/wording';
+import { fareStateOf, isNoLongerSold } from '@/lib/handoff/state';
+import { fareDetails, textToShare } from '@/lib/handoff/wording';
 import type { FlightOrigin } from '@/lib/links';
 import { useIsDemo } from '@/lib/stores/account';
-import type { CachedFlight } from '@/lib/stores/flights';
+import { useFlights, type CachedFlight } from '@/lib/stores/flights';
 import { Alternatives } from './Alternatives';
 import { BookFooter } from './BookFooter';
 import { DidYouBook } from './DidYouBook';
 import { FareNotices } from './FareNotices';
+import { OtherFares } from './OtherFares';
 import { PriceHeader } from './PriceHeader';
+import { TellMeAgain } from './TellMeAgain';
 import { Timeline } from './Timeline';
 
 export function FlightDetail({ flight, origin }: { flight: CachedFlight; origin: FlightOrigin }) {
-  const check = useConfirmation(flight, origin.alertId);
-  const { standing } = check;
-  const { offer, state } = standing;
-  const [alert, isDemo] = [useSourceAlert(flight.offer, origin.alertId), useIsDemo()];
+  const control = useHandOff(flight, origin);
+  const { handOff, send, now } = control;
+  const { offer, chosen, opened, passengers, surprise, isOnline } = handOff;
+  const state = fareStateOf(handOff, now);
+  const isGone = state === 'gone';
+  const alert = useSourceAlert(opened, origin.alertId);
+  const picked = alert ?? origin.search;
+  const visit = useFlights(({ visits }) => visits.find((each) => areSameFlights(each.offer, opened)));
+  const isDemo = useIsDemo();
   const share = useMutation({ mutationFn: shareText });
+  const isAlertsOwnFare = alert?.passengers === passengers && chosen === opened;
 
-  // Bad news and the outcome of Share show at the top, which may have been scrolled away.
+  // Bad news, a newly picked fare and the outcome of Share show at the top, which may have been scrolled away.
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const hasBadNews = state === 'dearer' || state === 'gone' || describeMoves(standing) !== '';
+  const shareNews = share.data === 'shared' ? undefined : share.data;
   useEffect(() => {
-    if (hasBadNews || (share.data && share.data !== 'shared'))
-      scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [hasBadNews, share.data]);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [surprise?.at, isGone, chosen, shareNews]);
 
   return (
     <Screen
@@ -51,32 +59,37 @@ export function FlightDetail({ flight, origin }: { flight: CachedFlight; origin:
         <IconButton
           glyph={Share}
           label="Share"
-          onPress={() => share.mutate(textToShare(standing, bookingLinkOf(offer)?.url, isDemo))}
+          onPress={() => share.mutate(textToShare(handOff, bookingLinkOf(offer)?.url, isDemo, Date.now()))}
         />
       }
       footer={
         <>
-          <DidYouBook flight={flight} alert={alert} onNotYet={() => check.canCheck && void check.confirm()} />
-          <BookFooter check={check} />
+          <DidYouBook visit={visit} onNotYet={() => send({ type: 'retried' })} />
+          <BookFooter {...control} />
         </>
       }
     >
-      <PriceHeader standing={standing} alert={alert} now={check.now} />
+      <PriceHeader handOff={handOff} alert={alert} now={now} />
       <Column>
-        {check.canCheck && (
+        {isOnline && state !== 'departed' && (
           <Card style={styles.party}>
-            <TravellersStepper count={standing.passengers} onChange={check.setPassengers} />
+            <TravellersStepper
+              count={passengers}
+              onChange={(count) => send({ type: 'party changed', passengers: count })}
+            />
           </Card>
         )}
-        {share.data === 'copied' && <Notice tone="text" title="Copied, to paste where you like" />}
-        {share.data === 'failed' && <Notice title="Couldn't share or copy this flight" />}
-        <FareNotices check={check} />
-        {state !== 'gone' &&
-          tripNotices(offer, alert ?? origin.picked).map(({ title, text }) => (
+        {shareNews === 'copied' && <Notice tone="text" title="Copied, to paste where you like" />}
+        {shareNews === 'failed' && <Notice title="Couldn't share or copy this flight" />}
+        <FareNotices {...control} alertId={alert?.id} />
+        {!isGone &&
+          tripNotices(offer, picked).map(({ title, text }) => (
             <Notice key={title + text} title={title} text={text} isStatic />
           ))}
+        {alert && isAlertsOwnFare && <TellMeAgain alert={alert} price={isGone ? null : priceEach(offer)} />}
       </Column>
-      {state === 'gone' && <Alternatives check={check} origin={origin} />}
+      {isGone && <Alternatives {...control} origin={origin} picked={picked} />}
+      {!isNoLongerSold(state) && <OtherFares {...control} />}
       <Timeline itinerary={offer} />
       <Section title="Fare">
         <DetailRows details={fareDetails(offer)} />

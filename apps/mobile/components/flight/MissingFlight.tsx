@@ -24,7 +24,9 @@ interface Props {
 
 /** Flight detail for a flight that is not on the device. */
 export function MissingFlight({ offerId, alertId, failure, onRetry }: Props) {
-  const [router, message, alert] = [useRouter(), useMessageAbout(offerId), useAlert(alertId)];
+  const router = useRouter();
+  const message = useMessageAbout(offerId);
+  const alert = useAlert(alertId);
   const isLost = failedWith(failure, 'not_found');
   const footer = !isLost && (
     <BookButton label="Book" caption="once the flight has loaded" disabled onPress={onRetry} />

@@ -1,15 +1,16 @@
 import type { Alert } from '@fpt/core/api';
 import { MINUTE_MS } from '@fpt/core/dates';
-import { airlinesOf } from '@fpt/core/itineraries';
+import { airlinesOf, describeBaggage } from '@fpt/core/itineraries';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Luggage from 'lucide-react-native/icons/luggage';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type Glyph } from '@/components/ui/Icon';
@@ -19,8 +20,15 @@ import { tintOf } from '@/constants/colors';
 import { radius, space } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToneColor } from '@/hooks/useTheme';
-import { isNoLongerSold, type FareState, type Standing } from '@/lib/handoff/standing';
-import { describeBudget, describeConversion, describePrice, describeStanding } from '@/lib/handoff/wording';
+import { fareStateOf, isNoLongerSold, type FareState, type HandOff } from '@/lib/handoff/state';
+import {
+  describeBudget,
+  describeConversion,
+  describeHistory,
+  describePrice,
+  describeState,
+} from '@/lib/handoff/wording';
+import { useAlerts } from '@/lib/stores/alerts';
 
 const GLYPHS: Record<FareState, Glyph> = {
   checking: RefreshCw,
@@ -34,19 +42,22 @@ const GLYPHS: Record<FareState, Glyph> = {
 };
 
 interface Props {
-  standing: Standing;
+  handOff: HandOff;
   alert?: Alert;
   now: number;
 }
 
-export function PriceHeader({ standing, alert, now }: Props) {
-  const { offer, state } = standing;
-  const { text, tone } = describeStanding(standing, now);
-  const isOver = isNoLongerSold(standing);
-  const budget = alert && describeBudget(standing, alert.max_price);
+export function PriceHeader({ handOff, alert, now }: Props) {
+  const { offer, seenAt } = handOff;
+  const state = fareStateOf(handOff, now);
+  const { text, tone } = describeState(handOff, now);
+  const isOver = isNoLongerSold(state);
+  const budget = alert && describeBudget(handOff, alert, now);
+  const history = useAlerts(({ details }) => details.find(({ id }) => id === alert?.id)?.history);
+  const againstHistory = alert && history && describeHistory(handOff, alert, history, now);
   const conversion = describeConversion(offer);
   // A confirmation that is only growing older is not read out every minute.
-  const isNews = state !== 'same' || now - standing.seenAt < MINUTE_MS;
+  const isNews = state !== 'same' || now - seenAt < MINUTE_MS;
   useAnnouncement(isNews ? `${text}. ${budget?.text ?? ''}` : undefined);
   const tint = tintOf(useToneColor(tone));
   return (
@@ -68,13 +79,19 @@ export function PriceHeader({ standing, alert, now }: Props) {
           centered
         />
         <AppText variant="secondary" centered>
-          {describePrice(standing, now)}
+          {describePrice(handOff, now)}
         </AppText>
         {conversion && (
           <AppText variant="secondary" centered>
             {conversion}
           </AppText>
         )}
+        <Row gap="xs" style={styles.bags}>
+          <Icon glyph={Luggage} tone="text" small />
+          <AppText variant="row" style={styles.shrinks}>
+            {describeBaggage(offer)}
+          </AppText>
+        </Row>
       </Column>
       <Column role="status" aria-live={isNews ? 'polite' : 'off'} style={styles.centered}>
         <Row style={[styles.line, { backgroundColor: tint }]}>
@@ -84,9 +101,15 @@ export function PriceHeader({ standing, alert, now }: Props) {
           </AppText>
         </Row>
         {budget && (
-          <AppText variant="secondary" tone={budget.tone} centered>
-            {budget.text}
-          </AppText>
+          <View>
+            <AppText variant="secondary" tone={budget.tone} centered>
+              {budget.text}
+            </AppText>
+            {/* The line is kept free until the history comes, so that the stepper does not move. */}
+            <AppText variant="secondary" centered>
+              {againstHistory ?? '\u00a0'}
+            </AppText>
+          </View>
         )}
       </Column>
     </Column>
@@ -96,6 +119,7 @@ export function PriceHeader({ standing, alert, now }: Props) {
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   airlines: { justifyContent: 'center', maxWidth: '100%' },
+  bags: { maxWidth: '100%' },
   shrinks: { flexShrink: 1 },
   line: {
     maxWidth: '100%',

@@ -43,8 +43,11 @@ function FlightStep({ flight }: { flight: TimelineFlight }) {
       </AppText>
       {flight.operator && <AppText variant="secondary">{`Operated by ${flight.operator}`}</AppText>}
       <AppText variant="secondary">
-        {`${formatDuration(flight.minutes)} · ${flight.aircraft ?? 'aircraft not stated'}`}
+        {`${formatDuration(flight.minutes)} · ${flight.vehicle ?? flight.aircraft ?? 'aircraft not stated'}`}
       </AppText>
+      {flight.stops > 0 && (
+        <AppText variant="secondary" tone="warning">{`${describeStops(flight.stops)} on the way`}</AppText>
+      )}
     </TimelineStep>
   );
 }

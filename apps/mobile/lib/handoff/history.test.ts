@@ -18,5 +18,5 @@ it.each([
   [74, { 1: 65, 5: 60, 19: 90, 20: 74 }, 'Lowest seen: €60, on 5 March'],
   [95, { 10: 90, 20: 74 }, 'Lowest seen: €74, on 20 March'],
 ])('on 20 March, %d against %j is "%s"', (price, history, line) => {
-  expect(describeAgainstHistory(price, historyOf(history), noonOn(20).getTime())).toBe(line);
+  expect(describeAgainstHistory(price, historyOf(history), 1, noonOn(20).getTime())).toBe(line);
 });

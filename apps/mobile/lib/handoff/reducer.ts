@@ -1,6 +1,6 @@
 /** Every change of state on Flight detail. It is pure: the screen runs the checks and opens the pages it names. */
 import type { Confirmation } from '@fpt/core/api';
-import { isSameFare, movedFlights, type Offer } from '@fpt/core/itineraries';
+import { isSameFare, movedFlights, priceChange, type Offer } from '@fpt/core/itineraries';
 import {
   canBook,
   hasDeparted,
@@ -8,7 +8,6 @@ import {
   isGone,
   isPricedForParty,
   isRecentlyAnswered,
-  priceChange,
   type Check,
   type HandOff,
   type Trouble,

@@ -1,6 +1,6 @@
 /** What Flight detail knows about a fare, and what follows from it. `reducer.ts` has how it changes. */
 import { MINUTE_MS } from '@fpt/core/dates';
-import { departureTime, priceEach, resolveBookingLink, type Offer } from '@fpt/core/itineraries';
+import { departureTime, priceChange, resolveBookingLink, type Offer } from '@fpt/core/itineraries';
 
 export const CONFIRMED_FOR_MS = 5 * MINUTE_MS;
 
@@ -48,11 +48,7 @@ export interface Check {
 export type FareState =
   'checking' | 'same' | 'cheaper' | 'dearer' | 'gone' | 'unconfirmed' | 'offline' | 'departed';
 
-/** Above 0 for a rise. Totals are compared where they can be, since a small rise can round away in a share. */
-export const priceChange = (from: Offer, to: Offer): number =>
-  from.passengers === to.passengers ? to.price - from.price : priceEach(to) - priceEach(from);
-
-export const hasLink = (offer: Offer): boolean => resolveBookingLink(offer.booking_url, '') !== null;
+const hasLink = (offer: Offer): boolean => resolveBookingLink(offer.booking_url, '') !== null;
 
 export const isPricedForParty = ({ offer, passengers }: HandOff): boolean => offer.passengers === passengers;
 

@@ -1,104 +1,84 @@
 import type { Confirmation } from '@fpt/core/api';
-import { dayFromNumber, toInstant } from '@fpt/core/dates';
-import { fitsTrip, flightsKey, movedFlights, priceEach } from '@fpt/core/itineraries';
-import { type Trip, TRIP_DEFAULTS } from '@fpt/core/trips';
-import { tripOf } from '../alerts/rows';
-import type { AlertRow } from '../db/schema';
-import { distinctFares, type Fare } from '../source/fare';
+import { toInstant } from '@fpt/core/dates';
+import { areSameFlights, fitsTrip, isSameSeller, movedFlights, priceChange } from '@fpt/core/itineraries';
+import { ApiError } from '../errors';
+import { offerOf, storeFares } from '../offers/store';
+import type { Caller } from '../source/callQueue';
+import type { Fare } from '../source/fare';
 import { searchTrip } from '../source/searchTrip';
-import type { Services } from '../services';
-import { correctAlert, faresForAlert, type Sighting } from './correctAlert';
-import { offerOf, rowOf, storeFares } from '../offers/store';
+import type { TripResult } from '../source/tripResult';
+import { MAX_ALTERNATIVES, searchWiderTrip } from './alternatives';
+import { chooseFare, firstFlights } from './chooseFare';
+import { correctAlert } from './correctAlert';
+import type { HandOffNeeds, Question } from './question';
 
-const MAX_ALTERNATIVES = 3;
+const MAX_OTHER_FARES = 20;
 
-function tripOfFare(fare: Fare): Trip {
-  const day = dayFromNumber(fare.day);
-  const returnDay = fare.returnDay === null ? null : dayFromNumber(fare.returnDay);
-  return {
-    ...TRIP_DEFAULTS,
-    origin_codes: [fare.origin],
-    dest_codes: [fare.dest],
-    depart_from: day,
-    depart_to: day,
-    return_from: returnDay,
-    return_to: returnDay,
-    currency: fare.facts.currency,
-    cabin: fare.cabin,
-    stops: (['direct', 'one'] as const)[fare.stops] ?? 'any',
-  };
-}
-
-function compare(before: Fare, after: Fare): Confirmation['status'] {
-  const [was, is] = [priceEach(before.facts), priceEach(after.facts)];
-  const change = before.facts.passengers === after.facts.passengers ? after.price - before.price : is - was;
+function statusOf(asked: Fare, fresh: Fare | undefined, found: TripResult): Confirmation['status'] {
+  if (!fresh) return found.complete ? 'gone' : 'unknown';
+  const change = priceChange(asked.facts, fresh.facts);
   return change === 0 ? 'same' : change < 0 ? 'cheaper' : 'dearer';
 }
 
-/** The cheapest seller of the same flights. At an equal price the one asked about stays, if it has a link. */
-function freshFareOf(old: Fare, onSale: readonly Fare[]): Fare | undefined {
-  const sameFlights = onSale.filter(({ facts }) => flightsKey(facts) === flightsKey(old.facts));
-  const [cheapest] = sameFlights;
-  const isOld = (fare: Fare) => rowOf(fare).id === rowOf(old).id;
-  return sameFlights.find((fare) => fare.price === cheapest?.price && fare.link && isOld(fare)) ?? cheapest;
+/** Other fares on the same flights come first, but leave a place for another flight. */
+function alternativesIn(
+  found: TripResult,
+  otherFares: Fare[],
+  { fare, ownTrip, widerTrip }: Question,
+): Fare[] {
+  const fits = fitsTrip(widerTrip ?? ownTrip);
+  const onOtherFlights = found.offers.filter(
+    (other) => fits(other) && !areSameFlights(other.facts, fare.facts),
+  );
+  const onSameFlights = otherFares.slice(0, MAX_ALTERNATIVES - Math.min(onOtherFlights.length, 1));
+  return [...onSameFlights, ...firstFlights(onOtherFlights, MAX_ALTERNATIVES - onSameFlights.length)];
 }
 
-export function createConfirmer(services: Services) {
-  const { db, now } = services;
-  const underWay = new Map<string, Promise<Sighting>>();
+export function createConfirmer(needs: HandOffNeeds & { inBackground(work: () => Promise<void>): void }) {
+  const { db, now } = needs;
+  const underWay = new Map<string, Promise<TripResult>>();
 
-  /** Confirms at the same moment share one call. A finished one is never reused. */
-  function sharedSearch(trip: Trip, passengers: number, purpose: 'browse' | 'watch') {
-    const key = JSON.stringify([trip, passengers, purpose]);
+  /** Confirms at the same moment share one call, so none of them may cancel it. A finished one is never reused. */
+  function searchOwnTrip({ ownTrip }: Question, payer: Omit<Caller, 'urgency'>) {
+    const key = JSON.stringify(ownTrip);
+    const caller: Caller = { ...payer, urgency: 'confirm', signal: undefined };
     const search =
       underWay.get(key) ??
-      searchTrip(
-        services,
-        { ...trip, passengers },
-        { purpose, caller: { urgency: purpose === 'browse' ? 'confirm' : 'search' }, partly: {} },
-      )
-        .then((result) => ({ ...result, trip }))
-        .finally(() => underWay.delete(key));
+      searchTrip(needs, ownTrip, { purpose: 'browse', caller }).finally(() => underWay.delete(key));
     underWay.set(key, search);
     return search;
   }
 
-  return async function confirm(old: Fare, passengers: number, ownAlert?: AlertRow): Promise<Confirmation> {
-    // The alert may have been edited into another trip since it named this offer.
-    const isRelated = ownAlert?.currency === old.facts.currency && fitsTrip(tripOf(ownAlert))(old);
-    const alert = isRelated ? ownAlert : undefined;
-    // A budget is for one adult, and a fare that is gone for three may stand for one.
-    const corrects = alert !== undefined && passengers === 1;
+  /** When one fare has risen, the alert's others are likely out of date too. */
+  async function refreshAlert(question: Question, payer: Omit<Caller, 'urgency'>) {
+    await searchWiderTrip(needs, question, { ...payer, urgency: 'search', signal: undefined }).catch(
+      (error) => {
+        if (!(error instanceof ApiError)) throw error;
+      },
+    );
+  }
 
-    const seen = await sharedSearch(tripOfFare(old), passengers, 'browse');
-    const fresh = freshFareOf(old, seen.offers);
-    const status = fresh ? compare(old, fresh) : seen.complete ? 'gone' : 'unknown';
+  /** Answers after one call, whatever that finds. */
+  return async function confirm(question: Question, payer: Omit<Caller, 'urgency'>): Promise<Confirmation> {
+    const { fare: asked, ownTrip, alert } = question;
+    const found = await searchOwnTrip(question, payer);
+    const { fresh, others } = chooseFare(asked, found);
+    const status = statusOf(asked, fresh, found);
+    const otherFares = others.slice(0, MAX_OTHER_FARES);
+    const alternatives = status === 'gone' ? alternativesIn(found, otherFares, question) : [];
+    await storeFares(db, [...(fresh ? [fresh] : []), ...otherFares, ...alternatives]);
 
-    // The search of the whole alert may lag behind the narrow one, so `seen` always has the last word.
-    let others: Fare[] = [];
-    if (status === 'gone' && alert) {
-      const whole = await sharedSearch(tripOf(alert), passengers, 'watch');
-      others = faresForAlert(alert, [], [whole, seen], now());
-      if (corrects) await correctAlert(services, alert, [whole, seen]);
-    } else if (status === 'gone') {
-      others = distinctFares(seen.offers.filter(({ stops }) => stops <= old.stops));
-    } else if (fresh && corrects) {
-      await correctAlert(services, alert, [seen]);
-      // When one fare has risen, the alert's others are likely out of date too.
-      if (status === 'dearer') {
-        services.inBackground(async () =>
-          correctAlert(services, alert, [await sharedSearch(tripOf(alert), passengers, 'watch'), seen]),
-        );
-      }
-    }
-    const alternatives = others.slice(0, MAX_ALTERNATIVES);
-    await storeFares(db, fresh ? [fresh] : alternatives);
+    if (alert && status !== 'unknown')
+      await correctAlert(needs, alert, { ...found, covers: fitsTrip(ownTrip) });
+    if (alert && status === 'dearer') needs.inBackground(() => refreshAlert(question, payer));
 
     return {
       status,
-      offer: offerOf(fresh ?? old),
-      previous_price: old.facts.price,
-      schedule_changed: fresh !== undefined && movedFlights(old.facts, fresh.facts).length > 0,
+      offer: offerOf(fresh ?? asked),
+      previous_price: asked.facts.price,
+      schedule_changed: fresh !== undefined && movedFlights(asked.facts, fresh.facts).length > 0,
+      seller_changed: fresh !== undefined && !isSameSeller(asked.facts, fresh.facts),
+      other_fares: otherFares.map(offerOf),
       alternatives: alternatives.map(offerOf),
       checked_at: toInstant(now()),
     };

@@ -1,53 +1,52 @@
 import { OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
-import { fitsTrip, flightsKey } from '@fpt/core/itineraries';
-import type { Trip } from '@fpt/core/trips';
+import { fitsTrip, isSameFare } from '@fpt/core/itineraries';
 import { findOwnAlert } from '../alerts/queries';
 import { splitList, tripOf } from '../alerts/rows';
-import { storeResultFor } from '../alerts/storeResults';
+import { storeResults } from '../alerts/storeResults';
 import type { AlertRow } from '../db/schema';
+import { loadFares } from '../offers/store';
 import { cheapestFirst } from '../source/answer';
+import { offerIdOf, type Fare } from '../source/fare';
 import type { TripResult } from '../source/tripResult';
-import { distinctFares, type Fare } from '../source/fare';
-import type { Services } from '../services';
-import { loadFares, rowOf } from '../offers/store';
+import { firstFlights } from './chooseFare';
+import type { HandOffNeeds } from './question';
 
-/** What a search found, with the trip that it speaks for. */
-export interface Sighting extends TripResult {
-  trip: Trip;
+/** What a search of a part of an alert's trip found. */
+export interface Findings extends TripResult {
+  /** Whether a fare is in that part. */
+  covers(fare: Fare): boolean;
+  /** True when nothing of the trip is left unsearched. */
+  isWholeTrip?: boolean;
 }
 
-/** A sighting replaces the flights that it lists and, when it is complete, all others of its trip. */
-function overlay(known: readonly Fare[], seen: Sighting): Fare[] {
-  const wasSearched = fitsTrip(seen.trip);
-  const seenFlights = new Set(seen.offers.map(({ facts }) => flightsKey(facts)));
-  const standing = known.filter(
-    (fare) => !(seen.complete && wasSearched(fare)) && !seenFlights.has(flightsKey(fare.facts)),
-  );
-  return [...seen.offers, ...standing];
+/** Findings replace the fares that they list and, when they are complete, all others that they cover. */
+function overlay(known: Fare[], { offers, complete, covers }: Findings): Fare[] {
+  const isReplaced = (fare: Fare) =>
+    complete ? covers(fare) : offers.some(({ facts }) => isSameFare(facts, fare.facts));
+  return [...offers, ...known.filter((fare) => !isReplaced(fare))];
 }
 
-/** The fares that fit an alert, cheapest first, once each sighting in turn has overruled what was known. */
-export const faresForAlert = (alert: AlertRow, known: Fare[], sightings: Sighting[], now: number): Fare[] =>
-  distinctFares(
-    sightings
-      .reduce(overlay, known)
-      .filter(fitsTrip(tripOf(alert), now))
-      .sort(cheapestFirst),
-  );
-
-/** Brings an alert's stored price and offers into line with `sightings`. It never notifies. */
+/** Brings an alert's stored price and offers into line with `findings`. It never notifies. */
 export async function correctAlert(
-  services: Services,
+  { db, now }: Pick<HandOffNeeds, 'db' | 'now'>,
   alert: AlertRow,
-  sightings: Sighting[],
+  findings: Findings,
 ): Promise<void> {
-  const { db, now } = services;
-  // A cycle may have stored other offers while the source was being asked.
+  // A check may have stored other offers while the source was being asked.
   const current = await findOwnAlert(db, alert.user_id, alert.id);
   if (!current) return;
-  const stored = await loadFares(db, splitList(current.offer_ids));
-  const offers = faresForAlert(alert, stored, sightings, now()).slice(0, OFFERS_KEPT_PER_ALERT);
-  if (offers.map((fare) => rowOf(fare).id).join() === current.offer_ids) return;
-  const askedAt = Math.max(...sightings.map((seen) => seen.askedAt));
-  await storeResultFor(services, alert, { offers, complete: true, askedAt });
+  const known = await loadFares(db, splitList(current.offer_ids));
+  const fitting = overlay(known, findings).filter(fitsTrip(tripOf(alert), now()));
+  const offers = firstFlights(fitting.sort(cheapestFirst), OFFERS_KEPT_PER_ALERT);
+  if (offers.map(offerIdOf).join() === current.offer_ids && !findings.isWholeTrip) return;
+  await storeResults(db, [{ alert, result: { offers, complete: true, askedAt: findings.askedAt } }], now());
+  if (offers.length > 0 || findings.isWholeTrip) return;
+  // Its other dates may well have fares, so it waits for a price and does not read "No fares found".
+  await db
+    .updateTable('alerts')
+    .set({ last_checked_at: null })
+    .where('seq', '=', alert.seq)
+    .where('asked_at', '=', findings.askedAt)
+    .where('last_price', 'is', null)
+    .execute();
 }

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { describeBaggage, describeStay, unexpectedAirports, worstWarning } from './index';
+import { describeBaggage, describeTimeAway, unexpectedAirports, worstWarning } from './index';
 import { leg, offerWith } from './testing/offers';
 
 const backOn = (day: string, from = 'BCN') => ({
@@ -7,9 +7,9 @@ const backOn = (day: string, from = 'BCN') => ({
 });
 
 it('counts the nights of a return', () => {
-  expect([{}, backOn('09'), backOn('10'), backOn('16')].map((back) => describeStay(offerWith(back)))).toEqual(
-    [null, 'Day trip', '1 night', '7 nights'],
-  );
+  expect(
+    [{}, backOn('09'), backOn('10'), backOn('16')].map((back) => describeTimeAway(offerWith(back))),
+  ).toEqual([null, 'Day trip', '1 night', '7 nights']);
 });
 
 it.each([

@@ -8,7 +8,7 @@ import type { Itinerary, Offer } from './offer';
 import { directionsOf } from './timeline';
 
 /** From the day out to the day back, as a trip's stay counts them. */
-export function describeStay(itinerary: Itinerary): string | null {
+export function describeTimeAway(itinerary: Itinerary): string | null {
   const [outbound, homeward] = directionsOf(itinerary);
   if (!homeward) return null;
   const nights = daysBetween(outbound.departure.day, homeward.departure.day);

@@ -1,9 +1,9 @@
 import { placeName } from '../airports';
 import { formatDay } from '../dates';
-import { formatMoney, perPerson } from '../money';
+import { formatMoney, perPerson, subtractAmounts } from '../money';
 import { countOf } from '../trips';
 import { airportLabel } from './names';
-import { endsOf, type Itinerary, type Offer } from './offer';
+import { endsOf, type Itinerary, type Offer, type OfferFacts } from './offer';
 import { describeTimes, directionsOf, type TimelineFlight } from './timeline';
 
 export function itineraryName({ segments }: Itinerary): string {
@@ -13,6 +13,12 @@ export function itineraryName({ segments }: Itinerary): string {
 
 export const priceEach = (offer: Pick<Offer, 'price' | 'passengers' | 'currency'>): number =>
   perPerson(offer.price, offer.passengers, offer.currency);
+
+/** Above 0 for a rise. Totals are compared where they can be, since a small rise can round away in a share. */
+export const priceChange = (from: OfferFacts, to: OfferFacts): number =>
+  from.passengers === to.passengers
+    ? subtractAmounts(to.price, from.price, to.currency)
+    : subtractAmounts(priceEach(to), priceEach(from), to.currency);
 
 export const offerPrice = (offer: Offer): string => formatMoney(offer.price, offer.currency, offer.approx);
 

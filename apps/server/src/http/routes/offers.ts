@@ -1,39 +1,45 @@
-import { confirmationSchema } from '@fpt/core/api';
+import { alternativesSchema, confirmationSchema, confirmRequestSchema } from '@fpt/core/api';
 import { offerSchema } from '@fpt/core/itineraries';
-import { passengersSchema } from '@fpt/core/trips';
-import * as z from 'zod';
-import { findOwnAlert } from '../../alerts/queries';
-import { idParams, type Routes } from '../routeTypes';
+import { findAlternatives } from '../../handoff/alternatives';
 import { createConfirmer } from '../../handoff/confirm';
+import { readQuestion } from '../../handoff/question';
 import { offerOf, requireFare } from '../../offers/store';
+import { callerOf } from '../caller';
+import { idParams, type Routes } from '../routeTypes';
 
-const confirmRequestSchema = z
-  .strictObject({ alert_id: z.string().nullish(), passengers: passengersSchema.optional() })
-  .nullish()
-  // The OpenAPI generator marks every body as required.
-  .describe('The body may be left out.');
+// The OpenAPI generator marks every body as required.
+const body = confirmRequestSchema.nullish().describe('The body may be left out.');
 
 export const offerRoutes: Routes = (app, services, limits) => {
-  const { db } = services;
   const confirm = createConfirmer(services);
 
   app.get(
     '/offers/:id',
     { schema: { params: idParams, response: { 200: offerSchema } } },
-    async ({ params }) => offerOf(await requireFare(db, params.id)),
+    async ({ params }) => offerOf(await requireFare(services.db, params.id)),
   );
 
   app.post(
     '/offers/:id/confirm',
     {
       preHandler: limits.fareLookup,
-      schema: { params: idParams, body: confirmRequestSchema, response: { 200: confirmationSchema } },
+      schema: { params: idParams, body, response: { 200: confirmationSchema } },
     },
-    async ({ params, body, user }) => {
-      const fare = await requireFare(db, params.id);
-      // A notification outlives its alert, so an alert that is not there is no error.
-      const alert = body?.alert_id ? await findOwnAlert(db, user.id, body.alert_id) : undefined;
-      return confirm(fare, body?.passengers ?? fare.facts.passengers, alert);
+    async (request, reply) => {
+      const question = await readQuestion(services, request.user.id, request.params.id, request.body ?? {});
+      return confirm(question, callerOf(request, reply, 'confirm'));
+    },
+  );
+
+  app.post(
+    '/offers/:id/alternatives',
+    {
+      preHandler: limits.fareLookup,
+      schema: { params: idParams, body, response: { 200: alternativesSchema } },
+    },
+    async (request, reply) => {
+      const question = await readQuestion(services, request.user.id, request.params.id, request.body ?? {});
+      return findAlternatives(services, question, callerOf(request, reply, 'search'));
     },
   );
 };
