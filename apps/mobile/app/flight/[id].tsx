@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 import { FlightDetail } from '@/components/flight/FlightDetail';
 import { MissingFlight } from '@/components/flight/MissingFlight';
 import { useFlight } from '@/hooks/useFlight';
@@ -7,8 +8,8 @@ import { readFlightOrigin } from '@/lib/links';
 type Params = { id: string; alert?: string; search?: string };
 
 export default function FlightScreen() {
-  const { id, ...params } = useLocalSearchParams<Params>();
-  const origin = readFlightOrigin(params);
+  const { id, alert, search } = useLocalSearchParams<Params>();
+  const origin = useMemo(() => readFlightOrigin({ alert, search }), [alert, search]);
   const { flight, failure, retry } = useFlight(id, origin.alertId);
   return flight ? (
     <FlightDetail key={id} flight={flight} origin={origin} />

@@ -40,6 +40,16 @@ export function withLaterNews(offer: Offer, known: CachedFlight | undefined): Ca
   };
 }
 
+/** For a whole list of offers: gives what has since been learnt of each. */
+export function useLaterNews(): (offer: Offer) => CachedFlight {
+  const flights = useFlights((state) => state.flights);
+  return (offer) =>
+    withLaterNews(
+      offer,
+      flights.find((flight) => flight.offer.id === offer.id),
+    );
+}
+
 function update(offer: Offer, change: (known: CachedFlight) => CachedFlight): void {
   useFlights.setState(({ flights }) => {
     const known = flights.find((flight) => flight.offer.id === offer.id);

@@ -30,6 +30,7 @@ describe('a simulated drop', () => {
     { currency: 'JPY', max_price: 9000 },
     { cabin: 'first', stops: 'direct', origin_nearby_km: 60 },
     { dest_codes: ['SYD'], ...RETURN },
+    { passengers: 4, checked_bag: true, earliest_departure: '09:00', nights_min: 7, nights_max: 10 },
   ])('on an alert with %j notifies each time, with a fare that stands', async (changes) => {
     const { server, user, drop } = await startDemo(changes);
     const [first, second] = [(await drop()).body, (await drop()).body];
@@ -40,7 +41,7 @@ describe('a simulated drop', () => {
     expect(notifications).toHaveLength(2);
     expect(await user.post(`/offers/${notifications[0].offer_id}/confirm`)).toMatchObject({
       status: 'same',
-      offer: { price: second.last_price },
+      offer: { price: second.last_price * second.passengers },
     });
   });
 
@@ -86,6 +87,12 @@ describe.each([
     expect([status, alternatives.length]).toEqual(['gone', 3]);
     expect((await alert.read()).offers).not.toContainEqual(expect.objectContaining({ id: best.id }));
     expect(await confirmAfter({ sold_out: false })).toMatchObject({ status: 'same' });
+  });
+
+  it('be withdrawn, while the other fares on its flights stay', async () => {
+    const { confirmAfter } = await startDemo({ ...trip, checked_bag: true });
+    const { status, other_fares } = await confirmAfter({ withdrawn: true });
+    expect([status, other_fares[0].bags.checked]).toEqual(['gone', 0]);
   });
 
   it('be withheld', async () => {
