@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@fpt/core/dates';
 import type { Offer } from '@fpt/core/itineraries';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { leg, offerWith } from '../../../../packages/core/src/itineraries/testing/offers';
 import { nextHandOff, startHandOff, type Answer, type HandOffEvent, type Opening } from './reducer';

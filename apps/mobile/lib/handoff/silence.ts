@@ -27,3 +27,9 @@ export const tellAgainLabel = (alert: Alert): string =>
 
 export const describeRearmed = (alert: Alert): string =>
   `You'll hear of any fare at ${perPerson(alert.max_price, alert)} or less`;
+
+export function whyRearm(alert: Alert): string | null {
+  if (!isSilenced(alert)) return null;
+  const isOverBudget = alert.last_price !== null && alert.last_price > alert.max_price;
+  return isOverBudget ? 'The fare is back above your budget' : 'The fare you heard about has gone';
+}
