@@ -1,6 +1,6 @@
 /** The app's own addresses. */
 import { alertFieldsSchema, type CreatedVia } from '@fpt/core/alerts';
-import type { PickedAirports } from '@fpt/core/itineraries';
+import { pickTrip, tripRequestSchema, type Trip } from '@fpt/core/trips';
 import * as z from 'zod';
 
 function withQuery(path: string, query: Record<string, string | undefined>): string {
@@ -10,31 +10,21 @@ function withQuery(path: string, query: Record<string, string | undefined>): str
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
+/** Where a flight was found. If its fare is gone, the other flights come from there. */
 export interface FlightOrigin {
   alertId?: string;
-  /** The airports that a search asked for. An alert knows its own. */
-  picked?: PickedAirports;
+  search?: Trip;
 }
 
-export const flightHref = (offerId: string, { alertId, picked }: FlightOrigin = {}): string =>
+export const flightHref = (offerId: string, { alertId, search }: FlightOrigin = {}): string =>
   withQuery(`/flight/${encodeURIComponent(offerId)}`, {
     alert: alertId,
-    from: picked?.origin_codes.join(),
-    to: picked?.dest_codes.join(),
+    search: search && JSON.stringify(pickTrip(search)),
   });
 
-export const readFlightOrigin = ({
-  alert,
-  from,
-  to,
-}: {
-  alert?: string;
-  from?: string;
-  to?: string;
-}): FlightOrigin => ({
+export const readFlightOrigin = ({ alert, search }: { alert?: string; search?: string }): FlightOrigin => ({
   alertId: alert,
-  picked:
-    from && to ? { origin_codes: String(from).split(','), dest_codes: String(to).split(',') } : undefined,
+  search: tripRequestSchema.safeParse(readDraft(search)).data,
 });
 
 export const alertHref = (id: string): string => `/alert/${encodeURIComponent(id)}`;

@@ -44,6 +44,8 @@ const ROUTES: Record<string, (request: AxiosRequestConfig) => unknown> = {
     offer: server.offer,
     previous_price: server.offer.price,
     schedule_changed: false,
+    seller_changed: false,
+    other_fares: [],
     alternatives: [],
     checked_at: NOW,
   }),

@@ -3,6 +3,7 @@ import { formatAge } from '@fpt/core/dates';
 import { formatMoney } from '@fpt/core/money';
 import { describeTripOptions, routeName } from '@fpt/core/trips';
 import { useRouter } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { memo } from 'react';
@@ -17,6 +18,7 @@ import { size, space } from '@/constants/spacing';
 import { useAlertWarning } from '@/hooks/useAlertWarning';
 import { deleteAlert } from '@/lib/alerts/actions';
 import { gapToBudget, priceTone, statusTag, whyNoPrice } from '@/lib/alerts/wording';
+import { describeSilence, isSilenced } from '@/lib/handoff/silence';
 import { alertHref } from '@/lib/links';
 import { useUnseenDrop } from '@/lib/stores/drops';
 import type { Tone } from '@/lib/tone';
@@ -101,6 +103,7 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
       {drop && (
         <Footnote glyph={TrendingDown} tone="accent" text={`New drop, ${formatAge(drop.created_at, now)}`} />
       )}
+      {isSilenced(alert) && <Footnote glyph={BellOff} tone="warning" text={describeSilence(alert)} />}
       {warning && <Footnote glyph={Clock} tone="warning" text={warning} />}
     </SwipeableCard>
   );

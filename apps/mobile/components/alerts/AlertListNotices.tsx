@@ -1,5 +1,6 @@
 import { routeName } from '@fpt/core/trips';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import { LastSellerVisit } from '@/components/flight/LastSellerVisit';
 import { Notice } from '@/components/ui/Notice';
 import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
 import { useNotificationStatus } from '@/hooks/useNotificationStatus';
@@ -32,6 +33,7 @@ export function AlertListNotices() {
     <>
       <OfflineNotice text="Prices here will update once you are back online." />
       {isOnline && <FailureNotice error={syncFailure} onRetry={sync} />}
+      <LastSellerVisit />
       {isOff && (
         <Notice glyph={BellOff} title="Notifications are off" text={text} actions={action && [action]} />
       )}

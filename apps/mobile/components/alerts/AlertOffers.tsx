@@ -1,5 +1,5 @@
 import type { Alert } from '@fpt/core/api';
-import type { Offer } from '@fpt/core/itineraries';
+import { priceEach, type Offer } from '@fpt/core/itineraries';
 import { OfferRow } from '@/components/flight/OfferRow';
 import { Section } from '@/components/ui/Card';
 import { Loading } from '@/components/ui/EmptyState';
@@ -20,7 +20,8 @@ export function AlertOffers({ alert, offers: [best, ...others], isLoading }: Pro
     <OfferRow
       key={offer.id}
       offer={offer}
-      priceTone={priceTone(alert, offer.price)}
+      picked={alert}
+      priceTone={priceTone(alert, priceEach(offer))}
       onPress={() => toFlight(offer, { alertId: alert.id })}
     />
   );

@@ -1,6 +1,5 @@
 import { isRunning, type AlertChange } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
-import { formatMoney } from '@fpt/core/money';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet } from 'react-native';
@@ -13,7 +12,8 @@ import { FailureNotice } from '@/components/ui/ProblemNotices';
 import { space } from '@/constants/spacing';
 import { useAlertSave } from '@/hooks/useAlertSave';
 import { changeAlert } from '@/lib/alerts/actions';
-import { lastChecked, whatComesNext, whyRearm } from '@/lib/alerts/wording';
+import { lastChecked, whatComesNext } from '@/lib/alerts/wording';
+import { tellAgainLabel, whyRearm } from '@/lib/handoff/silence';
 import { useIsOnline } from '@/lib/stores/device';
 
 /** The price that will notify next, and the way back to the budget once a fare has risen again. */
@@ -36,7 +36,7 @@ export function NextAlertCard({ alert, now }: { alert: Alert; now: number }) {
           <FailureNotice error={rearm.error} />
           <Button
             kind="secondary"
-            label={`Tell me again under ${formatMoney(alert.max_price, alert.currency)}`}
+            label={tellAgainLabel(alert)}
             isBusy={rearm.isPending}
             disabled={!isOnline}
             onPress={() => rearm.run({ last_notified_price: null })}

@@ -25,7 +25,9 @@ export function ResultsList(results: SearchResults) {
       data={offers}
       keyExtractor={({ id }) => id}
       contentContainerStyle={[contentStyle, styles.rows]}
-      renderItem={({ item }) => <OfferRow offer={item} onPress={() => toFlight(item, { picked: search })} />}
+      renderItem={({ item }) => (
+        <OfferRow offer={item} picked={search} onPress={() => toFlight(item, { search })} />
+      )}
       ListHeaderComponent={
         problem ? <AppText variant="secondary">{summary}</AppText> : <ResultsHeader {...results} />
       }

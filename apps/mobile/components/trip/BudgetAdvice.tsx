@@ -47,7 +47,7 @@ export function BudgetAdvice({ form, cheapest, onChange }: Props) {
   const { offer, depart_date } = cheapest;
   const seeFlight = () =>
     offer
-      ? toFlight(offer, { picked: form })
+      ? toFlight(offer, { search: pickTrip(form) })
       : router.push(resultsHref({ ...pickTrip(form), depart_from: depart_date, depart_to: depart_date }));
   return (
     <Notice

@@ -80,13 +80,6 @@ export function whatComesNext({ status, max_price, last_notified_price, currency
 export const lastChecked = ({ last_checked_at }: Alert, now: number): string =>
   last_checked_at === null ? 'Waiting for its first check' : `Checked ${formatAge(last_checked_at, now)}`;
 
-/** Why an alert that has notified would now stay silent at its own budget, when that needs saying. */
-export function whyRearm({ status, last_price, last_notified_price, max_price }: Alert): string | null {
-  if (!isRunning(status) || last_notified_price === null) return null;
-  if (last_price === null) return 'The fare you heard about has gone';
-  return last_price > max_price ? 'The fare is back above your budget' : null;
-}
-
 /** What a card must explain: a pause the user did not choose, or checks that have stopped. */
 export function alertWarning(
   alert: Alert,

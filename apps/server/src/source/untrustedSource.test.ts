@@ -173,7 +173,7 @@ describe('a sound offer is read', () => {
       onFlight({ depart_at: '2027-07-09T05:40:00.000Z', arrive_at: '2027-07-09T07:45:00Z' }),
     ],
     ['with a decimal string for a price', offer('45.00')],
-    ['with a wrong duration and stop count', offer(45, { total_minutes: 5, stops: 3 })],
+    ['with a wrong duration', offer(45, { total_minutes: 5 })],
     ['with unknown and unreadable details', offer(45, { co2: 88, bags: 'some', seller: 7 })],
     ['with no aircraft', onFlight({ aircraft: '' })],
   ])('%s', async (_name, sound) => {

@@ -1,3 +1,4 @@
+import { distanceKm, findAirport } from '../airports';
 import { isWithin, weekdayOf, type DaySpan, type Route } from './route';
 import type { Cabin } from './schemas';
 
@@ -8,6 +9,8 @@ export interface Journey {
   day: number;
   departsAt: number;
   returnDay: number | null;
+  returnOrigin: string | null;
+  returnDest: string | null;
   /** `HH:MM` at the airport that each direction leaves from. */
   clock: string;
   returnClock: string | null;
@@ -57,13 +60,29 @@ function returnsAsAsked({ returnDay }: Journey, { returnDays, nights }: Route): 
   return returnDays ? isWithin(returnDay, returnDays) : nights !== null;
 }
 
+const FURTHEST_RETURN_KM = 300;
+
+function isAtOrNear(code: string, expected: string, own: ReadonlySet<string>): boolean {
+  if (own.has(code)) return true;
+  const airport = findAirport(code);
+  return airport !== undefined && distanceKm(airport, findAirport(expected)!) <= FURTHEST_RETURN_KM;
+}
+
+function leadsHome({ origin, dest, returnOrigin, returnDest }: Journey, route: Route): boolean {
+  if (returnOrigin === null || returnDest === null) return true;
+  // On a short route, a second flight out is within reach of both ends.
+  if (returnOrigin === origin || returnDest === dest) return false;
+  return isAtOrNear(returnOrigin, dest, route.dests) && isAtOrNear(returnDest, origin, route.origins);
+}
+
 const fitsButForChoices = (journey: Journey, route: Route, days: DaySpan, now: number) =>
   mayBeOnRoute(journey, route, days) &&
   journey.origin !== journey.dest &&
   journey.departsAt > now &&
   journey.stops <= route.maxStops &&
   journey.cabin === route.cabin &&
-  returnsAsAsked(journey, route);
+  returnsAsAsked(journey, route) &&
+  leadsHome(journey, route);
 
 export const journeyFits = (journey: Journey, route: Route, days: DaySpan, now: number): boolean =>
   fitsButForChoices(journey, route, days, now) && CHOICES.every((choice) => MEETS[choice](journey, route));

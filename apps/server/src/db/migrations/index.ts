@@ -5,6 +5,7 @@ import { addDevicesAndDrops } from './003_devices_and_drops';
 import { addTripChoices } from './004_trip_choices';
 import { addFareCalls } from './005_fare_calls';
 import { addStoredChecks } from './006_stored_checks';
+import { renameAirports } from './007_renamed_airports';
 
 /** A released migration never changes: add the next one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '004_trip_choices': { up: addTripChoices },
   '005_fare_calls': { up: addFareCalls },
   '006_stored_checks': { up: addStoredChecks },
+  '007_renamed_airports': { up: renameAirports },
 };
