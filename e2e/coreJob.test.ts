@@ -27,7 +27,7 @@ test('on real fares, a budget of 80 is set, the fare falls to 74, and one notifi
     .toEqual([
       {
         title: 'London to Barcelona: €74',
-        body: '€74 per person, London Heathrow (LHR) to Barcelona El Prat (BCN) on Fri 9 Jul. Your budget is €80.',
+        body: '€74 per person, London Heathrow (LHR) to Barcelona El Prat (BCN) on Fri 9 Jul. That is under your budget of €80.',
       },
     ]);
   await tapNotification(page);

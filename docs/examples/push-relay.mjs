@@ -11,20 +11,24 @@ const CHANNEL = 'price-drops';
 const LIFE_SECONDS = 24 * 60 * 60;
 
 /** The message for the phone's push service, shaped as expo-notifications reads it. */
-function messageFor({ id, platform, title, body, data }) {
+function messageFor({ platform, title, body, data }) {
   if (platform === 'ios') return { aps: { alert: { title, body }, sound: 'default' }, body: data };
   return {
     // Without `notification`, an app in the foreground discards the message.
     notification: { title, body },
-    android: { priority: 'high', ttl: `${LIFE_SECONDS}s`, notification: { channel_id: CHANNEL, tag: id } },
+    android: {
+      priority: 'high',
+      ttl: `${LIFE_SECONDS}s`,
+      notification: { channel_id: CHANNEL, tag: data.id },
+    },
     // A tap on a closed app is given only these.
-    data: { title, message: body, body: JSON.stringify(data), channelId: CHANNEL, tag: id },
+    data: { title, message: body, body: JSON.stringify(data), channelId: CHANNEL, tag: data.id },
   };
 }
 
-const apnsHeaders = ({ id }) => ({
+const apnsHeaders = ({ data }) => ({
   'apns-push-type': 'alert',
-  'apns-collapse-id': id,
+  'apns-collapse-id': data.id,
   'apns-expiration': String(Math.floor(Date.now() / 1000) + LIFE_SECONDS),
 });
 

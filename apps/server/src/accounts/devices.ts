@@ -12,8 +12,9 @@ const NO_SUBSCRIPTION = { push_endpoint: null, push_p256dh: null, push_auth: nul
 export const tokenEnded = () =>
   new ApiError('account_deleted', 'This account was deleted, or this device was removed from it.');
 
-export const newDeviceRow = (userId: string, token: string, now: number): DeviceRow => ({
-  id: randomUUID(),
+/** The device that made an account has the account's id. */
+export const newDeviceRow = (userId: string, token: string, now: number, id = userId): DeviceRow => ({
+  id,
   user_id: userId,
   token_hash: hashOf(token),
   name: null,
@@ -45,11 +46,12 @@ export const hasEnded = async (db: Database, token: string): Promise<boolean> =>
 
 /** A full account gives up the device unseen for longest: to refuse would lock out whoever has only the key. */
 export async function addDevice(trx: Database, userId: string, now: number): Promise<Session> {
-  await endDevices(trx, (await devicesOf(trx, userId)).slice(MAX_DEVICES_PER_USER - 1));
+  const others = await devicesOf(trx, userId);
+  await endDevices(trx, others.slice(MAX_DEVICES_PER_USER - 1));
   const token = newSecret();
   await trx
     .insertInto('devices')
-    .values(newDeviceRow(userId, token, now))
+    .values(newDeviceRow(userId, token, now, others.length > 0 ? randomUUID() : userId))
     .execute();
   return { token, user_id: userId };
 }

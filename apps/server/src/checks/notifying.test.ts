@@ -73,7 +73,7 @@ describe('a falling fare', () => {
     const segments = [flight({ from_code: 'LGW', to_code: 'GRO' })];
     await checkSelling(offer(74, { segments, return_segments: [flightBack()] }));
     expect(pushes()[0].body).toMatch(
-      /^€74 per person, .*Gatwick.* \(LGW\) to Girona.* \(GRO\) on Fri 9 Jul, back Tue 20 Jul\. Your budget is €80\.$/,
+      /^€74 per person, .*Gatwick.* \(LGW\) to Girona.* \(GRO\) on Fri 9 Jul, back Tue 20 Jul\. That is under your budget of €80\.$/,
     );
   });
 

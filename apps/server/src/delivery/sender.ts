@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Message } from '@fpt/core/api';
 import type { DeviceRow } from '../db/schema';
 
@@ -22,9 +23,13 @@ export function resultOf(status: number, deadStatuses: readonly number[]): SendR
     : { status: 'failed', reason: `it answered ${status}` };
 }
 
+/** A relay passes each id on once, so each further device of an account needs an id of its own. */
+const pushIdOf = (device: DeviceRow, dropId: string) =>
+  device.id === device.user_id ? dropId : hash('sha256', `${dropId} ${device.id}`).slice(0, dropId.length);
+
 /** What a relay is sent. `data` travels on to the phone. */
 export const relayPushOf = (device: DeviceRow, { title, body, ...data }: Message) => ({
-  id: data.id,
+  id: pushIdOf(device, data.id),
   token: device.push_token,
   platform: device.push_platform,
   title,
