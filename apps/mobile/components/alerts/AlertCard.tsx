@@ -17,14 +17,21 @@ import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
 import { useAlertWarning } from '@/hooks/useAlertWarning';
 import { deleteAlert } from '@/lib/alerts/actions';
-import { gapToBudget, priceTone, statusTag, whyNoPrice } from '@/lib/alerts/wording';
+import {
+  gapToBudget,
+  lastChecked,
+  priceTone,
+  statusTag,
+  whereAndWhen,
+  whyNoPrice,
+} from '@/lib/alerts/wording';
 import { describeSilence, isSilenced } from '@/lib/handoff/silence';
 import { alertHref } from '@/lib/links';
 import { useUnseenDrop } from '@/lib/stores/drops';
 import type { Tone } from '@/lib/tone';
 import { SwipeableCard } from './SwipeableCard';
 import { TrendLine } from './TrendLine';
-import { TripLine } from './TripLine';
+import { TripFacts } from './TripFacts';
 
 interface Props {
   alert: Alert;
@@ -32,7 +39,7 @@ interface Props {
 }
 
 function LastPrice({ alert, now }: Props) {
-  const { last_price, last_price_approx, last_checked_at, max_price, currency } = alert;
+  const { last_price, last_price_approx, max_price, currency } = alert;
   const budget = `Budget ${formatMoney(max_price, currency)} per person`;
   if (last_price === null) {
     return (
@@ -58,12 +65,12 @@ function LastPrice({ alert, now }: Props) {
         />
         <View style={styles.trend}>
           <TrendLine prices={alert.trend} budget={max_price} tone={tone === 'accent' ? tone : 'muted'} />
-          {last_checked_at && <AppText variant="secondary">{formatAge(last_checked_at, now)}</AppText>}
+          <AppText variant="secondary">{lastChecked(alert, now)}</AppText>
         </View>
       </Row>
       <AppText variant="secondary">
         <AppText variant="row" tone={tone}>
-          {last_price === max_price ? 'Just met' : gapToBudget(last_price, max_price, currency)}
+          {last_price === max_price ? 'Exactly met' : gapToBudget(last_price, max_price, currency)}
         </AppText>
         {` · ${budget}`}
       </AppText>
@@ -86,7 +93,6 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
   const router = useRouter();
   const drop = useUnseenDrop(alert.id);
   const warning = useAlertWarning(alert, now);
-  const options = describeTripOptions(alert);
   return (
     <SwipeableCard onPress={() => router.push(alertHref(alert.id))} onDelete={() => deleteAlert(alert.id)}>
       <Column gap="xs">
@@ -96,8 +102,7 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
           </AppText>
           <Tag {...statusTag(alert)} />
         </Row>
-        <TripLine trip={alert} now={now} variant="secondary" />
-        {options.length > 0 && <AppText variant="secondary">{options.join(' · ')}</AppText>}
+        <TripFacts facts={[...whereAndWhen(alert, now), ...describeTripOptions(alert)]} />
       </Column>
       <LastPrice alert={alert} now={now} />
       {drop && (
@@ -112,6 +117,6 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-  trend: { alignItems: 'flex-end', marginLeft: 'auto' },
+  trend: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
   footnote: { paddingTop: space.md, borderTopWidth: size.hairline, borderColor: colors.outline },
 });

@@ -2,10 +2,11 @@ import type { Alert } from '@fpt/core/api';
 import { formatAge } from '@fpt/core/dates';
 import { useRouter } from 'expo-router';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { RuledOutNotice } from '@/components/trip/RuledOutNotice';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/ProblemNotices';
 import { useAlertWarning } from '@/hooks/useAlertWarning';
-import { flightHref } from '@/lib/links';
+import { editAlertHref, flightHref } from '@/lib/links';
 import { useUnseenDrop } from '@/lib/stores/drops';
 
 export function AlertDetailNotices({ alert, now }: { alert: Alert; now: number }) {
@@ -15,6 +16,11 @@ export function AlertDetailNotices({ alert, now }: { alert: Alert; now: number }
   return (
     <>
       <OfflineNotice text="This is the last price seen. Changing the alert needs a connection." />
+      <RuledOutNotice
+        ruledOut={alert.ruled_out}
+        trip={alert}
+        action={{ label: 'Change the trip', onPress: () => router.push(editAlertHref(alert.id)) }}
+      />
       {warning && <Notice title={warning} />}
       {drop && (
         <Notice

@@ -1,15 +1,15 @@
 import { isRunning } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
-import { formatMoney } from '@fpt/core/money';
-import { isReturnTrip, routeName } from '@fpt/core/trips';
+import { formatMoney, partyBudget } from '@fpt/core/money';
+import { describeTripOptions, isReturnTrip, routeName } from '@fpt/core/trips';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CappedText } from '@/components/ui/CappedText';
 import { Column, Row } from '@/components/ui/Flex';
 import { LargePrice } from '@/components/ui/LargePrice';
 import { SampleFaresTag, Tag } from '@/components/ui/Tag';
-import { againstBudget, statusTag, tripOptions, whyNoPrice } from '@/lib/alerts/wording';
-import { TripLine } from './TripLine';
+import { againstBudget, statusTag, whereAndWhen, whyNoPrice } from '@/lib/alerts/wording';
+import { TripFacts } from './TripFacts';
 
 interface Props {
   alert: Alert;
@@ -17,14 +17,17 @@ interface Props {
 }
 
 function Price({ alert, now }: Props) {
-  const { last_price, last_price_approx, max_price, currency } = alert;
+  const { last_price, last_price_approx, max_price, currency, passengers } = alert;
+  const inAll = `${formatMoney(partyBudget(max_price, passengers, currency), currency)} for ${passengers}`;
   if (last_price === null) {
     return (
       <Column gap="xs">
         <AppText variant="sheetTitle">{whyNoPrice(alert, now)}</AppText>
         <AppText variant="secondary">
-          Your budget is {formatMoney(max_price, currency)} per person.
-          {alert.last_checked_at !== null && ' More days, more stops or nearby airports may find a flight.'}
+          Your budget is {formatMoney(max_price, currency)} per person{passengers > 1 && `, ${inAll}`}.
+          {alert.last_checked_at !== null &&
+            !alert.ruled_out &&
+            ' More days, more stops or nearby airports may find a flight.'}
         </AppText>
       </Column>
     );
@@ -46,19 +49,21 @@ function Price({ alert, now }: Props) {
       <AppText variant="row" tone={isRunning(alert.status) ? standing.tone : 'muted'}>
         {standing.text}
       </AppText>
+      {passengers > 1 && <AppText variant="secondary">In all, your budget is {inAll}.</AppText>}
     </Column>
   );
 }
 
 export function AlertHeadline({ alert, now }: Props) {
+  const options = describeTripOptions(alert);
   return (
     <Column gap="md">
       <Column gap="xs">
         <CappedText variant="sheetTitle" role="heading" mostGrowth={1.3}>
           {routeName(alert)}
         </CappedText>
-        <TripLine trip={alert} now={now} variant="row" />
-        <AppText variant="secondary">{tripOptions(alert)}</AppText>
+        <TripFacts facts={whereAndWhen(alert, now)} variant="row" />
+        {options.length > 0 && <TripFacts facts={options} />}
       </Column>
       <Row wrap>
         <Tag {...statusTag(alert)} />

@@ -45,6 +45,7 @@ export function PriceGrid({ standIn, ...calendar }: PriceCalendar & { standIn?: 
       onMonthChange={setMonth}
       lookOf={lookOf}
       standIn={standIn}
+      isSnug
       onPressDay={(date) => (dayAt(date)?.locked ? upgrade() : openDay(date))}
     />
   );

@@ -20,7 +20,7 @@ import { LIST_AGE_MS, priceSeen, useSeenPrices } from '@/lib/browse/seenPrices';
 import { useIsOnline } from '@/lib/stores/device';
 import { DestinationTile } from './DestinationTile';
 
-const CARD_HEIGHT = { least: 360, most: 560 };
+const CARD_HEIGHT = { least: 300, most: 560 };
 const CARDS_RENDERED = 5;
 /** Full-size cards, with an edge of each neighbour showing in the gutter. */
 const PEEKING = { type: 'parallax', scale: 1, adjacentScale: 1, offset: space.xl } as const;

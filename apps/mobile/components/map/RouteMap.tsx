@@ -19,8 +19,7 @@ export interface RouteMapProps {
 }
 
 /** Room around the route for its dots. */
-const INSET = space.lg;
-const LEAST_STAGE = 40;
+const INSET = space.md;
 
 /** A route on the globe's coastlines, as a backdrop. */
 export const RouteMap = memo(function RouteMap({ origin, dest, width, height, above, below }: RouteMapProps) {
@@ -28,11 +27,7 @@ export const RouteMap = memo(function RouteMap({ origin, dest, width, height, ab
   const start = findAirport(origin);
   const end = findAirport(dest);
   if (!start || !end) return null;
-  const stage = {
-    top: above + INSET,
-    width: width - 6 * INSET,
-    height: Math.max(height - above - below - 2 * INSET, LEAST_STAGE),
-  };
+  const stage = { top: above + INSET, width: width - 8 * INSET, height: height - above - below - 2 * INSET };
   const { view, top, from, to, line } = drawRoute(start, end, { width, height }, stage);
   return (
     <View aria-hidden testID="route-map" style={styles.backdrop}>

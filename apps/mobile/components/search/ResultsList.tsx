@@ -15,11 +15,17 @@ const NO_FLIGHTS = {
   text: 'Try other dates or nearby airports, or watch this trip to hear when a fare turns up.',
 };
 
+const NONE_FITS = {
+  title: 'No flight fits',
+  text: 'Change the search, or watch this trip to hear when one does.',
+};
+
 export function ResultsList(results: SearchResults) {
   const { search, summary, problem, query, offers, changeSearch } = results;
   const { toFlight } = useNavigate();
   const contentStyle = useContentStyle('page');
-  const deadEnd = problem ? { title: 'This search needs a change', text: problem } : query.data && NO_FLIGHTS;
+  const none = query.data?.ruled_out ? NONE_FITS : NO_FLIGHTS;
+  const deadEnd = problem ? { title: 'This search needs a change', text: problem } : query.data && none;
   return (
     <FlatList
       data={offers}

@@ -1,9 +1,9 @@
 import { placeTag } from '@fpt/core/airports';
 import { isRunning, notifyThreshold } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
-import { formatAge, formatDayRange, MINUTE_MS } from '@fpt/core/dates';
+import { formatAge, MINUTE_MS } from '@fpt/core/dates';
 import { formatMoney, subtractAmounts, toMajor, toMinor, type Currency } from '@fpt/core/money';
-import { CABIN_NAMES, STOP_LIMIT_NAMES, todayAt, type Trip } from '@fpt/core/trips';
+import { describeTripDates, todayAt, type Trip } from '@fpt/core/trips';
 import type { Tone } from '@/lib/tone';
 
 const MISSED_CYCLES_TO_WARN = 3;
@@ -25,16 +25,11 @@ export function routeTags(trip: Pick<Trip, `${'origin' | 'dest'}_${'codes' | 'ne
   return `${side(trip.origin_codes, trip.origin_nearby_km)} → ${side(trip.dest_codes, trip.dest_nearby_km)}`;
 }
 
-export function tripDates(trip: Trip, now: number): string {
-  const today = todayAt(trip.origin_codes[0], now);
-  const out = formatDayRange(trip.depart_from, trip.depart_to, today);
-  return trip.return_from && trip.return_to
-    ? `${out}, back ${formatDayRange(trip.return_from, trip.return_to, today)}`
-    : out;
-}
-
-export const tripOptions = (trip: Trip): string =>
-  `${CABIN_NAMES[trip.cabin]} · ${STOP_LIMIT_NAMES[trip.stops]}`;
+/** "LHR → BCN", "1–31 Jul, 7 nights" */
+export const whereAndWhen = (trip: Trip, now: number): string[] => [
+  routeTags(trip),
+  describeTripDates(trip, todayAt(trip.origin_codes[0], now)),
+];
 
 /** Good news only while it is being watched: a paused or expired alert's price is an old one. */
 export function priceTone({ status, max_price }: Alert, price: number): Tone {
@@ -44,6 +39,7 @@ export function priceTone({ status, max_price }: Alert, price: number): Tone {
 
 /** What stands in place of a price. */
 export function whyNoPrice(alert: Alert, now: number): string {
+  if (alert.ruled_out) return 'No fare fits';
   if (alert.last_checked_at !== null) return 'No fares found';
   return now - Date.parse(alert.watching_since) < MINUTE_MS && isRunning(alert.status)
     ? 'Checking…'
