@@ -51,7 +51,11 @@ describe('Alerts', () => {
     const add = (await button(page, 'Create alert').boundingBox())!;
     const prices = await text(page, /^€90$/).all();
     expect(prices).toHaveLength(4);
-    for (const price of prices) expect((await price.boundingBox())!.x).toBeGreaterThan(add.x + add.width);
+    expect(add.x).toBeGreaterThan(SMALL_PHONE.viewport.width / 2);
+    for (const price of prices) {
+      const { x, width } = (await price.boundingBox())!;
+      expect(x + width).toBeLessThan(add.x);
+    }
 
     await card(page).first().hover();
     await page.mouse.wheel(0, 5000);
@@ -91,7 +95,7 @@ describe('a card', () => {
     await addAlert();
     await addAlert('Madrid', { dest_codes: ['MAD'] });
     await server.check();
-    await sees(card(page), 'approx. €86.58');
+    await expect.poll(() => card(page).innerText()).toMatch(/approx\.\s€86.58/);
     await sees(card(page, 'Madrid'), 'No fares found');
   });
 });

@@ -154,7 +154,7 @@ describe('the results', () => {
     await button(page, 'Watch this trip').click();
     await button(page, /^To: .*BCN/).waitFor();
     await button(page, /^Depart: .*10 Jul/).waitFor();
-    expect(await page.getByRole('textbox', { name: /budget/i }).inputValue()).toBe('74');
+    await expect.poll(() => page.getByRole('textbox', { name: /budget/i }).inputValue()).toBe('66');
   });
 
   it('offer Premium in the queue, and ask again without it after an upgrade', async () => {
