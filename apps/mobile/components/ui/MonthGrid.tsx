@@ -39,14 +39,16 @@ interface Props {
   onPressDay: (day: string) => void;
   /** In place of the days, such as while they load. */
   standIn?: ReactNode;
+  /** No higher than its weeks, for a page with something under the grid. */
+  isSnug?: boolean;
 }
 
-function Days({ month, lookOf, onPressDay }: Props) {
+function Days({ month, lookOf, onPressDay, isSnug }: Props) {
   const { accent } = useTheme();
   const fills = { solid: accent, tinted: tintOf(accent) };
   const blankCells = weekdayOf(dayNumber(`${month}-01`)) - 1;
   return (
-    <View style={[styles.weeks, styles.days]}>
+    <View style={[styles.weeks, styles.days, !isSnug && styles.steady]}>
       <View style={{ width: `${blankCells * SEVENTH}%` }} />
       {daysOfMonth(month).map((day) => {
         const { fill, isDisabled, content, spoken } = lookOf(day);
@@ -150,8 +152,9 @@ const styles = StyleSheet.create({
   },
   titleText: { flexShrink: 1 },
   weeks: { flexDirection: 'row', flexWrap: 'wrap' },
-  // Always as high as the longest month, so that the arrows stay under the finger.
-  days: { minHeight: MOST_WEEKS * (size.dayCell + space.xs), alignContent: 'flex-start', rowGap: space.xs },
+  days: { alignContent: 'flex-start', rowGap: space.xs },
+  // As high as the longest month, so that a sheet's arrows stay under the finger.
+  steady: { minHeight: MOST_WEEKS * (size.dayCell + space.xs) },
   seventh: { width: `${SEVENTH}%` },
   cell: {
     minHeight: size.dayCell,
