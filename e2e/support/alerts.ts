@@ -45,6 +45,16 @@ export const budgetField = (page: Page) => page.getByRole('textbox', { name: /^B
 export const isDisabled = (control: Locator, wanted = true) =>
   expect.poll(() => control.isDisabled()).toBe(wanted);
 
+export async function searchAirport(page: Page, code: string) {
+  await page.getByLabel('City, airport or code').fill(code);
+  await page.keyboard.press('Enter');
+}
+
+export async function chooseReturn(page: Page, kind: string) {
+  await button(page, /^Return:/).click();
+  await page.getByRole('radio', { name: kind }).click();
+}
+
 /** Fills Create with Heathrow to Barcelona, 1 to 15 July, €80. */
 export async function fillLondonBarcelona(page: Page) {
   await pickAirport(page, 'To', 'barc', 'Barcelona El Prat');

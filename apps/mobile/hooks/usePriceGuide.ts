@@ -1,11 +1,11 @@
-import { MAX_OUTDATED_OFFERS, type PriceGuide } from '@fpt/core/api';
-import { fitsTrip, journeyOf } from '@fpt/core/itineraries';
+import type { PriceGuide } from '@fpt/core/api';
 import { pickTrip, type Trip } from '@fpt/core/trips';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/lib/api/endpoints';
 import { useIsOnline } from '@/lib/stores/device';
-import { useFlights, type CachedFlight } from '@/lib/stores/flights';
+import { useFlights } from '@/lib/stores/flights';
 import { tripErrors } from '@/lib/trips/form';
+import { outdatedOfferIds } from '@/lib/trips/outdatedOffers';
 import { useNow } from './useNow';
 import { useSettled } from './useSettled';
 
@@ -17,25 +17,16 @@ export type GuideState =
   | { status: 'failed'; retry: () => void }
   | { status: 'ready'; guide: PriceGuide };
 
-/** The trip's offers that Flight detail found gone, or at another price. */
-function outdatedOfferIds(flights: CachedFlight[], trip: Trip): string[] {
-  const fits = fitsTrip(trip);
-  return flights
-    .filter(({ offer, latest, goneAt }) => goneAt !== undefined || (latest && latest.id !== offer.id))
-    .filter(({ offer }) => offer.currency === trip.currency && fits(journeyOf(offer)))
-    .map(({ offer }) => offer.id)
-    .slice(0, MAX_OUTDATED_OFFERS);
-}
-
 /** What the trip in a form costs. It is idle while the trip is incomplete or the device offline. */
 export function usePriceGuide(form: Trip, saved?: Trip): GuideState {
   const trip = pickTrip(form);
   const key = JSON.stringify(trip);
   const isSettled = useSettled(key, EDITING_PAUSE_MS) === key;
   const isOnline = useIsOnline();
-  const isSound = Object.keys(tripErrors(trip, useNow(), saved)).length === 0;
+  const now = useNow();
+  const isSound = Object.keys(tripErrors(trip, now, saved)).length === 0;
   const flights = useFlights((state) => state.flights);
-  const request = { ...trip, outdated_offer_ids: outdatedOfferIds(flights, trip) };
+  const request = { ...trip, outdated_offer_ids: outdatedOfferIds(flights, trip, now) };
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ['price-guide', request],
     queryFn: ({ signal }) => api.priceGuide(request, signal),

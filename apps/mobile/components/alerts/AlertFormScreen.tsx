@@ -22,6 +22,7 @@ import { feelSuccess } from '@/lib/device/haptics';
 import type { Draft } from '@/lib/links';
 import { useIsOnline } from '@/lib/stores/device';
 import { whatToCheck } from '@/lib/trips/form';
+import { summariseBudget } from '@/lib/trips/guideWording';
 
 interface Props {
   draft: Draft;
@@ -45,6 +46,7 @@ export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }
   const toCheck = whatToCheck(errors);
   const losesHistory = saved !== undefined && saved.last_checked_at !== null && !isSameTrip(saved, form);
   const hint = toCheck ?? (losesHistory ? 'A changed trip starts a new price history.' : null);
+  const summary = toCheck || guide.status === 'idle' ? null : summariseBudget(form, prices?.cheapest);
 
   const submit = handleSubmit((fields) =>
     save.run(fields, () => {
@@ -57,6 +59,11 @@ export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }
     <>
       <OfflineNotice text="You can save once you are back online." />
       {isOnline && <FailureNotice error={save.error} />}
+      {summary && (
+        <AppText variant="secondary" tone={summary.tone} centered>
+          {summary.text}
+        </AppText>
+      )}
       {hint && (
         <AppText variant="secondary" centered>
           {hint}
@@ -79,7 +86,6 @@ export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }
     >
       {children}
       <TripFields trip={form} errors={errors} onChange={change} />
-      <DealBreakersSection trip={form} errors={errors} onChange={change} />
       <Column>
         <BudgetField
           form={form}
@@ -94,6 +100,7 @@ export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }
         <RuledOutNotice ruledOut={prices?.ruled_out} trip={form} />
       </Column>
       <CurrencyField currency={form.currency} onChange={changeCurrency} />
+      <DealBreakersSection trip={form} errors={errors} onChange={change} />
       {question && (
         <ConfirmSheet
           title={saved ? 'Discard your changes?' : 'Discard this alert?'}

@@ -53,7 +53,7 @@ export function BudgetAdvice({ form, cheapest, onChange }: Props) {
     <Notice
       tone="accent"
       title="This budget is already met"
-      text={`There is a flight at ${fare}. Book it, or watch for less.`}
+      text={`We found a flight at ${fare}. Book it, or watch for less.`}
       actions={[
         { label: 'See the flight', onPress: seeFlight },
         { label: `10% less: ${lowerText}`, onPress: takeLower },

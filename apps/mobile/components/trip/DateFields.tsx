@@ -1,12 +1,11 @@
-import { describeNights, todayAt } from '@fpt/core/trips';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import { todayAt } from '@fpt/core/trips';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { PickerField } from '@/components/ui/Field';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { useNow } from '@/hooks/useNow';
-import { describeDays, describeReturn, returnKindOf } from '@/lib/trips/returns';
+import { describeDays, describeReturn, noteOnDates } from '@/lib/trips/returns';
 import { DepartureSheet } from './DepartureSheet';
 import type { TripFieldsProps } from './props';
 import { ReturnSheet } from './ReturnSheet';
@@ -17,30 +16,37 @@ export function DateFields({ trip, errors, onChange }: TripFieldsProps) {
   const sheet = { trip, onChange, onClose: () => setEditing(undefined) };
   const departureError = errors.depart_from ?? errors.depart_to ?? errors.depart_weekdays;
   const returnError = errors.return_from ?? errors.return_to ?? errors.nights_min ?? errors.nights_max;
-  const nights = returnKindOf(trip) === 'dates' && !departureError && !returnError && describeNights(trip);
+  const note = noteOnDates(trip);
   return (
-    <Column gap="lg">
-      <PickerField
-        label="Depart"
-        value={describeDays(trip.depart_from, trip.depart_to, today)}
-        placeholder="Pick a day or a range"
-        glyph={CalendarDays}
-        error={departureError}
-        onPress={() => setEditing('departure')}
-      />
-      <Column>
-        <PickerField
-          label="Return"
-          value={describeReturn(trip, today)}
-          placeholder="Pick a day or a range"
-          glyph={Undo2}
-          error={returnError}
-          onPress={() => setEditing('return')}
-        />
-        {nights && <AppText variant="secondary">These dates allow {nights} away.</AppText>}
-      </Column>
+    <Column>
+      <Row wrap style={styles.pair}>
+        <View style={styles.half}>
+          <PickerField
+            label="Depart"
+            value={describeDays(trip.depart_from, trip.depart_to, today)}
+            placeholder="Pick days"
+            error={departureError}
+            onPress={() => setEditing('departure')}
+          />
+        </View>
+        <View style={styles.half}>
+          <PickerField
+            label="Return"
+            value={describeReturn(trip, today)}
+            placeholder="Pick days"
+            error={returnError}
+            onPress={() => setEditing('return')}
+          />
+        </View>
+      </Row>
+      {note !== '' && !departureError && !returnError && <AppText variant="secondary">{note}</AppText>}
       {editing === 'departure' && <DepartureSheet {...sheet} />}
       {editing === 'return' && <ReturnSheet {...sheet} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexBasis: '40%' },
+});

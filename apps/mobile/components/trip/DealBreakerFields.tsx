@@ -7,7 +7,6 @@ import { Field } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Flex';
 import { Slider } from '@/components/ui/Slider';
 import { Toggle } from '@/components/ui/Toggle';
-import { size, space } from '@/constants/spacing';
 import type { TripEditorProps } from './props';
 
 // The open end of each slider stands for no limit.
@@ -45,14 +44,14 @@ function WeekdayField({ trip, onChange }: TripEditorProps) {
 
   return (
     <Field label="Leave only on">
-      <Row wrap gap="xs" role="group" aria-label="Leave only on">
+      <Row wrap role="group" aria-label="Leave only on">
         {WEEKDAY_NAMES.map((name, index) => (
           <Chip
             key={name}
             role="checkbox"
             aria-label={name}
             aria-checked={chosen.includes(index + 1)}
-            label={name.slice(0, 2)}
+            label={name.slice(0, 3)}
             tone={chosen.includes(index + 1) ? 'accent' : undefined}
             onPress={() => toggle(index + 1)}
             style={styles.weekday}
@@ -85,6 +84,7 @@ export function DealBreakerFields({ trip, onChange }: TripEditorProps) {
           value={hourOf(trip.earliest_departure, START_OF_DAY)}
           min={START_OF_DAY}
           max={END_OF_DAY - 1}
+          isLowerBound
           onChange={(hour) => onChange({ earliest_departure: hour === START_OF_DAY ? null : clockAt(hour) })}
         />
         <Limit
@@ -111,5 +111,5 @@ export function DealBreakerFields({ trip, onChange }: TripEditorProps) {
 
 const styles = StyleSheet.create({
   limit: { gap: 0 },
-  weekday: { minWidth: size.touch, paddingHorizontal: space.xs },
+  weekday: { flexGrow: 1, minWidth: '22%' },
 });

@@ -12,12 +12,14 @@ interface Props {
   min: number;
   max: number;
   step?: number;
+  /** Colours the track after the thumb, for a value that allows what comes after it. */
+  isLowerBound?: boolean;
   onChange: (value: number) => void;
 }
 
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 
-export function Slider({ label, valueText, value, min, max, step = 1, onChange }: Props) {
+export function Slider({ label, valueText, value, min, max, step = 1, isLowerBound, onChange }: Props) {
   const { accent } = useTheme();
   const onWeb = {
     'aria-label': label,
@@ -42,8 +44,8 @@ export function Slider({ label, valueText, value, min, max, step = 1, onChange }
       step={step}
       // It also reports values that it was given, which would round a typed amount to a step.
       onValueChange={(moved) => moved !== value && onChange(moved)}
-      minimumTrackTintColor={accent}
-      maximumTrackTintColor={colors.thumb}
+      minimumTrackTintColor={isLowerBound ? colors.thumb : accent}
+      maximumTrackTintColor={isLowerBound ? accent : colors.thumb}
       thumbTintColor={colors.text}
       style={styles.slider}
     />

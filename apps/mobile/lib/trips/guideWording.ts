@@ -1,7 +1,10 @@
+import { judgeBudget } from '@fpt/core/alerts';
 import type { PriceGuide, RuledOut } from '@fpt/core/api';
 import { formatAge, MINUTE_MS } from '@fpt/core/dates';
 import { formatMoney } from '@fpt/core/money';
 import { describeChoices, listOf, type Trip } from '@fpt/core/trips';
+import type { Tone } from '@/lib/tone';
+import { readBudget, type BudgetForm } from './budget';
 
 /** An older price is shown with its age. */
 const CURRENT_FOR_MS = 15 * MINUTE_MS;
@@ -14,17 +17,35 @@ export const priceForOne = (
 
 /** "Cheapest now €964; most days €1,050 to €1,300". It says "seen" when a cheaper fare may have been missed. */
 export function describeGuide(
-  { cheapest, most_days, complete }: PriceGuide,
+  { cheapest, most_days, complete, ruled_out }: PriceGuide,
   trip: Trip,
   now: number,
 ): string {
-  if (!cheapest) return 'No fares found for this trip yet';
+  if (!cheapest && !complete) return 'No price known for this trip yet';
+  if (!cheapest) return ruled_out ? 'No fare fits this trip yet' : 'No fares found for this trip yet';
   const isCurrent = now - Date.parse(cheapest.seen_at) < CURRENT_FOR_MS;
   const age = isCurrent ? '' : ` ${formatAge(cheapest.seen_at, now)}`;
   const lowest = `Cheapest ${complete && isCurrent ? 'now' : `seen${age}`} ${priceForOne(cheapest, trip)}`;
   if (!most_days) return lowest;
   const ends = new Set([most_days.low, most_days.high].map((price) => formatMoney(price, trip.currency)));
-  return `${lowest}; most days ${[...ends].join(' to ')}`;
+  return `${lowest}; most days ${[...ends].join('\u00a0to\u00a0')}`;
+}
+
+const VERDICT_TONES = { met: 'accent', plausible: 'muted', farUnder: 'warning' } as const;
+
+/** "Budget €150 · cheapest fare €964". It stands beside Save, since the budget may be scrolled out of sight. */
+export function summariseBudget(
+  form: BudgetForm,
+  cheapest?: PriceGuide['cheapest'],
+): { text: string; tone: Tone } | null {
+  const amounts = readBudget(form);
+  if ('problem' in amounts) return null;
+  const budget = `Budget ${priceForOne({ price: amounts.each }, form)}`;
+  if (!cheapest) return { text: budget, tone: 'muted' };
+  return {
+    text: `${budget} · cheapest fare ${priceForOne(cheapest, form)}`,
+    tone: VERDICT_TONES[judgeBudget(amounts.each, cheapest.price)],
+  };
 }
 
 export function describeRuledOut(ruledOut: RuledOut, trip: Trip): { title: string; text: string } {

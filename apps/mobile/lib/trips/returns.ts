@@ -1,11 +1,18 @@
 /** The ways to come back that the form offers, and the fields that each stands for. */
 import { formatDayRange } from '@fpt/core/dates';
-import { describeStay, isWeekend, WEEKEND, type Trip } from '@fpt/core/trips';
+import {
+  describeNights,
+  describeStay,
+  describeWeekdays,
+  isWeekend,
+  WEEKEND,
+  type Trip,
+} from '@fpt/core/trips';
 import dayjs from 'dayjs';
 
 export const RETURN_KINDS = {
   oneWay: 'One way',
-  stay: 'Stay some nights',
+  stay: 'Length of stay',
   weekend: 'Weekend',
   dates: 'Exact dates',
 };
@@ -40,12 +47,23 @@ export function describeDays(from: string | null, to: string | null, today: stri
   return from === to ? `${dayjs(from).format('ddd')} ${days}` : days;
 }
 
-/** "One way", "Stay 7 to 10 nights", "Weekend, Friday to Sunday" or "18–22 Jul" */
+/** "One way", "Stay 7 to 10 nights", "Weekend" or "18–22 Jul" */
 export function describeReturn(trip: Trip, today: string): string {
   const kind = returnKindOf(trip);
   const days = describeDays(trip.return_from, trip.return_to, today);
   if (kind === 'oneWay') return RETURN_KINDS.oneWay;
   if (kind === 'dates') return days;
-  const stay = kind === 'weekend' ? 'Weekend, Friday to Sunday' : `Stay ${describeStay(trip)}`;
+  const stay = kind === 'weekend' ? RETURN_KINDS.weekend : `Stay ${describeStay(trip)}`;
   return days ? `${stay}, back ${days}` : stay;
+}
+
+/** What the two date fields do not show by themselves. */
+export function noteOnDates(trip: Trip): string {
+  const kind = returnKindOf(trip);
+  if (kind === 'weekend') return 'Out on a Friday, back on the Sunday.';
+  const weekdays = describeWeekdays(trip.depart_weekdays);
+  const nights = kind === 'dates' && describeNights(trip);
+  return [weekdays && `Out on a ${weekdays}.`, nights && `These dates allow ${nights} away.`]
+    .filter(Boolean)
+    .join(' ');
 }

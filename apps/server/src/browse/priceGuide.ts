@@ -106,7 +106,8 @@ export async function priceGuide(
   const lows = lowOfEachDay(prices);
   const [cheapest] = lows;
   const complete = search?.complete ?? false;
-  if (!cheapest && !complete) throw pricesUnavailable();
+  const wasSampled = search !== undefined && search.calls.made < search.calls.needed;
+  if (!cheapest && !complete && !wasSampled) throw pricesUnavailable();
   if (cheapest?.fare) await storeFares(needs.db, [cheapest.fare]);
 
   const each = ({ price }: Price) => toMajor(perPersonMinor(price, passengers), currency);

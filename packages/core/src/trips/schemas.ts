@@ -142,6 +142,3 @@ const optionsWithDefaults = Object.fromEntries(
 
 /** A trip as a request states it, where the options may be left out. */
 export const tripRequestSchema = tripSchema.extend(optionsWithDefaults);
-
-export const searchRequestSchema = tripRequestSchema;
-export type SearchRequest = Trip;

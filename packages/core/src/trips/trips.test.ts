@@ -100,6 +100,8 @@ describe('a journey', () => {
     day,
     departsAt: NOW + 1,
     returnDay: null,
+    returnOrigin: null,
+    returnDest: null,
     clock: '09:00',
     returnClock: null,
     stops: 1,
