@@ -6,6 +6,7 @@ import { api } from '@/lib/api/endpoints';
 import { ApiFailure, unreachable } from '@/lib/api/failure';
 import { useSeenPrices } from '@/lib/browse/seenPrices';
 import { draftHref, type Draft } from '@/lib/links';
+import { rememberLatest } from '@/lib/stores/flights';
 import { button, launchOnboarded, press, sees, syncNow } from './app';
 import { ALERT, NOW, OFFER } from './fixtures';
 import { server } from './server';
@@ -90,6 +91,15 @@ describe('the Calendar', () => {
     await act(() => router.back());
     expect(await button(/ 1 July 2027, €74$/)).toBeOnTheScreen();
     await sees('Cheapest shown: €62 on Fri 2 Jul');
+  });
+
+  it("follows a confirmation that found the day's fare dearer", async () => {
+    await launchOnboarded(draftHref('/calendar', TRIP));
+    await press(/ 1 July 2027/);
+    await sees(/21:55/);
+    await act(async () => rememberLatest(OFFER, { ...OFFER, price: 110 }));
+    await act(() => router.back());
+    expect(await button(/ 1 July 2027, €110$/)).toBeOnTheScreen();
   });
 
   it('gives the age of each price that was already known', async () => {

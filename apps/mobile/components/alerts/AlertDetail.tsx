@@ -1,6 +1,7 @@
 import { isRunning } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
 import { Button } from '@/components/ui/Button';
+import { Loading } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
 import { FailureNotice } from '@/components/ui/ProblemNotices';
 import { Screen } from '@/components/ui/Screen';
@@ -39,13 +40,15 @@ export function AlertDetail({ alert }: { alert: Alert }) {
     >
       <AlertHeadline alert={alert} now={now} />
       <PriceHistory alert={alert} history={history} />
+      <AlertDetailNotices alert={alert} now={now} />
+      <FailureNotice error={error} onRetry={retry} />
+      {isLoading && offers.length === 0 && alert.last_price !== null && <Loading label="Loading offers" />}
+      <AlertOffers alert={alert} title="Best offer" offers={offers.slice(0, 1)} />
       <Column>
-        <AlertDetailNotices alert={alert} now={now} />
-        <FailureNotice error={error} onRetry={retry} />
         <NextAlertCard alert={alert} now={now} />
         {isDemo && isRunning(alert.status) && <SimulateDrop alertId={alert.id} />}
       </Column>
-      <AlertOffers alert={alert} offers={offers} isLoading={isLoading} />
+      <AlertOffers alert={alert} title="Latest offers" offers={offers.slice(1)} />
       <Button kind="danger" label="Delete" onPress={remove} />
     </Screen>
   );

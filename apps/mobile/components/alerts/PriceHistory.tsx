@@ -16,11 +16,9 @@ export function PriceHistory({ alert, history }: { alert: Alert; history: PriceP
       : history;
   const prices = readings.map(({ price }) => price);
   if (new Set(prices).size < 2) return null;
-  const [low, high] = [Math.min(...prices), Math.max(...prices)].map((price) =>
-    formatMoney(price, currency, last_price_approx),
-  );
+  const money = (price: number) => formatMoney(price, currency, last_price_approx);
   const since = `Since ${dayjs(readings[0]?.checked_at).format('D MMM')}`;
-  const range = `Low ${low} · High ${high}`;
+  const range = `Low ${money(Math.min(...prices))} · High ${money(Math.max(...prices))}`;
   const budgetLabel = `Budget ${formatMoney(max_price, currency)}`;
   return (
     <Column accessible role="img" aria-label={`Price history. ${since}. ${range}. ${budgetLabel}.`}>

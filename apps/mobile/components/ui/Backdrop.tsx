@@ -21,7 +21,8 @@ const fading = (color: string) => [withOpacity(color, GLOW_OPACITY), withOpacity
 export function Backdrop() {
   const { accent, glow } = useTheme();
   const isAnimated = useAccount((state) => state.preferences.animated_bg);
-  const [isFocused, isStill] = [useIsFocused(), useReducedMotion()];
+  const isFocused = useIsFocused();
+  const isStill = useReducedMotion();
   const drifts = isAnimated && isFocused && !isStill;
   const shift = useSharedValue(0);
   useEffect(

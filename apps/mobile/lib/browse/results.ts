@@ -1,4 +1,4 @@
-import type { LowestPrice, SearchResult } from '@fpt/core/api';
+import type { LowestPrice } from '@fpt/core/api';
 import { laterDay } from '@fpt/core/dates';
 import { departureTime, priceEach, type Offer } from '@fpt/core/itineraries';
 import type { Currency } from '@fpt/core/money';
@@ -47,7 +47,8 @@ export function fromToday(search: Trip, today: string): Trip {
 }
 
 /** What a search says of its lowest fare per person, or nothing when it may have missed every fare. */
-export function lowestOf({ offers: [best], complete }: SearchResult, currency: Currency): LowestPrice | null {
+export function lowestOf(offers: Offer[], isComplete: boolean, currency: Currency): LowestPrice | null {
+  const [best] = sortOffers(offers, 'price');
   if (best) return { min_price: priceEach(best), currency, approx: best.approx };
-  return complete ? { min_price: null, currency, approx: false } : null;
+  return isComplete ? { min_price: null, currency, approx: false } : null;
 }
