@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import { listOf, selectRows } from '../db/bulk';
 import type { Database, PricePointRow } from '../db/schema';
 import { splitList } from './rows';
 
@@ -8,6 +9,7 @@ const RECENT_POINTS = 30;
 const OLD_PERIODS = 20;
 
 type Point = Selectable<PricePointRow>;
+export type NewPoint = Omit<Point, 'seq'>;
 
 /**
  * A history that has grown too long keeps its first point and its newest ones.
@@ -36,17 +38,14 @@ const storedPoints = (db: Database, alertSeq: number): Promise<Point[]> =>
 export const historyOf = async (db: Database, alertSeq: number): Promise<Point[]> =>
   thinned(await storedPoints(db, alertSeq));
 
-export async function addToHistories(db: Database, points: Omit<Point, 'seq'>[]): Promise<void> {
+export async function addToHistories(db: Database, points: NewPoint[]): Promise<void> {
   if (points.length === 0) return;
-  await db.insertInto('price_points').values(points).execute();
+  const columns = ['alert_seq', 'checked_at', 'price', 'offer_id'] as const;
+  await db.insertInto('price_points').columns(columns).expression(selectRows(points, columns)).execute();
   const tooLong = await db
     .selectFrom('price_points')
     .select('alert_seq')
-    .where(
-      'alert_seq',
-      'in',
-      points.map(({ alert_seq }) => alert_seq),
-    )
+    .where('alert_seq', 'in', listOf(points.map(({ alert_seq }) => alert_seq)))
     .groupBy('alert_seq')
     .having((point) => point.fn.countAll(), '>', MAX_HISTORY_POINTS)
     .execute();
@@ -58,6 +57,17 @@ export async function addToHistories(db: Database, points: Omit<Point, 'seq'>[])
       .where('seq', 'not in', kept)
       .execute();
   }
+}
+
+/** Dates the points that a wrong clock put in the future as now, so that the history stays in order. */
+export async function pullHistoriesBack(db: Database, alertSeqs: number[], now: number): Promise<void> {
+  if (alertSeqs.length === 0) return;
+  await db
+    .updateTable('price_points')
+    .set({ checked_at: now })
+    .where('alert_seq', 'in', alertSeqs)
+    .where('checked_at', '>', now)
+    .execute();
 }
 
 export const trendWith = (trend: string, price: number): string =>

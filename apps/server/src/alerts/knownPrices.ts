@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/schema';
 import { selectDates, termsKey } from './watchedDates';
 
-const KNOWN_FOR_MS = 7 * DAY_MS;
+export const KNOWN_FOR_MS = 7 * DAY_MS;
 
 export interface KnownPrice {
   date: string;

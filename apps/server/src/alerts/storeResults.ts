@@ -1,11 +1,14 @@
-import { judgeResult, notifiesAt } from '@fpt/core/alerts';
-import { updateAlerts } from '../db/bulk';
-import type { AlertRow, Database, PricePointRow } from '../db/schema';
+import { judgeResult, notifiesAt, OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
+import type { RuledOut } from '@fpt/core/api';
+import { perPerson, perPersonMinor } from '@fpt/core/money';
+import { listOf, updateAlerts } from '../db/bulk';
+import type { AlertRow, Database } from '../db/schema';
+import { loadFares, OFFER_CACHE_MS, storeFares } from '../offers/store';
+import { offerIdOf, type Fare } from '../source/fare';
 import type { TripResult } from '../source/tripResult';
-import type { Fare } from '../source/fare';
-import { rowOf, storeFares } from '../offers/store';
-import type { Services } from '../services';
-import { addToHistories, trendWith } from './history';
+import { addToHistories, pullHistoriesBack, trendWith, type NewPoint } from './history';
+import { splitList } from './rows';
+import { forgetDatesOf } from './watchedDates';
 
 /** An alert as it was when its fares were asked for. */
 export type AlertRef = Pick<AlertRow, 'seq' | 'trip_version'>;
@@ -13,6 +16,8 @@ export type AlertRef = Pick<AlertRow, 'seq' | 'trip_version'>;
 export interface Outcome {
   alert: AlertRef;
   result: TripResult;
+  /** Fares fetched before this time are only remembered: they give the alert its price, but never a drop. */
+  freshSince: number;
 }
 
 const PRICE_COLUMNS = [
@@ -23,73 +28,136 @@ const PRICE_COLUMNS = [
   'offer_ids',
   'offers_kept_until',
   'trend',
+  'ruled_out',
 ] as const;
 
-/**
- * Stores results in one transaction, each judged against its alert as it is now.
- * Says for each whether the alert is left with a drop to announce.
- */
-export function storeResults(
-  db: Database,
-  outcomes: readonly Outcome[],
-  now: number,
-  withPrices?: (trx: Database, alertSeqs: number[], now: number) => Promise<unknown>,
-): Promise<boolean[]> {
-  return db.transaction().execute(async (trx) => {
-    const rows = await trx
-      .selectFrom('alerts')
-      .select(['seq', 'trip_version', 'status', 'max_price', 'last_notified_price', ...PRICE_COLUMNS])
-      .where(
-        'seq',
-        'in',
-        outcomes.map(({ alert }) => alert.seq),
-      )
-      .execute();
-    const rowBySeq = new Map(rows.map((row) => [row.seq, row]));
-    const changed: typeof rows = [];
-    const points: Omit<PricePointRow, 'seq'>[] = [];
-    const named = new Set<Fare>();
+const readAlerts = (db: Database, outcomes: readonly Outcome[]) =>
+  db
+    .selectFrom('alerts')
+    .select([
+      'seq',
+      'trip_version',
+      'status',
+      'passengers',
+      'max_price',
+      'last_notified_price',
+      ...PRICE_COLUMNS,
+    ])
+    .where('seq', 'in', listOf(outcomes.map(({ alert }) => alert.seq)))
+    .execute();
+type Row = Awaited<ReturnType<typeof readAlerts>>[number];
 
-    const hasDrop = outcomes.map(({ alert, result }) => {
-      const row = rowBySeq.get(alert.seq);
-      if (row?.trip_version !== alert.trip_version) return false;
-      // A result asked for later has landed first. It stands, and may be a drop that only a cycle announces.
-      if ((row.asked_at ?? 0) > result.askedAt) return notifiesAt(row, row.last_price);
-      const verdict = judgeResult(row, result);
-      if (verdict.kind === 'failed') return false;
-      row.last_checked_at = now;
-      changed.push(row);
-      if (verdict.kind === 'kept') return false;
-
-      const fares = result.offers;
-      const offers = fares.map(rowOf);
-      for (const fare of fares) named.add(fare);
-      if (verdict.addsHistory) {
-        points.push({ alert_seq: row.seq, checked_at: now, price: fares[0]!.price, offer_id: offers[0]!.id });
-        row.trend = trendWith(row.trend, fares[0]!.price);
-      }
-      row.last_price = verdict.last_price;
-      row.last_price_approx = Number(fares[0]?.facts.approx ?? false);
-      row.asked_at = result.askedAt;
-      row.offer_ids = offers.map(({ id }) => id).join();
-      row.offers_kept_until =
-        offers.length > 0 ? Math.min(...offers.map(({ keep_until }) => keep_until)) : null;
-      return notifiesAt(row, row.last_price);
-    });
-
-    await storeFares(trx, named);
-    await updateAlerts(trx, changed, PRICE_COLUMNS);
-    await addToHistories(trx, points);
-    await withPrices?.(trx, [...rowBySeq.keys()], now);
-    return hasDrop;
-  });
+function ruledOutOf({ nearMiss }: TripResult): string | null {
+  if (!nearMiss) return null;
+  const { price, passengers, currency, approx } = nearMiss.fare.facts;
+  const ruledOut: RuledOut = {
+    choices: nearMiss.choices,
+    price: perPerson(price, passengers, currency),
+    approx,
+  };
+  return JSON.stringify(ruledOut);
 }
 
-/** Stores a price that was not asked for by a cycle, and so never notifies. */
-export async function storeResultFor(
-  { db, now }: Services,
+/** The alert after a result, or null when the result says nothing of it. */
+function apply(row: Row, { result, freshSince }: Outcome, now: number) {
+  const each = (fare: Fare) => perPersonMinor(fare.price, row.passengers);
+  const isFresh = ({ fetchedAt }: Fare) => fetchedAt >= freshSince && fetchedAt <= now;
+  // A drop that was just seen does not wait behind a cheaper fare that may be long gone.
+  const drop = result.offers.findIndex((fare) => isFresh(fare) && notifiesAt(row, each(fare)));
+  const fares = result.offers.slice(Math.max(drop, 0));
+  const [best] = fares;
+
+  const verdict = judgeResult(row, {
+    offers: best ? [{ price: each(best) }] : [],
+    complete: result.complete,
+  });
+  if (verdict.kind === 'failed') return null;
+  if (verdict.kind === 'kept') return { row: { ...row, last_checked_at: now }, fares: [], isFresh: false };
+  const { last_price: price } = verdict;
+  const ids = fares.map(offerIdOf);
+  const point = verdict.addsHistory && {
+    alert_seq: row.seq,
+    checked_at: now,
+    price: price!,
+    offer_id: ids[0]!,
+  };
+  const priced: Row = {
+    ...row,
+    last_price: price,
+    last_price_approx: Number(best?.facts.approx ?? false),
+    last_checked_at: !best || isFresh(best) ? now : Math.min(best.fetchedAt, now),
+    asked_at: result.askedAt,
+    offer_ids: ids.join(),
+    offers_kept_until: best ? Math.min(...fares.map(({ fetchedAt }) => fetchedAt)) + OFFER_CACHE_MS : null,
+    trend: point ? trendWith(row.trend, point.price) : row.trend,
+    ruled_out: ruledOutOf(result),
+  };
+  return { row: priced, fares, point, isFresh: drop !== -1 };
+}
+
+/**
+ * Gives alerts their prices, each judged against the alert as it is now. Call it in a transaction.
+ * It returns the alerts whose drops may now be judged: all that it priced, but for those that would notify
+ * on a remembered price.
+ */
+export async function storeResults(
+  trx: Database,
+  outcomes: readonly Outcome[],
+  now: number,
+): Promise<number[]> {
+  if (outcomes.length === 0) return [];
+  const rows = new Map((await readAlerts(trx, outcomes)).map((row) => [row.seq, row]));
+  const changed: Row[] = [];
+  const points: NewPoint[] = [];
+  const unstored: Fare[] = [];
+  const aheadOfClock: number[] = [];
+  const toJudge: number[] = [];
+
+  for (const outcome of outcomes) {
+    const row = rows.get(outcome.alert.seq);
+    if (row?.trip_version !== outcome.alert.trip_version) continue;
+    const askedAt = row.asked_at ?? 0;
+    if (askedAt > now) aheadOfClock.push(row.seq);
+    else if (askedAt > outcome.result.askedAt) {
+      // A result asked for later has landed first, and stands.
+      if (row.last_checked_at! >= outcome.freshSince) toJudge.push(row.seq);
+      continue;
+    }
+    const applied = apply(row, outcome, now);
+    if (!applied) continue;
+    changed.push(applied.row);
+    if (applied.point) points.push(applied.point);
+    unstored.push(...applied.fares.filter((fare) => fare.id === undefined));
+    if (applied.isFresh || !notifiesAt(applied.row, applied.row.last_price)) toJudge.push(row.seq);
+  }
+
+  await storeFares(trx, unstored);
+  await updateAlerts(trx, changed, PRICE_COLUMNS);
+  await pullHistoriesBack(trx, aheadOfClock, now);
+  await addToHistories(trx, points);
+  return toJudge;
+}
+
+/** Replaces an alert's offers with those that a confirm left standing. It never notifies. */
+export function storeResultFor(
+  { db, now }: { db: Database; now(): number },
   alert: AlertRef,
   result: TripResult,
 ): Promise<void> {
-  await storeResults(db, [{ alert, result }], now());
+  return db.transaction().execute(async (trx) => {
+    const outcome = { alert, result, freshSince: 0 };
+    const [before] = await readAlerts(trx, [outcome]);
+    await storeResults(trx, [outcome], now());
+    const kept = result.offers.map(offerIdOf);
+    const left = await loadFares(
+      trx,
+      splitList(before?.offer_ids ?? '').filter((id) => !kept.includes(id)),
+    );
+    // The dearer ones only made room for cheaper offers.
+    const dearestKept = result.offers[OFFERS_KEPT_PER_ALERT - 1]?.price ?? Infinity;
+    await forgetDatesOf(
+      trx,
+      left.filter(({ price }) => price <= dearestKept),
+    );
+  });
 }

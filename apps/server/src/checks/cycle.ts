@@ -1,23 +1,84 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { CycleReport } from '@fpt/core/api';
-import { lapseAllDue } from '../accounts/premium';
-import { writeState } from '../db/serverState';
+import { DAY_MS, MINUTE_MS } from '@fpt/core/dates';
+import { KNOWN_FOR_MS } from '../alerts/knownPrices';
+import { pruneDates } from '../alerts/watchedDates';
+import type { CheckCounts } from '../db/schema';
+import { readState } from '../db/serverState';
 import { pruneOffers } from '../offers/prune';
-import type { Services } from '../services';
-import { checkDemand } from './checkDemand';
-import { gatherDemand } from './gatherDemand';
+import { addCounts, claimPlanning, closeCycle, findOpenCycle, joinCycle, noCounts } from './cycleRow';
+import { hasJobs } from './jobs';
+import { giveUpLeases, RENEW_EVERY_MS, renewLeases, type Holder } from './leases';
+import { planCycle } from './plan';
+import type { CheckServices } from './services';
+import { createStep } from './step';
 
-/** One full cycle: lapse, expire, check, send, prune. */
-export async function runCycle(services: Services): Promise<CycleReport> {
-  const { db, now, outbox, stopping } = services;
-  const startedAt = now();
-  await lapseAllDue(db, now());
-  const { demand, expired } = await gatherDemand(services, now());
-  const checked = await checkDemand(services, demand);
-  await outbox.sendAll(startedAt);
-  const report = { ...checked, ...outbox.takeCounts(), expired };
-  // A cycle that was cut short is not recorded, so the next start runs it again.
-  if (stopping.aborted) return report;
+/** More steps run than the source takes calls, so that its queue is not empty while some of them write. */
+const STEPS_PER_CALL = 4;
+const WAIT_FOR_OTHERS_MS = 100;
+/** Under a quota a watched date can wait weeks for its turn. */
+const RATIONED_DATE_IDLE_MS = 60 * DAY_MS;
+const LONGEST_PLAUSIBLE_GAP_MS = 8 * DAY_MS;
+
+async function awaitPlan(services: CheckServices, holder: Holder, counts: CheckCounts) {
+  const { db, now, stopping } = services;
+  for (let cycle; (cycle = await findOpenCycle(db))?.id === holder.cycleId && !cycle.is_planned;) {
+    if (await claimPlanning(db, holder, now())) counts.expired += await planCycle(services, holder);
+    else await sleep(WAIT_FOR_OTHERS_MS, undefined, { signal: stopping });
+  }
+}
+
+/** Returns when no job is left. Until then one that another process holds may still come free. */
+async function runJobs(services: CheckServices, holder: Holder, counts: CheckCounts) {
+  const { db, settings, stopping } = services;
+  const step = createStep(services, holder);
+  async function keepStepping() {
+    for (let done; (done = await step());) addCounts(counts, done);
+  }
+  for (;;) {
+    const loops = Array.from({ length: STEPS_PER_CALL * settings.FARE_PROVIDER_CONCURRENCY }, keepStepping);
+    await Promise.allSettled(loops);
+    await Promise.all(loops);
+    if (!(await hasJobs(db, holder))) return;
+    await sleep(WAIT_FOR_OTHERS_MS, undefined, { signal: stopping });
+  }
+}
+
+async function prune({ db, fares, now, stopping }: CheckServices) {
+  const last = await readState(db, 'last_cycle');
+  // So long a gap may be a wrong clock, and what is deleted cannot come back. The next cycle prunes.
+  if (last && now() - last.ended_at > LONGEST_PLAUSIBLE_GAP_MS) return;
   await pruneOffers(db, now(), stopping);
-  await writeState(db, 'last_cycle', { ended_at: now(), report });
+  await pruneDates(db, now(), fares.quota ? RATIONED_DATE_IDLE_MS : KNOWN_FOR_MS, stopping);
+}
+
+/**
+ * Sees a cycle to its end: the one that is open, in this process or another, or else a new one.
+ * The report counts this process's part. When the server stops, the cycle stays open for the next to resume.
+ */
+export async function runCycle(services: CheckServices): Promise<CycleReport> {
+  const { db, log, now, outbox, settings, stopping } = services;
+  const startedAt = now();
+  const counts = noCounts();
+  const holder = await joinCycle(db, settings.CHECK_INTERVAL_MINUTES * MINUTE_MS, startedAt);
+  const warn = (error: unknown) => log.debug({ err: error }, 'A lease could not be written');
+  let renewal = Promise.resolve();
+  const heartbeat = setInterval(() => (renewal = renewLeases(db, holder, now()).catch(warn)), RENEW_EVERY_MS);
+  try {
+    await awaitPlan(services, holder, counts);
+    await runJobs(services, holder, counts);
+  } catch (error) {
+    if (!stopping.aborted) throw error;
+  } finally {
+    clearInterval(heartbeat);
+    await renewal;
+    await giveUpLeases(db, holder, now()).catch(warn);
+  }
+
+  await outbox.sendAll(startedAt);
+  const report = { ...counts, ...outbox.takeCounts() };
+  if (stopping.aborted) return report;
+  await prune(services);
+  await closeCycle(db, holder, report, now());
   return report;
 }

@@ -1,94 +1,119 @@
-/** Turns the demand into jobs: which alerts wait for which fare calls. */
-import { randomInt } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { routeOf, type Route, TRIP_DEFAULTS } from '@fpt/core/trips';
-import { pairsOf } from '../source/callAirports';
-import { overlap } from '../source/callDates';
-import { planCalls, type PlannedCall } from '../source/planCalls';
-import type { SourceShape } from '../source/shape';
-import type { Crowd, Demand, Watcher } from './demand';
+/** A job is some calls and the alerts that wait for them. No alert is in two jobs of a cycle. */
+import { MINUTE_MS } from '@fpt/core/dates';
+import { sql } from 'kysely';
+import { chunksOf, listOf, selectRows } from '../db/bulk';
+import type { CheckCallRow, Database } from '../db/schema';
+import type { PlannedCall } from '../source/planCalls';
+import type { CallForAlerts } from './groups';
+import { isFree, leaseFor, type Holder } from './leases';
+import type { CallOutcome } from './seen';
 
-const STEPS_PER_TURN = 500;
+/** Answers that a job left lying for longer than this are no longer "just fetched". */
+const FRESH_AFTER_A_BREAK_MS = 15 * MINUTE_MS;
+const CALLS_PER_WRITE = 1000;
 
-/** Alerts on one route that need the same calls, so that a slow call holds up only those that need it. */
+export interface StoredCall {
+  job_id: number;
+  position: number;
+  call: PlannedCall;
+  alerts: [seq: number, tripVersion: number][];
+  outcome: CallOutcome | null;
+}
+
 export interface Job {
-  route: Route;
-  /** Other jobs may hold the same call objects, and then share their answers. */
-  calls: PlannedCall[];
-  watchers: Watcher[];
+  id: number;
+  freshSince: number;
+  calls: StoredCall[];
 }
 
-/** Call it at each step of a long loop, and requests get a turn now and then. */
-function createLoopSharer() {
-  let steps = 0;
-  return () => (++steps % STEPS_PER_TURN === 0 ? nextTurn() : undefined);
+export async function addJobs(
+  trx: Database,
+  holder: Holder,
+  jobs: readonly CallForAlerts[][],
+): Promise<void> {
+  if (jobs.length === 0) return;
+  const added = await trx
+    .insertInto('check_jobs')
+    .values(jobs.map(() => ({ cycle_id: holder.cycleId, leased_until: 0 })))
+    .returning('id')
+    .execute();
+  const rows = jobs.flatMap((calls, index) =>
+    calls.map(({ call, alerts }, position) => ({
+      job_id: added[index]!.id,
+      position,
+      call: JSON.stringify(call),
+      alerts: JSON.stringify(alerts.map(({ seq, trip_version }) => [seq, trip_version])),
+    })),
+  );
+  for (const page of chunksOf(rows, CALLS_PER_WRITE))
+    await trx.insertInto('check_calls').values(page).execute();
 }
 
-const tripOfCrowd = ({ terms, places }: Crowd) => ({ ...TRIP_DEFAULTS, ...terms, ...places });
+const storedCallOf = (row: CheckCallRow): StoredCall => ({
+  ...row,
+  call: JSON.parse(row.call) as StoredCall['call'],
+  alerts: JSON.parse(row.alerts) as StoredCall['alerts'],
+  outcome: JSON.parse(row.outcome ?? 'null') as StoredCall['outcome'],
+});
 
-/** Splits crowds into the sets that share airport pairs, by union-find. */
-async function linkedByPairs(crowds: Crowd[], shareLoop: () => unknown): Promise<Crowd[][]> {
-  const leaders = crowds.map((_, index) => index);
-  function leaderOf(index: number): number {
-    while (leaders[index] !== index) index = leaders[index] = leaders[leaders[index]!]!;
-    return index;
-  }
-  const firstWithPair = new Map<string, number>();
-  for (const [index, crowd] of crowds.entries()) {
-    await shareLoop();
-    for (const pair of pairsOf(routeOf(tripOfCrowd(crowd)))) {
-      const first = firstWithPair.get(pair);
-      if (first === undefined) firstWithPair.set(pair, index);
-      else leaders[leaderOf(index)] = leaderOf(first);
-    }
-  }
-  const sets = crowds.map((): Crowd[] => []);
-  crowds.forEach((crowd, index) => sets[leaderOf(index)]!.push(crowd));
-  return sets.filter((set) => set.length > 0);
+/** Leases up to `count` free jobs with one conditional update, so no two processes get the same. */
+export async function claimJobs(db: Database, holder: Holder, count: number, now: number): Promise<Job[]> {
+  const wasJustLeft = sql`leased_until between ${now - FRESH_AFTER_A_BREAK_MS} and ${now + FRESH_AFTER_A_BREAK_MS}`;
+  const free = db
+    .selectFrom('check_jobs')
+    .select('id')
+    .where('cycle_id', '=', holder.cycleId)
+    .where(isFree(holder, now))
+    .orderBy('id')
+    .limit(count);
+  const claimed = await db
+    .updateTable('check_jobs')
+    .set({ ...leaseFor(holder, now), fresh_since: sql`iif(${wasJustLeft}, fresh_since, ${now})` })
+    .where('id', 'in', free)
+    .returning(['id', 'fresh_since'])
+    .execute();
+  if (claimed.length === 0) return [];
+
+  const jobs = new Map(
+    claimed.map(({ id, fresh_since }): [number, Job] => [
+      id,
+      { id, freshSince: fresh_since ?? now, calls: [] },
+    ]),
+  );
+  const rows = await db
+    .selectFrom('check_calls')
+    .selectAll()
+    .where('job_id', 'in', listOf([...jobs.keys()]))
+    .execute();
+  for (const row of rows) jobs.get(row.job_id)!.calls.push(storedCallOf(row));
+  return [...jobs.values()];
 }
 
-function byCallsNeeded(watchers: Watcher[], calls: PlannedCall[]) {
-  const sets = new Map<string, Pick<Job, 'calls' | 'watchers'>>();
-  for (const watcher of watchers) {
-    const isNeeded = (call: PlannedCall) => overlap(call.days, watcher);
-    const key = calls.reduce((bits, call) => bits + Number(isNeeded(call)), '');
-    let set = sets.get(key);
-    if (!set) sets.set(key, (set = { calls: calls.filter(isNeeded), watchers: [] }));
-    set.watchers.push(watcher);
-  }
-  return sets.values();
+/** A call with an outcome is never made again. */
+export async function markMade(trx: Database, calls: readonly StoredCall[]): Promise<void> {
+  const rows = calls.map(({ job_id, position, outcome }) => ({
+    job_id,
+    position,
+    outcome: JSON.stringify(outcome),
+  }));
+  await sql`
+    update check_calls set outcome = made.outcome from (${selectRows(rows, ['job_id', 'position', 'outcome'])}) as made
+    where check_calls.job_id = made.job_id and check_calls.position = made.position`.execute(trx);
 }
 
-function shuffled<Item>(items: Item[]): Item[] {
-  for (let last = items.length - 1; last > 0; last--) {
-    const pick = randomInt(last + 1);
-    [items[last], items[pick]] = [items[pick]!, items[last]!];
-  }
-  return items;
+export async function deleteJobs(trx: Database, jobs: readonly Job[]): Promise<void> {
+  await trx
+    .deleteFrom('check_jobs')
+    .where('id', 'in', listOf(jobs.map(({ id }) => id)))
+    .execute();
 }
 
-/**
- * In random order, so that an outage or a spent quota does not leave out the same alerts every cycle.
- * Each set of linked routes is planned only when its turn comes, and what was handed out is let go.
- */
-export async function* jobsOf(demand: Demand, shape: SourceShape, now: () => number): AsyncGenerator<Job> {
-  const shareLoop = createLoopSharer();
-  const sets: Crowd[][] = [];
-  for (const crowds of demand.takeCrowds()) {
-    for (const linked of await linkedByPairs(crowds, shareLoop)) sets.push(linked);
-  }
-  shuffled(sets);
-  for (let linked; (linked = sets.pop());) {
-    const needs = linked.map((crowd) => ({
-      trip: tripOfCrowd(crowd),
-      days: demand.watchersOf(crowd, now()),
-    }));
-    const plan = shuffled([...planCalls(needs, shape)]);
-    for (let planned; (planned = plan.pop());) {
-      const [{ trip, days }, calls] = planned;
-      const route = routeOf(trip);
-      for (const set of byCallsNeeded(days, calls)) yield { route, ...set };
-    }
-    await shareLoop();
-  }
+export async function hasJobs(db: Database, holder: Holder): Promise<boolean> {
+  const job = await db
+    .selectFrom('check_jobs')
+    .select('id')
+    .where('cycle_id', '=', holder.cycleId)
+    .limit(1)
+    .executeTakeFirst();
+  return job !== undefined;
 }

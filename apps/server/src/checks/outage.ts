@@ -1,6 +1,4 @@
 import type { Answer } from '../source/answer';
-import type { Services } from '../services';
-import type { Job } from './jobs';
 
 /** Jobs come in random order, so this many failing in a row are not down to a few bad routes. */
 export const FAILED_JOBS_OF_AN_OUTAGE = 100;
@@ -8,20 +6,21 @@ export const FAILED_JOBS_OF_AN_OUTAGE = 100;
 export const TIMEOUTS_OF_AN_OUTAGE = 15;
 
 /** Tells when the source fails every call, so that a cycle does not wait out a time-out for each. */
-export function createOutageWatch({ now, settings }: Services) {
-  const failedJobs = new Set<Job>();
-  let [firstFailureAt, lastFailureAt] = [0, 0];
+export function createOutageWatch(timeoutMs: number, now: () => number) {
+  const failedJobs = new Set<number>();
+  let firstFailureAt = 0;
+  let lastFailureAt = 0;
 
   return {
     /** By job, since the many calls of one wide alert may all fail for the same reason. */
-    record(job: Job, answer: Answer): void {
+    record(jobId: number, answer: Answer): void {
       if (answer.complete || answer.fares.length > 0) return failedJobs.clear();
       lastFailureAt = now();
       if (failedJobs.size === 0) firstFailureAt = lastFailureAt;
-      if (failedJobs.size < FAILED_JOBS_OF_AN_OUTAGE) failedJobs.add(job);
+      if (failedJobs.size < FAILED_JOBS_OF_AN_OUTAGE) failedJobs.add(jobId);
     },
     isOutage: (): boolean =>
       failedJobs.size === FAILED_JOBS_OF_AN_OUTAGE &&
-      lastFailureAt - firstFailureAt >= TIMEOUTS_OF_AN_OUTAGE * settings.FARE_PROVIDER_TIMEOUT_MS,
+      lastFailureAt - firstFailureAt >= TIMEOUTS_OF_AN_OUTAGE * timeoutMs,
   };
 }

@@ -2,49 +2,49 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 interface Waiting<Item, Result> {
   item: Item;
-  resolve(result: Result): void;
+  resolve(result: Result | undefined): void;
   reject(error: unknown): void;
+}
+
+interface BatchLimit<Item> {
+  /** A write blocks the event loop, so this sets how long a request may wait. One item may exceed it. */
+  rows: number;
+  rowsOf(item: Item): number;
 }
 
 /**
  * Gathers single writes into few transactions, one at a time, with a turn of the event loop between.
- * `write` returns a result for each item, in order. A batch may fill until `lingerMs` after the last
- * write, so that a lone item does not wait at all.
+ * `write` may give a result for each item, in order.
  */
-export function createBatcher<Item, Result>(
-  write: (items: Item[]) => Promise<Result[]>,
-  { size, lingerMs }: { size: number; lingerMs: number },
-): (item: Item) => Promise<Result> {
+export function createBatcher<Item, Result = never>(
+  write: (items: Item[]) => Promise<Result[] | void>,
+  limit: BatchLimit<Item>,
+): (item: Item) => Promise<Result | undefined> {
   const queue: Waiting<Item, Result>[] = [];
   let isDraining = false;
-  let lingerUntil = 0;
-  let onFull: (() => void) | undefined;
 
-  async function linger(ms: number) {
-    let timer: NodeJS.Timeout | undefined;
-    await new Promise<void>((resolve) => (timer = setTimeout((onFull = resolve), ms)));
-    clearTimeout(timer);
+  function takeBatch() {
+    let rows = 0;
+    const full = queue.findIndex(({ item }) => (rows += limit.rowsOf(item)) >= limit.rows);
+    return queue.splice(0, full === -1 ? queue.length : full + 1);
   }
 
   async function drain() {
     isDraining = true;
     while (queue.length > 0) {
-      const wait = lingerUntil - performance.now();
-      if (queue.length < size && wait > 0) await linger(wait);
       await nextTurn();
-      const batch = queue.splice(0, size);
+      const batch = takeBatch();
       await write(batch.map(({ item }) => item)).then(
-        (results) => batch.forEach(({ resolve }, index) => resolve(results[index]!)),
+        (results) => batch.forEach(({ resolve }, index) => resolve(results?.[index])),
         (error: unknown) => batch.forEach(({ reject }) => reject(error)),
       );
-      lingerUntil = performance.now() + lingerMs;
     }
     isDraining = false;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
-      if (queue.push({ item, resolve, reject }) === size) onFull?.();
+      queue.push({ item, resolve, reject });
       if (!isDraining) void drain();
     });
 }

@@ -1,6 +1,17 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { PrimitiveValueListNode, sql, ValuesNode } from 'kysely';
+import { sql } from 'kysely';
 import type { AlertRow, Database } from './schema';
+
+/** A query that gives `rows` back. They travel as one JSON value, so the statement is the same for any number. */
+export function selectRows<Row>(rows: readonly Row[], columns: readonly (keyof Row & string)[]) {
+  const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  const values = columns.map((column, index) => `value ->> ${index} as ${column}`);
+  return sql`select ${sql.raw(values.join())} from json_each(${json})`;
+}
+
+/** For `where(column, 'in', ...)` with a list of any length. */
+export const listOf = <Value extends string | number>(values: readonly Value[]) =>
+  sql<Value>`(select value from json_each(${JSON.stringify(values)}))`;
 
 /** Sets the same columns on many alerts, each to its own values, in one statement. */
 export async function updateAlerts<Column extends keyof AlertRow>(
@@ -9,15 +20,10 @@ export async function updateAlerts<Column extends keyof AlertRow>(
   columns: readonly Column[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const names = ['seq' as const, ...columns];
-  // The nodes of Kysely's own bulk insert, since a template for each value takes longer to compile than to run.
-  const values = ValuesNode.create(
-    rows.map((row) => PrimitiveValueListNode.create(names.map((name) => row[name]))),
-  );
-  const assignments = columns.map((column) => sql`${sql.ref(column)} = ${sql.ref(`v.${column}`)}`);
+  const assignments = columns.map((column) => `${column} = given.${column}`);
   await sql`
-    with v(${sql.join(names.map((name) => sql.ref(name)))}) as (${{ toOperationNode: () => values }})
-    update alerts set ${sql.join(assignments)} from v where alerts.seq = v.seq`.execute(db);
+    update alerts set ${sql.raw(assignments.join())}
+    from (${selectRows(rows, ['seq', ...columns])}) as given where alerts.seq = given.seq`.execute(db);
 }
 
 /** Walks a table by its key. SQLite blocks the event loop, so requests get a turn between pages. */
@@ -26,4 +32,19 @@ export async function* pages<Row>(read: (lastRow: Row | undefined) => Promise<Ro
     yield page;
     await nextTurn();
   }
+}
+
+export const chunksOf = <Item>(items: readonly Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
+const LONGEST_TURN_MS = 10;
+let turnEndsAt = 0;
+
+/** Await it at each step of a long loop, and waiting requests get a turn every few milliseconds. */
+export async function giveWay(): Promise<void> {
+  if (performance.now() < turnEndsAt) return;
+  await nextTurn();
+  turnEndsAt = performance.now() + LONGEST_TURN_MS;
 }

@@ -3,6 +3,8 @@ import type { Database } from './schema';
 
 interface ServerState {
   last_cycle: { ended_at: number; report: CycleReport };
+  /** While the quota is too small for full checks: the calls a day that an equal share gives each account. */
+  equal_share: number | null;
   fare_source: 'sample' | 'real';
 }
 

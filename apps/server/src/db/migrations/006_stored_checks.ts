@@ -16,7 +16,7 @@ export async function addStoredChecks(db: Kysely<unknown>) {
       from (select seq, price from price_points where alert_seq = alerts.seq order by seq desc limit 8)
     ) where seq in (select alert_seq from price_points)`.execute(db);
 
-  const dateKey = ['origin', 'dest', 'terms', 'day', 'return_from', 'return_to'] as const;
+  const dateKey = ['origin', 'dest', 'terms', 'return_from', 'return_to', 'day'] as const;
   await schema
     .createTable('watched_dates')
     .addColumn('origin', 'text', required)
@@ -45,8 +45,6 @@ export async function addStoredChecks(db: Kysely<unknown>) {
     .addColumn('checked', 'integer', required)
     .addColumn('failed', 'integer', required)
     .addColumn('expired', 'integer', required)
-    .addColumn('pushes_sent', 'integer', required)
-    .addColumn('pushes_failed', 'integer', required)
     .addColumn('provider_calls', 'integer', required)
     .addColumn('malformed_offers', 'integer', required)
     .execute();
@@ -58,6 +56,12 @@ export async function addStoredChecks(db: Kysely<unknown>) {
     .addColumn('holder', 'text')
     .addColumn('leased_until', 'bigint', required)
     .addColumn('fresh_since', 'bigint')
+    .execute();
+  await schema
+    .createIndex('check_jobs_by_holder')
+    .on('check_jobs')
+    .column('holder')
+    .where('holder', 'is not', null)
     .execute();
 
   await schema

@@ -27,8 +27,13 @@ export interface Lease {
   leased_until: number;
 }
 
+export type CheckCounts = Pick<
+  CycleReport,
+  'checked' | 'failed' | 'expired' | 'provider_calls' | 'malformed_offers'
+>;
+
 /** The cycle under way, with its counts so far. Its lease is the right to plan it. */
-export interface CheckCycleRow extends Lease, CycleReport {
+export interface CheckCycleRow extends Lease, CheckCounts {
   id: string;
   /** Always 1, and unique, so that one cycle is open at a time. */
   slot: number;

@@ -1,0 +1,155 @@
+/** An alert's price is the cheapest fare among its watched dates, however long ago each was seen. */
+import { OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
+import { isWithin, type DaySpan } from '@fpt/core/trips';
+import { sql } from 'kysely';
+import { splitList } from '../alerts/rows';
+import { hasOwnReturns, selectDates } from '../alerts/watchedDates';
+import { chunksOf, giveWay } from '../db/bulk';
+import type { Database } from '../db/schema';
+import { loadFares } from '../offers/store';
+import { emptyAnswer, ranked } from '../source/answer';
+import { offerIdOf, type Fare } from '../source/fare';
+import type { PlannedCall } from '../source/planCalls';
+import type { SourceShape } from '../source/shape';
+import { resultFor, type TripResult } from '../source/tripResult';
+import { spanOf, type Group, type RunningAlert } from './groups';
+import type { CallOutcome } from './seen';
+
+/** Enough to hold an alert's offers, unless several dates tie or some of their fares no longer fit. */
+const DATES_TRIED_FIRST = OFFERS_KEPT_PER_ALERT + 1;
+const OFFERS_PER_READ = 500;
+
+export interface MadeCall {
+  call: PlannedCall;
+  alerts: RunningAlert[];
+  outcome: CallOutcome;
+}
+
+export interface PricedAlert {
+  alert: RunningAlert;
+  /** Null when all its calls failed. */
+  result: TripResult | null;
+  hasFailedCall: boolean;
+}
+
+interface Surroundings {
+  db: Database;
+  shape: SourceShape;
+  now(): number;
+}
+
+/** How each alert's calls went. */
+function callsByAlert(calls: readonly MadeCall[]) {
+  const byAlert = new Map<
+    RunningAlert,
+    { answered: PlannedCall[]; askedAt: number; failed: boolean; partial: boolean }
+  >();
+  for (const { call, alerts, outcome } of calls) {
+    const failed = new Set(outcome.failed);
+    const partial = new Set(outcome.partial);
+    for (const alert of alerts) {
+      if (!byAlert.has(alert))
+        byAlert.set(alert, { answered: [], askedAt: Infinity, failed: false, partial: false });
+      const own = byAlert.get(alert)!;
+      own.askedAt = Math.min(own.askedAt, outcome.askedAt);
+      own.failed ||= failed.has(alert.seq);
+      own.partial ||= partial.has(alert.seq);
+      if (!failed.has(alert.seq)) own.answered.push(call);
+    }
+  }
+  return byAlert;
+}
+
+/** A group's dates that list offers, cheapest first. Those with only fares that do not fit come last. */
+async function datesWithOffers(db: Database, group: Group, shape: SourceShape) {
+  const dates = await selectDates(db, group.terms, group.route, spanOf(group.alerts))
+    .select(['origin', 'dest', 'day', 'return_from', 'return_to', 'price', 'offer_ids', 'seen_at'])
+    .where(sql<boolean>`offer_ids != ''`)
+    .execute();
+  return dates
+    .filter(hasOwnReturns(group.route, shape))
+    .sort((a, b) => (a.price ?? Infinity) - (b.price ?? Infinity) || 0);
+}
+type DateWithOffers = Awaited<ReturnType<typeof datesWithOffers>>[number];
+
+const returnsWithin = ({ returnDay }: Fare, span: DaySpan | null) => !span || isWithin(returnDay ?? 0, span);
+
+const wasAskedIn = (fare: Fare, { origins, dests, days, returnDays }: PlannedCall) =>
+  origins.includes(fare.origin) &&
+  dests.includes(fare.dest) &&
+  isWithin(fare.day, days) &&
+  returnsWithin(fare, returnDays);
+
+const wasSeenLater = (fare: Fare, date: DateWithOffers) =>
+  date.day === fare.day &&
+  date.origin === fare.origin &&
+  date.dest === fare.dest &&
+  returnsWithin(fare, { from: date.return_from, to: date.return_to }) &&
+  date.seen_at! > fare.fetchedAt;
+
+/** Reads each stored offer once. `atHand` are those that were stored a moment ago. */
+function createFareReader(db: Database, atHand: readonly Fare[]) {
+  const known = new Map<string, Fare | null>(atHand.map((fare) => [offerIdOf(fare), fare]));
+  return async (ids: string[]): Promise<Fare[]> => {
+    for (const missing of chunksOf(
+      ids.filter((id) => !known.has(id)),
+      OFFERS_PER_READ,
+    )) {
+      for (const id of missing) known.set(id, null);
+      for (const fare of await loadFares(db, missing)) known.set(offerIdOf(fare), fare);
+    }
+    return ids.flatMap((id) => known.get(id) ?? []);
+  };
+}
+
+/** Prices the alerts that some calls were for, once all those calls are stored. */
+export async function* priceAlerts(
+  { db, shape, now }: Surroundings,
+  calls: readonly MadeCall[],
+  atHand: readonly Fare[],
+): AsyncGenerator<PricedAlert> {
+  const readFares = createFareReader(db, atHand);
+  const byAlert = callsByAlert(calls);
+
+  async function cheapestOf(
+    alert: RunningAlert,
+    dates: DateWithOffers[],
+    earlier: Fare[],
+  ): Promise<TripResult> {
+    for (let count = DATES_TRIED_FIRST; ; count *= 4) {
+      const listed = await readFares(dates.slice(0, count).flatMap(({ offer_ids }) => splitList(offer_ids)));
+      const answer = {
+        ...emptyAnswer(now(), 'answered'),
+        complete: true,
+        fares: ranked([...listed, ...earlier]),
+      };
+      const result = resultFor([answer], alert.group.route, alert.days, now(), OFFERS_KEPT_PER_ALERT);
+      const dearest = result.offers[OFFERS_KEPT_PER_ALERT - 1]?.price ?? Infinity;
+      if (count >= dates.length || dearest < (dates[count]!.price ?? Infinity)) return result;
+    }
+  }
+
+  for (const group of new Set([...byAlert.keys()].map((alert) => alert.group))) {
+    const groupDates = await datesWithOffers(db, group, shape);
+    for (const alert of group.alerts) {
+      const own = byAlert.get(alert);
+      if (!own) continue;
+      await giveWay();
+      if (own.answered.length === 0) {
+        yield { alert, result: null, hasFailedCall: true };
+        continue;
+      }
+      const dates = groupDates.filter(({ day }) => isWithin(day, alert.days));
+      // Its own offers stand until their dates are seen again. A confirm may have found them, or an older version.
+      const isSeenInFull = shape.callsPerDay === null && !own.failed;
+      const earlier = (isSeenInFull ? [] : await readFares(splitList(alert.offerIds))).filter(
+        (fare) =>
+          !own.answered.some((call) => wasAskedIn(fare, call)) &&
+          !dates.some((date) => wasSeenLater(fare, date)),
+      );
+      const found = await cheapestOf(alert, dates, earlier);
+      const complete = !own.partial && (found.offers.length > 0 || !own.failed);
+      yield { alert, result: { ...found, complete, askedAt: own.askedAt }, hasFailedCall: own.failed };
+    }
+  }
+}

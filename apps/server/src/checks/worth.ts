@@ -1,0 +1,32 @@
+/** How much it is worth to ask for a date again. `npm run bench -- quota` measures any change to this rule. */
+import { DAY_MS } from '@fpt/core/dates';
+import type { WatchedDateRow } from '../db/schema';
+import type { RunningAlert } from './groups';
+
+/** A fare 20% over the price that notifies is asked for half as often as one just over it. */
+const STEEPNESS = 4;
+/** The least weight of any date. Its age grows until it is asked for, so none is starved. */
+const LEAST_WEIGHT = 0.02;
+/** A traveller who has been told of a drop can wait longer to hear of a further 1%. */
+const WEIGHT_AFTER_A_DROP = 0.25;
+/** A remembered price that would notify goes first, since only a fresh one may. */
+const WEIGHT_OF_AN_UNTOLD_DROP = 1000;
+const AGE_OF_A_NEW_DATE_MS = DAY_MS;
+
+export type KnownDate = Pick<WatchedDateRow, 'price' | 'asked_at' | 'seen_at'>;
+type Watching = Pick<RunningAlert, 'notifiesAt' | 'hasNotified' | 'watchingSince'>;
+
+function weightOf({ price, asked_at, seen_at }: KnownDate, { notifiesAt, hasNotified }: Watching): number {
+  if (seen_at === null) return 1;
+  if (price === null) return LEAST_WEIGHT;
+  // Not after a failed call, or a date that always fails would be asked for in every cycle.
+  if (price <= notifiesAt && seen_at === asked_at) return WEIGHT_OF_AN_UNTOLD_DROP;
+  const nearness = Math.min(notifiesAt / price, 1) ** STEEPNESS;
+  return Math.max(nearness * (hasNotified ? WEIGHT_AFTER_A_DROP : 1), LEAST_WEIGHT);
+}
+
+/** The date's age times its weight for one alert. A date asked for in the future, by a wrong clock, is as new. */
+export function worthOf(date: KnownDate | undefined, alert: Watching, now: number): number {
+  if (!date || date.asked_at > now) return Math.max(now - alert.watchingSince, 0) + AGE_OF_A_NEW_DATE_MS;
+  return (now - date.asked_at + 1) * weightOf(date, alert);
+}
