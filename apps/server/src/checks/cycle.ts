@@ -6,7 +6,7 @@ import { pruneDates } from '../alerts/watchedDates';
 import type { CheckCounts } from '../db/schema';
 import { readState } from '../db/serverState';
 import { pruneOffers } from '../offers/prune';
-import { addCounts, claimPlanning, closeCycle, findOpenCycle, joinCycle, noCounts } from './cycleRow';
+import { addCounts, claimPlanning, closeCycle, joinCycle, needsPlan, noCounts } from './cycleRow';
 import { hasJobs } from './jobs';
 import { giveUpLeases, RENEW_EVERY_MS, renewLeases, type Holder } from './leases';
 import { planCycle } from './plan';
@@ -22,7 +22,7 @@ const LONGEST_PLAUSIBLE_GAP_MS = 8 * DAY_MS;
 
 async function awaitPlan(services: CheckServices, holder: Holder, counts: CheckCounts) {
   const { db, now, stopping } = services;
-  for (let cycle; (cycle = await findOpenCycle(db))?.id === holder.cycleId && !cycle.is_planned;) {
+  while (await needsPlan(db, holder)) {
     if (await claimPlanning(db, holder, now())) counts.expired += await planCycle(services, holder);
     else await sleep(WAIT_FOR_OTHERS_MS, undefined, { signal: stopping });
   }

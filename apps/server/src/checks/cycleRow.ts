@@ -44,6 +44,11 @@ export function joinCycle(db: Database, intervalMs: number, now: number): Promis
 const ownCycle = (db: Database, holder: Holder) =>
   db.updateTable('check_cycles').where('id', '=', holder.cycleId);
 
+export async function needsPlan(db: Database, holder: Holder): Promise<boolean> {
+  const cycle = await findOpenCycle(db);
+  return cycle?.id === holder.cycleId && !cycle.is_planned;
+}
+
 /** Takes the right to plan the cycle, and throws away what an interrupted planner left. */
 export function claimPlanning(db: Database, holder: Holder, now: number): Promise<boolean> {
   return db.transaction().execute(async (trx) => {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { LONDON_BARCELONA, offer } from '../testing/offers';
 import { selling } from '../testing/peer';
 import { holdFirstCall, pricesOf, startWatching, startWithPeers } from '../testing/watch';
+import { checkAlert } from './checkAlert';
 import { runCycle } from './cycle';
 
 /** An alert at 90 whose cycle is waiting for the gateway to say 74. Later calls are told 95. */
@@ -57,7 +58,8 @@ describe('while a call is in flight', () => {
 
   it('a result asked for later stands', async () => {
     const { server, alert, finish } = await startSlowCycle();
-    await runCycle(server.services);
+    const row = await server.services.db.selectFrom('alerts').selectAll().executeTakeFirstOrThrow();
+    await checkAlert(server.services, row, { caller: { urgency: 'search' }, notifies: false });
     expect(await finish()).toMatchObject({ pushes_sent: 0 });
     expect(pricesOf((await alert.read()).history)).toEqual([90, 95]);
   });

@@ -58,16 +58,35 @@ describe('a partial answer', () => {
       last_checked_at: expect.stringContaining('T13:'),
     });
   });
+});
 
-  it('is what an alert gets when one of its calls fails', async () => {
+describe('when one of several calls fails', () => {
+  async function checkWide(failsForHeathrow: boolean, ...offers: unknown[]) {
     const wide = { origin_nearby_km: 300, dest_nearby_km: 300 };
     const { server, gateway, alert } = await startWatching([offer(90)], wide);
     gateway.respond = (call, response) =>
-      call.body.origins.includes('LHR') && call.body.dests.includes('BCN')
-        ? { offers: [offer(95)] }
-        : status(500)(call, response);
-    expect((await server.check()).provider_calls).toBeGreaterThan(1);
-    expect(await alert.read()).toMatchObject({ last_price: 90 });
+      (call.body.origins.includes('LHR') && call.body.dests.includes('BCN')) === failsForHeathrow
+        ? status(500)(call, response)
+        : { offers };
+    server.advanceClock(HOUR_MS);
+    const { failed } = await server.check();
+    return { failed, ...(await alert.read()) };
+  }
+
+  it('its dates keep their last price, with the time at which that was seen', async () => {
+    expect(await checkWide(true)).toMatchObject({
+      failed: 1,
+      last_price: 90,
+      last_checked_at: expect.stringContaining('T12:'),
+    });
+  });
+
+  it('a rise that another call saw still counts', async () => {
+    expect(await checkWide(false, offer(95))).toMatchObject({ failed: 0, last_price: 95 });
+  });
+
+  it('no fares from the others is not taken for no fares', async () => {
+    expect(await checkWide(false)).toMatchObject({ failed: 1, last_price: 90 });
   });
 });
 
