@@ -139,15 +139,16 @@ export async function storeResults(
 }
 
 /** Replaces an alert's offers with those that a confirm left standing. It never notifies. */
-export function storeResultFor(
-  { db, now }: { db: Database; now(): number },
+export function storeCorrection(
+  db: Database,
   alert: AlertRef,
   result: TripResult,
+  now: number,
 ): Promise<void> {
   return db.transaction().execute(async (trx) => {
     const outcome = { alert, result, freshSince: 0 };
     const [before] = await readAlerts(trx, [outcome]);
-    await storeResults(trx, [outcome], now());
+    await storeResults(trx, [outcome], now);
     const kept = result.offers.map(offerIdOf);
     const left = await loadFares(
       trx,
