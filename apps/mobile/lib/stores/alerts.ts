@@ -17,7 +17,7 @@ interface AlertsState {
   alerts: Alert[];
   /** Null until the list has been fetched once, so that "unknown" is never shown as "empty". */
   updatedAt: number | null;
-  details: Pick<AlertDetail, 'id' | 'history' | 'offers'>[];
+  details: (Pick<AlertDetail, 'id' | 'history' | 'offers'> & Partial<Pick<AlertDetail, 'freshness'>>)[];
   /** Deleted here, and on the server once the chance to undo has ended, which sets `undoUntil` to 0. */
   deleting: { id: string; undoUntil: number }[];
   stranded: StrandedAlert[];
@@ -82,9 +82,9 @@ export function receiveAlert(alert: Alert): void {
   });
 }
 
-export function receiveDetail({ history, offers, ...alert }: AlertDetail): void {
+export function receiveDetail({ history, offers, freshness, ...alert }: AlertDetail): void {
   receiveAlert(alert);
-  const detail = { id: alert.id, history: history.slice(-HISTORY_POINTS_KEPT), offers };
+  const detail = { id: alert.id, history: history.slice(-HISTORY_POINTS_KEPT), offers, freshness };
   useAlerts.setState(({ details }) => ({
     details: [detail, ...details.filter(({ id }) => id !== alert.id)].slice(0, DETAILS_KEPT),
   }));

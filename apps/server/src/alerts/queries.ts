@@ -19,7 +19,11 @@ export async function requireOwnAlert(db: Database, userId: string, id: string):
   return alert;
 }
 
-export async function detailOf(db: Database, alert: AlertRow, now: number): Promise<AlertDetail> {
+export async function detailOf(
+  db: Database,
+  alert: AlertRow,
+  now: number,
+): Promise<Omit<AlertDetail, 'freshness'>> {
   const points = await historyOf(db, alert.seq);
   const fares = await loadFares(db, splitList(alert.offer_ids));
   return {

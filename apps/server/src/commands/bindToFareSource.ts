@@ -22,7 +22,13 @@ export async function bindToFareSource({ db, now, standIn, log }: Services): Pro
         .updateTable('alerts')
         .set((alert) => ({ ...NO_PRICE, ...REARMED, drop_serial: alert('drop_serial', '+', 1) }))
         .execute();
-      for (const table of ['price_points', 'offers', 'sample_changes'] as const)
+      for (const table of [
+        'price_points',
+        'offers',
+        'sample_changes',
+        'watched_dates',
+        'check_cycles',
+      ] as const)
         await trx.deleteFrom(table).execute();
       await withdrawDemoPremium(trx, now());
       // With no cycle on record the next is due at once, so the cleared prices do not wait for hours.

@@ -2,7 +2,7 @@ import { OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
 import { fitsTrip, isSameFare } from '@fpt/core/itineraries';
 import { findOwnAlert } from '../alerts/queries';
 import { splitList, tripOf } from '../alerts/rows';
-import { storeResults } from '../alerts/storeResults';
+import { storeCorrection } from '../alerts/storeResults';
 import type { AlertRow } from '../db/schema';
 import { loadFares } from '../offers/store';
 import { cheapestFirst } from '../source/answer';
@@ -39,7 +39,7 @@ export async function correctAlert(
   const fitting = overlay(known, findings).filter(fitsTrip(tripOf(alert), now()));
   const offers = firstFlights(fitting.sort(cheapestFirst), OFFERS_KEPT_PER_ALERT);
   if (offers.map(offerIdOf).join() === current.offer_ids && !findings.isWholeTrip) return;
-  await storeResults(db, [{ alert, result: { offers, complete: true, askedAt: findings.askedAt } }], now());
+  await storeCorrection(db, alert, { offers, complete: true, askedAt: findings.askedAt }, now());
   if (offers.length > 0 || findings.isWholeTrip) return;
   // Its other dates may well have fares, so it waits for a price and does not read "No fares found".
   await db

@@ -29,6 +29,8 @@ it("keeps a notification's offer until its flight has left, even without its ale
   const notified = `/offers/${pushes()[0].data.offer_id}`;
 
   server.advanceClock(Date.parse('2027-07-09T06:39+01:00') - server.now());
+  // The first cycle after a long gap deletes nothing, in case the clock is wrong.
+  await server.check();
   await server.check();
   expect(await user.get(notified)).toMatchObject({ price: 74 });
   expect(await user.send('GET', `/offers/${unnamed.id}`)).toMatchObject(refusal(404, 'not_found'));

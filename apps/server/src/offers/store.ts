@@ -45,7 +45,8 @@ export async function storeFares(db: Database, fares: Iterable<Fare>): Promise<v
           fetched_at: sql`excluded.fetched_at`,
           keep_until: sql`case when offers.keep_until > excluded.keep_until then offers.keep_until else excluded.keep_until end`,
         })
-        .whereRef('excluded.fetched_at', '>=', 'offers.fetched_at'),
+        // No reply lands an hour late, so an offer that much newer was stored by a wrong clock.
+        .where(sql<boolean>`offers.fetched_at - excluded.fetched_at not between 1 and ${HOUR_MS}`),
     )
     .execute();
 }

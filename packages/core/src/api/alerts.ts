@@ -47,9 +47,20 @@ const pricePointSchema = z.object({
 });
 export type PricePoint = z.output<typeof pricePointSchema>;
 
+/** A date here is one airport pair on one departure day, with the return days that one call asks about. */
+const freshnessSchema = z.object({
+  dates: z.int(),
+  /** How many of them the price rests on. */
+  dates_seen: z.int(),
+  /** About how long it takes to look at all of them once. */
+  pass_minutes: z.number(),
+});
+export type Freshness = z.output<typeof freshnessSchema>;
+
 export const alertDetailSchema = alertSchema.extend({
   history: z.array(pricePointSchema),
   offers: z.array(offerSchema),
+  freshness: freshnessSchema,
 });
 export type AlertDetail = z.output<typeof alertDetailSchema>;
 

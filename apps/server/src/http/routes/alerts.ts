@@ -1,18 +1,26 @@
-import { alertChangeSchema, newAlertSchema } from '@fpt/core/alerts';
+import { alertChangeSchema, isRunning, newAlertSchema } from '@fpt/core/alerts';
 import { alertDetailSchema, alertSchema } from '@fpt/core/api';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { refreshPrice } from '../../checks/refreshPrice';
+import { freshnessOf } from '../../alerts/freshness';
+import { createFirstPrices } from '../../checks/checkAlert';
+import { callerOf } from '../caller';
 import { idParams, noContent, type Routes } from '../routeTypes';
 import { alertsOfUser, detailOf, requireOwnAlert } from '../../alerts/queries';
 import { alertOf, SHOWN_COLUMNS } from '../../alerts/rows';
 import { createAlert, editAlert, type Saved } from '../../alerts/save';
 
 export const alertRoutes: Routes = (app, services, limits) => {
-  const { db, now } = services;
+  const { db, fares, now, settings } = services;
+  const firstPrices = createFirstPrices(services);
+  const checking = { db, shape: fares.shape, intervalMinutes: settings.CHECK_INTERVAL_MINUTES };
 
-  async function answerSave(request: FastifyRequest, { alert, hasNewTrip }: Saved) {
-    if (hasNewTrip && (await limits.allowsFareLookup(request))) refreshPrice(services, alert);
+  async function answerSave(request: FastifyRequest, reply: FastifyReply, { alert, hasNewTrip }: Saved) {
+    const runs = isRunning(alert.status);
+    if (hasNewTrip || !runs) firstPrices.cancel(alert.seq);
+    if (hasNewTrip && runs && (await limits.allowsFareLookup(request))) {
+      firstPrices.fetch(alert, callerOf(request, reply, 'search'));
+    }
     return alertOf(alert, now());
   }
 
@@ -31,21 +39,28 @@ export const alertRoutes: Routes = (app, services, limits) => {
     async (request, reply) => {
       const saved = await createAlert(db, request.user.id, request.body, now());
       reply.code(saved.hasNewTrip ? 201 : 200);
-      return answerSave(request, saved);
+      return answerSave(request, reply, saved);
     },
   );
 
   app.get(
     '/alerts/:id',
     { schema: { params: idParams, response: { 200: alertDetailSchema } } },
-    async ({ user, params }) => detailOf(db, await requireOwnAlert(db, user.id, params.id), now()),
+    async ({ user, params }) => {
+      const alert = await requireOwnAlert(db, user.id, params.id);
+      return { ...(await detailOf(db, alert, now())), freshness: await freshnessOf(checking, alert, now()) };
+    },
   );
 
   app.patch(
     '/alerts/:id',
     { schema: { params: idParams, body: alertChangeSchema, response: { 200: alertSchema } } },
-    async (request) =>
-      answerSave(request, await editAlert(db, request.user.id, request.params.id, request.body, now())),
+    async (request, reply) =>
+      answerSave(
+        request,
+        reply,
+        await editAlert(db, request.user.id, request.params.id, request.body, now()),
+      ),
   );
 
   app.delete(
@@ -53,6 +68,7 @@ export const alertRoutes: Routes = (app, services, limits) => {
     { schema: { params: idParams, response: noContent } },
     async ({ user, params }, reply) => {
       const { seq } = await requireOwnAlert(db, user.id, params.id);
+      firstPrices.cancel(seq);
       await db.deleteFrom('alerts').where('seq', '=', seq).execute();
       return reply.code(204).send(null);
     },
