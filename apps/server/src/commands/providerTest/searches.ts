@@ -4,14 +4,16 @@ import {
   countOf,
   daySpan,
   journeyFits,
-  MAX_RANGE_DAYS,
+  MAX_HOURS,
   routeOf,
   type Journey,
   TRIP_DEFAULTS,
 } from '@fpt/core/trips';
 import { readAnswer } from '../../source/answer';
+import { tiles, type CallAirports } from '../../source/callAirports';
 import type { Fare } from '../../source/fare';
 import type { FareQuery } from '../../source/provider';
+import type { SourceShape } from '../../source/shape';
 import type { Findings, Probe } from './probe';
 
 interface Fitting {
@@ -80,7 +82,13 @@ function compareWithOneAdult(single: Fitting, party: Fitting, found: Findings) {
     found.breach('3 passengers cost about as much as 1: price must be the total for the party');
 }
 
-export async function askSearches(probe: Probe, origins: string[], dests: string[], firstDay: string) {
+export async function askSearches(
+  probe: Probe,
+  shape: SourceShape,
+  airports: CallAirports,
+  firstDay: string,
+) {
+  const { origins, dests } = tiles(airports.origins, airports.dests, shape.maxPairs)[0]!;
   const ask = (name: string, query: FareQuery, compare?: (result: Fitting, found: Findings) => void) =>
     probe.ask(`POST /search (${name})`, async (found) => {
       const result = await search(probe, query, found);
@@ -88,7 +96,8 @@ export async function askSearches(probe: Probe, origins: string[], dests: string
       return result;
     });
 
-  const lastDay = addDays(firstDay, MAX_RANGE_DAYS);
+  const lastDay = addDays(firstDay, shape.maxDays - 1);
+  const moreDays = Math.min(shape.maxDays - 1, 2);
   const wide: FareQuery = {
     origins,
     dests,
@@ -100,7 +109,11 @@ export async function askSearches(probe: Probe, origins: string[], dests: string
     passengers: 1,
     purpose: 'watch',
   };
-  const watch = await ask(`watch, ${countOf(origins.length * dests.length, 'pair')}, 61 days`, wide);
+  const watch = await ask(
+    `watch, ${countOf(origins.length * dests.length, 'pair')}, ${countOf(shape.maxDays, 'day')}`,
+    wide,
+  );
+  const isNarrow = origins.length * dests.length * shape.maxDays === 1;
   const againstWatch = (browse: Fitting, found: Findings) => {
     if (watch?.complete) compareWithWatch(watch, browse, found);
   };
@@ -110,20 +123,20 @@ export async function askSearches(probe: Probe, origins: string[], dests: string
     ...wide,
     origins: origins.slice(0, 1),
     dests: dests.slice(0, 1),
-    depart_to: addDays(firstDay, 2),
+    depart_to: addDays(firstDay, moreDays),
     purpose: 'browse',
   };
   const last: FareQuery = {
     ...first,
     origins: origins.slice(-1),
     dests: dests.slice(-1),
-    depart_from: addDays(lastDay, -2),
+    depart_from: addDays(lastDay, -moreDays),
     depart_to: lastDay,
   };
-  const single = await ask('browse, first pair and days', first, againstWatch);
-  await ask('browse, last pair and days', last, againstWatch);
+  const single = await ask(isNarrow ? 'browse' : 'browse, first pair and days', first, againstWatch);
+  if (!isNarrow) await ask('browse, last pair and days', last, againstWatch);
 
-  const homeward = { return_from: addDays(firstDay, 7), return_to: addDays(firstDay, 9) };
+  const homeward = { return_from: addDays(firstDay, 7), return_to: addDays(firstDay, 7 + moreDays) };
   await ask('watch, return', { ...first, ...homeward, purpose: 'watch' });
   await ask('watch, business, direct, USD', {
     ...first,
@@ -135,4 +148,11 @@ export async function askSearches(probe: Probe, origins: string[], dests: string
   await ask('browse, 3 passengers', { ...first, passengers: 3 }, (party, found) => {
     if (single) compareWithOneAdult(single, party, found);
   });
+  // A gateway may ignore hints, but must not refuse a question for having them.
+  await ask('browse, with hints', { ...first, earliest_departure: '00:00', max_hours: MAX_HOURS });
+  if (!watch && !isNarrow) {
+    await ask('watch, 1 pair, 1 day', { ...first, depart_to: firstDay, purpose: 'watch' }, (_result, found) =>
+      found.note('it answers this but not more, so set FARE_PROVIDER_MAX_PAIRS and FARE_PROVIDER_MAX_DAYS'),
+    );
+  }
 }

@@ -1,7 +1,12 @@
+import { existsSync } from 'node:fs';
 import { addDays } from '@fpt/core/dates';
 import { airportCodesSchema, todayAt } from '@fpt/core/trips';
+import { openWithoutUpgrade } from '../../db/open';
 import { OperatorError } from '../../errors';
 import type { Settings } from '../../settings';
+import { createQuota } from '../../source/quota';
+import { shapeOf } from '../../source/shape';
+import { describeCost } from './cost';
 import { askCalendar, askExplore, askRates } from './priceLists';
 import { createProbe } from './probe';
 import { askSearches } from './searches';
@@ -28,12 +33,26 @@ export async function testProvider(
   if (origins.some((code) => dests.includes(code)))
     throw new OperatorError('--origins and --dests must share no airport.');
 
-  const probe = createProbe(url, settings, print);
-  const firstDay = addDays(todayAt(origins[0], Date.now()), DAYS_AHEAD);
-  await askRates(probe);
-  await askSearches(probe, origins, dests, firstDay);
-  await askCalendar(probe, origins[0]!, dests[0]!, firstDay);
-  await askExplore(probe, origins[0]!);
+  const shape = shapeOf(settings);
+  // The daily limit is counted in the database, so only then is a new one worth making.
+  const hasDatabase = shape.callsPerDay !== null || existsSync(settings.DATABASE_URL);
+  const db = hasDatabase ? await openWithoutUpgrade(settings.DATABASE_URL) : undefined;
+  const quota = db && shape.callsPerDay !== null ? createQuota(db, Date.now, shape.callsPerDay) : null;
+  const probe = createProbe(url, settings, quota, print);
+  try {
+    const firstDay = addDays(todayAt(origins[0], Date.now()), DAYS_AHEAD);
+    await askRates(probe);
+    await askSearches(probe, shape, { origins, dests }, firstDay);
+    await askCalendar(probe, origins[0]!, dests[0]!, firstDay);
+    await askExplore(probe, origins[0]!);
+    if (hasDatabase && !db)
+      print(
+        'The database is from an older release. Start the server once, and this test will count the calls of its alerts.',
+      );
+    else print(await describeCost(db, shape, settings.CHECK_INTERVAL_MINUTES));
+  } finally {
+    await db?.destroy();
+  }
 
   const { breaches } = probe;
   if (breaches > 0)
