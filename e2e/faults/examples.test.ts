@@ -1,25 +1,25 @@
 import { existsSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { clientOf, signUp } from '../../apps/server/src/testing/server';
-import { startExample } from './support/examples';
+import { ONE_DATE, startExample, startRangeGateway } from './support/examples';
 import { install, linesOf } from './support/processes';
 import { alertTo, healthAt } from './support/world';
 
 const TOKENS = { FARE_PROVIDER_TOKEN: 'gateway-key', PUSH_WEBHOOK_TOKEN: 'relay-key' };
 
-test('provider test passes on the example gateway with its token, and opens no database', async () => {
-  const gateway = await startExample('fare-gateway', TOKENS);
+test('provider test passes on a gateway written for 0.1.0, with its token, and makes no database', async () => {
+  const gateway = await startRangeGateway(TOKENS);
   const site = install({ ...TOKENS, FARE_PROVIDER_URL: gateway.url });
   const { code, stdout } = await site.run(['provider', 'test']);
   expect(code).toBe(0);
-  expect(stdout.match(/^ok /gm)).toHaveLength(8);
+  expect(stdout.match(/^ok /gm)).toHaveLength(9);
   expect(stdout).toContain('The gateway keeps to the contract');
   expect(existsSync(site.env.DATABASE_URL)).toBe(false);
 
   expect(await site.run(['provider', 'test'], { FARE_PROVIDER_TOKEN: 'wrong' })).toMatchObject({
     code: 1,
     stdout: expect.stringContaining('BREACH GET /rates: it answered 401'),
-    stderr: '9 breaches of the contract in docs/fare-gateway.md.\n',
+    stderr: '11 breaches of the contract in docs/fare-gateway.md.\n',
   });
 });
 
@@ -31,10 +31,13 @@ test('provider test says when there is no gateway to test', async () => {
   });
 });
 
-test('a drop on the example gateway reaches the example relay, which passes each id on once', async () => {
-  const gateway = await startExample('fare-gateway', TOKENS);
+test.for([
+  { name: 'the example gateway', start: () => startExample('fare-gateway', TOKENS), shape: ONE_DATE },
+  { name: 'a gateway written for 0.1.0', start: () => startRangeGateway(TOKENS), shape: {} },
+])('a drop on $name reaches the example relay, which passes each id on once', async ({ start, shape }) => {
+  const gateway = await start();
   const relay = await startExample('push-relay', TOKENS);
-  const site = install({ ...TOKENS, FARE_PROVIDER_URL: gateway.url, PUSH_WEBHOOK_URL: relay.url });
+  const site = install({ ...TOKENS, ...shape, FARE_PROVIDER_URL: gateway.url, PUSH_WEBHOOK_URL: relay.url });
   const { url } = await site.serve();
   await expect.poll(() => healthAt(url)).toMatchObject({ demo: false, last_check: { checked: 0 } });
   const user = await signUp(url);

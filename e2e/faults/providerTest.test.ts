@@ -1,18 +1,25 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { addDays } from '@fpt/core/dates';
 import { expect, test } from 'vitest';
 import { testProvider } from '../../apps/server/src/commands/providerTest/testProvider';
 import { parseSettings } from '../../apps/server/src/settings';
 import { silence, startPeer, status, type Responder } from '../../apps/server/src/testing/peer';
-import { clientOf } from '../../apps/server/src/testing/server';
-import { startExample } from './support/examples';
+import { clientOf, startServer, temporaryFolder } from '../../apps/server/src/testing/server';
+import { ONE_DATE, startExample, startRangeGateway } from './support/examples';
 import type { Env } from './support/processes';
+import { alertTo } from './support/world';
 
 const AIRPORTS = { origins: 'LHR,LGW', dests: 'BCN,MAD' };
 
 async function verdictOn(url: string, env?: Env, airports = AIRPORTS) {
   const lines: string[] = [];
-  const settings = parseSettings({ FARE_PROVIDER_URL: url, ...env });
+  const settings = parseSettings({
+    FARE_PROVIDER_URL: url,
+    DATABASE_URL: join(temporaryFolder(), 'fares.db'),
+    ...env,
+  });
   const passed = await testProvider(settings, airports, (line) => lines.push(line)).then(
     () => true,
     (error) => (lines.push(error.message), false),
@@ -20,11 +27,11 @@ async function verdictOn(url: string, env?: Env, airports = AIRPORTS) {
   return { passed, text: lines.join('\n') };
 }
 
-/** Answers a call in its own way, with `sound` giving the example gateway's reply to any query. */
+/** Answers a call in its own way, with `sound` giving the range gateway's reply to any query. */
 type Flaw = (sound: (changes?: object) => Promise<any>, ...call: Parameters<Responder>) => unknown;
 
 async function verdictWith(path: string, flaw: Flaw) {
-  const example = clientOf((await startExample('fare-gateway')).url);
+  const example = clientOf((await startRangeGateway()).url);
   const gateway = await startPeer((call, response) => {
     const sound = (changes = {}) =>
       call.body ? example.post(call.path, { ...call.body, ...changes }) : example.get(call.path);
@@ -79,8 +86,14 @@ const BREACHES: [string, string, Flaw, RegExp][] = [
   ],
   ['an ignored cabin', '/search', (sound) => sound({ cabin: 'economy' }), /business.*no offer fits.*economy/],
   ['a price for one', '/search', (sound) => sound({ passengers: 1 }), /total for the party/],
+  [
+    'a refusal of hints',
+    '/search',
+    (sound, ...call) => (call[0].body.max_hours ? status(400)(...call) : sound()),
+    /hints\): it answered 400/,
+  ],
   ['old rates', '/rates', async (sound) => ({ ...(await sound()), date: '2020-01-01' }), /over 7 days ago/],
-  ['a missing route', '/calendar', (_sound, ...call) => status(404)(...call), /it answered 404/],
+  ['a missing route', '/search', (_sound, ...call) => status(404)(...call), /it answered 404/],
   ['a day that does not exist', '/calendar', inEach('days', { date: '2030-02-30' }), /cannot be read: date/],
   ['other days', '/calendar', inEach('days', { date: '2020-01-01' }), /no day lies between/],
   ['a trip in the past', '/explore', inEach('destinations', { depart_date: '2020-01-01' }), /has passed/],
@@ -130,4 +143,41 @@ test('asks about the airports that the operator names', async () => {
   });
   await verdictOn(gateway.url, {}, { origins: 'jfk, ewr', dests: 'LAX' });
   expect(gateway.calls[1]!.body).toMatchObject({ origins: ['JFK', 'EWR'], dests: ['LAX'] });
+});
+
+test('follows the settings, and names them to a gateway that needs them', async () => {
+  const { url } = await startExample('fare-gateway');
+  const { passed, text } = await verdictOn(url, ONE_DATE);
+  expect(passed).toBe(true);
+  expect(text.match(/^note .*not offered/gm)).toHaveLength(3);
+  expect(await verdictOn(url)).toEqual({
+    passed: false,
+    text: expect.stringContaining('so set FARE_PROVIDER_MAX_PAIRS'),
+  });
+});
+
+test("counts what a full check of today's alerts takes, and its own calls toward the limit", async () => {
+  const { url } = await startExample('fare-gateway');
+  const env = { ...ONE_DATE, FARE_PROVIDER_URL: url, DATABASE_URL: join(temporaryFolder(), 'fares.db') };
+  const server = await startServer({ env, startAt: Date.now() });
+  const user = await server.signUp();
+  const alert = alertTo('BCN');
+  await user.post('/alerts', { ...alert, depart_to: addDays(alert.depart_from, 9) });
+  await user.post('/alerts', {
+    ...alert,
+    depart_from: addDays(alert.depart_from, 5),
+    depart_to: addDays(alert.depart_from, 14),
+  });
+  await server.services.settled();
+  const callsToday = async () => (await user.get('/health')).fare_calls.today;
+  const before = await callsToday();
+
+  expect((await verdictOn(url, env)).text).toContain(
+    "A full check of today's 2 alerts takes 15 calls: 180 a day, with one every 120 minutes.",
+  );
+  expect((await callsToday()) - before).toBe(8);
+  expect(await verdictOn(url, { ...env, FARE_PROVIDER_CALLS_PER_DAY: '10' })).toEqual({
+    passed: false,
+    text: expect.stringContaining("today's FARE_PROVIDER_CALLS_PER_DAY are spent"),
+  });
 });

@@ -56,7 +56,7 @@ function connect(path: string, now: () => number): Storage {
   return { db: databaseThatWaits(LOCK_WAIT_MS), quickDb: databaseThatWaits(QUICK_LOCK_WAIT_MS), fault };
 }
 
-async function migrate(db: Database) {
+async function ageOf(db: Database): Promise<'new' | 'older' | 'current'> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   const { rows: applied } = tables.some(({ name }) => name === 'kysely_migration')
     ? await sql<{ name: string }>`select name from kysely_migration`.execute(db)
@@ -66,7 +66,11 @@ async function migrate(db: Database) {
       'it was written by a newer version of flight-price-tracker. Upgrade, or restore a backup.',
     );
   }
-  if (applied.length === Object.keys(MIGRATIONS).length) return;
+  if (applied.length === Object.keys(MIGRATIONS).length) return 'current';
+  return applied.length === 0 ? 'new' : 'older';
+}
+
+async function migrate(db: Database) {
   // Or rebuilding a table would delete every row that refers to it. It cannot be set inside a transaction.
   await sql`pragma foreign_keys = off`.execute(db);
   const { error } = await new Migrator({
@@ -77,16 +81,29 @@ async function migrate(db: Database) {
   await sql`pragma foreign_keys = on`.execute(db);
 }
 
-export async function openStorage(path: string, now: () => number = Date.now): Promise<Storage> {
+async function open<Opened>(path: string, now: () => number, prepare: (storage: Storage) => Promise<Opened>) {
   let storage: Storage | undefined;
   try {
-    storage = connect(path, now);
-    await migrate(storage.db);
-    return storage;
+    return await prepare((storage = connect(path, now)));
   } catch (error) {
     await storage?.db.destroy();
     throw new OperatorError(`Cannot use the database at ${path} (DATABASE_URL): ${messageOf(error)}`);
   }
 }
 
+export const openStorage = (path: string, now: () => number = Date.now): Promise<Storage> =>
+  open(path, now, async (storage) => {
+    if ((await ageOf(storage.db)) !== 'current') await migrate(storage.db);
+    return storage;
+  });
+
 export const openDatabase = async (path: string): Promise<Database> => (await openStorage(path)).db;
+
+/** Undefined for a database of an older release, whose server may still be running on it. */
+export const openWithoutUpgrade = (path: string): Promise<Database | undefined> =>
+  open(path, Date.now, async ({ db }) => {
+    const age = await ageOf(db);
+    if (age === 'older') return void (await db.destroy());
+    if (age === 'new') await migrate(db);
+    return db;
+  });

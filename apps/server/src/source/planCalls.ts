@@ -26,12 +26,18 @@ export function maxPairsFor({ purpose }: Terms, dates: CallDates, { maxPairs }: 
   return Math.min(maxPairs, Math.ceil(MAX_BROWSED_PAIR_DATES / dateCount));
 }
 
-/** What one need wants with one range of return days, and the list that its calls go into. */
-interface Want {
+/** What one need wants with one range of return days. */
+interface Want<N> {
+  need: N;
   route: Route;
   terms: Terms;
   days: readonly DaySpan[];
-  calls: PlannedCall[];
+}
+
+/** Wants that one call could answer together. */
+interface AlikeWants<N> {
+  returnDays: DaySpan | null;
+  wants: Want<N>[];
 }
 
 function widen(span: DaySpan, toHold: DaySpan) {
@@ -60,30 +66,7 @@ function missingTiles(route: Route, taken: ReadonlyMap<string, unknown>, maxPair
   return [...blocks.values()].flatMap(({ origins, dests }) => tiles(origins, dests, maxPairs));
 }
 
-/** In each window of days a pair belongs to one call. The widest routes come first, so narrower ones ride along. */
-function shareCalls(wants: Want[], returnDays: DaySpan | null, shape: SourceShape) {
-  const allDays = wants.flatMap((want) => want.days);
-  for (const window of windowsOver(allDays, shape.maxDays)) {
-    const callOfPair = new Map<string, PlannedCall>();
-    for (const { route, terms, days, calls } of wants) {
-      const wanted = wantedIn(window, days);
-      if (!wanted) continue;
-      const maxPairs = maxPairsFor(terms, { days: window, returnDays }, shape);
-      for (const tile of missingTiles(route, callOfPair, maxPairs)) {
-        const call = { ...tile, days: { ...wanted }, returnDays, terms };
-        for (const pair of pairsOf(tile)) callOfPair.set(pair, call);
-      }
-      for (const call of new Set(pairsOf(route).map((pair) => callOfPair.get(pair)!))) {
-        widen(call.days, wanted);
-        if (call.terms !== terms) call.terms = termsForBoth(call.terms, terms);
-        calls.push(call);
-      }
-    }
-  }
-}
-
-/** The calls that answer each need. Needs that one call can answer hold the same object. */
-export function planCalls<N extends Need>(needs: readonly N[], shape: SourceShape): Map<N, PlannedCall[]> {
+function groupWants<N extends Need>(needs: readonly N[], shape: SourceShape): Iterable<AlikeWants<N>> {
   const sizeOf = ({ origins, dests }: Route) => origins.size * dests.size;
   const widestFirst = needs
     .map((need) => ({ need, route: routeOf(need.trip) }))
@@ -91,30 +74,69 @@ export function planCalls<N extends Need>(needs: readonly N[], shape: SourceShap
   // Otherwise one alert with deal-breakers would turn a call for many days into a reply that is too large.
   const anyCallMayBrowse = shape.maxPairs * shape.maxDays * shape.maxReturnDays <= MAX_BROWSED_PAIR_DATES;
 
-  const plan = new Map<N, PlannedCall[]>();
-  const groups = new Map<string, { returnDays: DaySpan | null; wants: Want[] }>();
+  const groups = new Map<string, AlikeWants<N>>();
   for (const { need, route } of widestFirst) {
     const terms = termsOf(need.trip);
-    const calls: PlannedCall[] = [];
-    plan.set(need, calls);
+    const fare = [
+      terms.cabin,
+      terms.stops,
+      terms.currency,
+      terms.passengers,
+      anyCallMayBrowse || terms.purpose,
+    ].join();
     for (const { days, returnDays } of wantedDates(route, need.days, shape)) {
-      const { cabin, stops, currency, passengers, purpose } = terms;
-      const key = [
-        cabin,
-        stops,
-        currency,
-        passengers,
-        anyCallMayBrowse || purpose,
-        returnDays?.from,
-        returnDays?.to,
-      ].join();
+      const key = `${fare} ${returnDays?.from} ${returnDays?.to}`;
       if (!groups.has(key)) groups.set(key, { returnDays, wants: [] });
-      groups.get(key)!.wants.push({ route, terms, days, calls });
+      groups.get(key)!.wants.push({ need, route, terms, days });
     }
   }
-  for (const { wants, returnDays } of groups.values()) shareCalls(wants, returnDays, shape);
+  return groups.values();
+}
+
+/**
+ * Tells `use` of each call that each need has, and counts the calls. In each window of days a pair belongs to
+ * one call. The widest routes come first, so that narrower ones ride along.
+ */
+function shareCalls<N extends Need>(
+  needs: readonly N[],
+  shape: SourceShape,
+  use?: (need: N, call: PlannedCall) => void,
+): number {
+  let count = 0;
+  for (const { wants, returnDays } of groupWants(needs, shape)) {
+    const allDays = wants.flatMap((want) => want.days);
+    for (const window of windowsOver(allDays, shape.maxDays)) {
+      const callOfPair = new Map<string, PlannedCall>();
+      for (const { need, route, terms, days } of wants) {
+        const wanted = wantedIn(window, days);
+        if (!wanted) continue;
+        const maxPairs = maxPairsFor(terms, { days: window, returnDays }, shape);
+        for (const tile of missingTiles(route, callOfPair, maxPairs)) {
+          const call = { ...tile, days: { ...wanted }, returnDays, terms };
+          for (const pair of pairsOf(tile)) callOfPair.set(pair, call);
+          count += 1;
+        }
+        if (!use) continue;
+        for (const call of new Set(pairsOf(route).map((pair) => callOfPair.get(pair)!))) {
+          widen(call.days, wanted);
+          if (call.terms !== terms) call.terms = termsForBoth(call.terms, terms);
+          use(need, call);
+        }
+      }
+    }
+  }
+  return count;
+}
+
+/** The calls that answer each need. Needs that one call can answer hold the same object. */
+export function planCalls<N extends Need>(needs: readonly N[], shape: SourceShape): Map<N, PlannedCall[]> {
+  const plan = new Map(needs.map((need) => [need, [] as PlannedCall[]]));
+  shareCalls(needs, shape, (need, call) => plan.get(need)!.push(call));
   return plan;
 }
+
+/** How many calls `planCalls` would give, without holding them. */
+export const countCalls = (needs: readonly Need[], shape: SourceShape): number => shareCalls(needs, shape);
 
 export const queryFor = ({
   origins,

@@ -16,10 +16,12 @@ export const daysLeft = (
 export function callsFor(trip: Trip, shape: SourceShape, now: number, purpose: Purpose = 'watch') {
   const route = routeOf(trip);
   const terms = termsOf(trip, purpose);
+  // A search takes as many calls as an alert for the same trip.
+  const watching = termsOf(trip);
   const dates = datesToAsk(route, [daysLeft(trip, now)], shape);
   const tilesBySize = new Map<number, CallAirports[]>();
   function tilesFor(date: CallDates) {
-    const maxPairs = maxPairsFor(terms, date, shape);
+    const maxPairs = maxPairsFor(watching, date, shape);
     if (!tilesBySize.has(maxPairs))
       tilesBySize.set(maxPairs, tiles([...route.origins], [...route.dests], maxPairs));
     return tilesBySize.get(maxPairs)!;
