@@ -18,10 +18,14 @@ function explain(error: unknown): never {
 
 /** A whole reply, still as bytes outside the heap. Parsed, it takes several times its size. */
 export class JsonBody {
-  constructor(readonly bytes: ArrayBuffer) {}
+  constructor(private readonly chunks: Buffer[]) {}
+
+  get size(): number {
+    return this.chunks.reduce((bytes, chunk) => bytes + chunk.length, 0);
+  }
 
   parse(): unknown {
-    const text = new TextDecoder().decode(this.bytes);
+    const text = new TextDecoder().decode(Buffer.concat(this.chunks));
     let objects = 0;
     for (const opener of '{[')
       for (let at = text.indexOf(opener); at !== -1; at = text.indexOf(opener, at + 1))
@@ -62,7 +66,7 @@ export function createJsonClient(token: string | undefined) {
     return {
       status: reply.statusCode,
       headers: reply.headers,
-      body: () => reply.body.arrayBuffer().then((bytes) => new JsonBody(bytes), explain),
+      body: () => reply.body.toArray().then((chunks) => new JsonBody(chunks), explain),
       /** Reads the body away to keep the connection, but soon hangs up on one that would hold the process. */
       discard() {
         const limits = { limit: 128 * 1024, signal: AbortSignal.timeout(DISCARD_WAIT_MS) };

@@ -33,8 +33,10 @@ function refusalFor(error: FastifyError): ApiError | undefined {
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
-  if (!refusal || error instanceof StorageError)
-    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  const route = request.routeOptions.url;
+  if (!refusal) request.log.error({ err: error, route }, 'A request failed');
+  if (error instanceof StorageError)
+    request.log.warn({ route, reason: error.message }, 'The database failed');
   const { code, message, field, retryAfterSeconds } =
     refusal ?? new ApiError('internal', 'Something went wrong on the server.');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);

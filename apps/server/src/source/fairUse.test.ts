@@ -39,6 +39,27 @@ it('refuses a search that is too wide before any call, and says how to narrow it
   expect(searches()).toEqual([]);
 });
 
+it('refuses an alert that every cycle would spend thousands of calls on, unless a daily limit holds it', async () => {
+  const wide = {
+    ...SIXTY_DAYS,
+    max_price: 80,
+    origin_nearby_km: 300,
+    dest_codes: ['FRA'],
+    dest_nearby_km: 300,
+  };
+  const stay = { nights_min: 7, nights_max: 7 };
+  const env = { RATE_LIMIT_PER_MINUTE: '300' };
+  const { user } = await startWithPeers(selling(), { env });
+  expect(await user.send('POST', '/alerts', { ...wide, ...stay })).toMatchObject(
+    refusal(400, 'invalid', 'depart_to'),
+  );
+  const { id } = await user.post('/alerts', wide);
+  expect(await user.send('PATCH', `/alerts/${id}`, stay)).toMatchObject(refusal(400, 'invalid', 'depart_to'));
+
+  const limited = await startWithPeers(selling(), { env: { ...env, FARE_PROVIDER_CALLS_PER_DAY: '100' } });
+  expect(await limited.user.send('POST', '/alerts', { ...wide, ...stay })).toMatchObject({ status: 201 });
+});
+
 describe('shares count calls, not requests', () => {
   it('for an account, which can still confirm, and earns them back', async () => {
     const { server, user } = await startSearching({

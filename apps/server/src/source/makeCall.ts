@@ -56,7 +56,7 @@ export function createCallMaker({ concurrency, time, quota }: Limits, now: () =>
         (error: unknown): Sent => ({ outcome: 'failed', error, askedAt }),
       );
       const isLarge =
-        'reply' in sent && sent.reply instanceof JsonBody && sent.reply.bytes.byteLength > LARGE_REPLY_BYTES;
+        'reply' in sent && sent.reply instanceof JsonBody && sent.reply.size > LARGE_REPLY_BYTES;
       return await (isLarge ? largeReplies.add(() => use(sent)) : use(sent));
     } finally {
       leave();

@@ -7,7 +7,7 @@ import type { SourceShape } from './shape';
 import { termsForBoth, termsOf, type Terms, type UndatedTrip } from './terms';
 
 /** At twenty offers for each pair and date, a `browse` reply of this many stays under the limit on its size. */
-const MAX_BROWSED_PAIR_DATES = 1500;
+export const MAX_BROWSED_PAIR_DATES = 1500;
 
 /** The departure days that some alerts want of one trip. */
 export interface Need {

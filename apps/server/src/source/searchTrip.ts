@@ -1,12 +1,13 @@
 import { routeOf, type Trip } from '@fpt/core/trips';
-import { ApiError } from '../errors';
+import { ApiError, refuseProblems } from '../errors';
 import { cheapestFirst, type Answer } from './answer';
 import type { Caller } from './callQueue';
 import type { Fare } from './fare';
 import { queryFor, type PlannedCall } from './planCalls';
 import type { FareSource } from './source';
 import type { Purpose } from './terms';
-import { callsFor, daysLeft, tooWide } from './tripCalls';
+import { widthProblems } from './tooWide';
+import { callsFor, daysLeft } from './tripCalls';
 import { joinResults, resultFor, type TripResult } from './tripResult';
 
 export interface SearchOptions {
@@ -39,8 +40,7 @@ const quotaSpent = () =>
 async function admit(fares: FareSource, trip: Trip, now: number, { purpose, caller, partly }: SearchOptions) {
   const { shape, shares, quota } = fares;
   const plan = callsFor(trip, shape, now, purpose);
-  if (!partly && plan.count > shares.widestSearch)
-    throw tooWide(trip, shape, now, purpose, shares.widestSearch);
+  if (!partly) refuseProblems(widthProblems('search', trip, shape, now, shares.widestSearch));
   // A confirm with no call left is answered as unknown, so that the traveller can still book.
   const due = quota && caller.urgency === 'search' ? await quota.due('search') : Infinity;
   const affordable = Math.max(Math.min(shares.left(caller), due), 1);

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@fpt/core/dates';
+import type { Problem, Trip } from '@fpt/core/trips';
 import type { Logger } from 'pino';
 import type { Database } from '../db/schema';
 import { messageOf, pricesUnavailable } from '../errors';
@@ -26,6 +27,7 @@ import {
 import { shapeOf } from './shape';
 import { createShares } from './shares';
 import { createTimeLimits } from './timeLimits';
+import { widthProblems } from './tooWide';
 
 const WARNING_INTERVAL_MS = 1000;
 /** How long a 404 is believed, so that no calls are spent on hearing it again. */
@@ -111,6 +113,10 @@ export function createFareSource(provider: FareProvider, { settings, db, now, lo
     shape,
     quota,
     shares,
+
+    /** With no daily limit every alert is checked in full, so none may take more calls than a search. */
+    alertProblems: (trip: Trip): Problem[] =>
+      quota ? [] : widthProblems('alert', trip, shape, now(), shares.widestSearch),
 
     /**
      * Makes one call. A failed one gives an incomplete answer with no fares. `keep` reduces the answer to what

@@ -1,9 +1,8 @@
-import { dayFromNumber, laterDay } from '@fpt/core/dates';
-import { countOf, daySpan, routeOf, todayAt, type DaySpan, type Trip } from '@fpt/core/trips';
-import { ApiError } from '../errors';
+import { laterDay } from '@fpt/core/dates';
+import { daySpan, routeOf, todayAt, type DaySpan, type Trip } from '@fpt/core/trips';
 import { tiles, type CallAirports } from './callAirports';
-import { datesToAsk, type CallDates } from './callDates';
-import { maxPairsFor, type PlannedCall } from './planCalls';
+import { datesToAsk, lengthOf, type CallDates } from './callDates';
+import { MAX_BROWSED_PAIR_DATES, maxPairsFor, type PlannedCall } from './planCalls';
 import type { SourceShape } from './shape';
 import { termsOf, type Purpose } from './terms';
 
@@ -15,10 +14,13 @@ export const daysLeft = (
 /** The calls for one trip alone. They are counted without being listed, since there may be millions. */
 export function callsFor(trip: Trip, shape: SourceShape, now: number, purpose: Purpose = 'watch') {
   const route = routeOf(trip);
-  const terms = termsOf(trip, purpose);
+  const days = daysLeft(trip, now);
   // A search takes as many calls as an alert for the same trip.
   const watching = termsOf(trip);
-  const dates = datesToAsk(route, [daysLeft(trip, now)], shape);
+  // The cheapest offers of this many pairs and days fill any list, and all their offers would be too many to read.
+  const isWide = route.origins.size * route.dests.size * lengthOf(days) > MAX_BROWSED_PAIR_DATES;
+  const terms = isWide ? watching : termsOf(trip, purpose);
+  const dates = datesToAsk(route, [days], shape);
   const tilesBySize = new Map<number, CallAirports[]>();
   function tilesFor(date: CallDates) {
     const maxPairs = maxPairsFor(watching, date, shape);
@@ -56,59 +58,4 @@ export function callsFor(trip: Trip, shape: SourceShape, now: number, purpose: P
       return calls;
     },
   };
-}
-
-/** The refusal of a search that takes over `limit` calls. It names the changes that would save the most. */
-export function tooWide(
-  trip: Trip,
-  shape: SourceShape,
-  now: number,
-  purpose: Purpose,
-  limit: number,
-): ApiError {
-  const countWith = (change: Partial<Trip>) => callsFor({ ...trip, ...change }, shape, now, purpose).count;
-  const count = countWith({});
-  const { from } = daysLeft(trip, now);
-  const lastDayOf = (days: number) => dayFromNumber(from + days - 1);
-  let daysThatFit = 0;
-  while (countWith({ depart_to: lastDayOf(daysThatFit + 1) }) <= limit) daysThatFit += 1;
-
-  const noNearby = { origin_nearby_km: null, dest_nearby_km: null };
-  const onePair = {
-    ...noNearby,
-    origin_codes: trip.origin_codes.slice(0, 1),
-    dest_codes: trip.dest_codes.slice(0, 1),
-  };
-  const oneReturn =
-    trip.nights_min === null ? { return_from: trip.return_to } : { nights_max: trip.nights_min };
-  const ways = [
-    daysThatFit > 0
-      ? { field: 'depart_to', advice: `pick at most ${countOf(daysThatFit, 'departure day')}`, count: 0 }
-      : {
-          field: 'depart_to',
-          advice: 'pick fewer departure days',
-          count: countWith({ depart_to: lastDayOf(1) }),
-        },
-    {
-      field: trip.origin_nearby_km ? 'origin_nearby_km' : 'dest_nearby_km',
-      advice: 'leave out nearby airports',
-      count: countWith(noNearby),
-    },
-    {
-      field: 'origin_codes',
-      advice: 'pick fewer airports',
-      count: countWith(onePair) < countWith(noNearby) ? countWith(onePair) : count,
-    },
-    {
-      field: trip.nights_min === null ? 'return_to' : 'nights_max',
-      advice: 'pick fewer return days',
-      count: countWith(oneReturn),
-    },
-  ].filter((way) => way.count < count);
-  const advice = new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(ways.map((way) => way.advice));
-  return new ApiError(
-    'invalid',
-    `This search is too wide: it takes ${count.toLocaleString('en')} fare look-ups, and one search may take ${limit}. To narrow it, ${advice}.`,
-    ways[0]?.field,
-  );
 }
