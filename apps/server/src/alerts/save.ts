@@ -12,7 +12,7 @@ import {
   type newAlertSchema,
 } from '@fpt/core/alerts';
 import { toMinor } from '@fpt/core/money';
-import { whenNew } from '@fpt/core/trips';
+import { whenNew, type Problem, type Trip } from '@fpt/core/trips';
 import type * as z from 'zod';
 import { hasPremium } from '../accounts/premium';
 import type { AlertRow, Database } from '../db/schema';
@@ -24,6 +24,9 @@ export interface Saved {
   alert: AlertRow;
   hasNewTrip: boolean;
 }
+
+/** What the fare source has against watching a trip. */
+type SourceProblems = (trip: Trip) => Problem[];
 
 async function statusesOf(db: Database, userId: string, now: number) {
   const rows = await alertsOfUser(db, userId).select(['status', 'expires_at']).execute();
@@ -65,6 +68,7 @@ export function createAlert(
   userId: string,
   request: z.output<typeof newAlertSchema>,
   now: number,
+  sourceProblems: SourceProblems,
 ) {
   return db.transaction().execute(async (trx): Promise<Saved> => {
     const earlier =
@@ -80,6 +84,7 @@ export function createAlert(
       ...alertProblems(request, judgedAt),
       ...decimalsProblems('already_notified_price', request.already_notified_price ?? 0, request.currency),
     ]);
+    refuseProblems(sourceProblems(request));
     const row = newAlertRow(userId, request, now);
     if (statusOf(row, now) !== 'expired') await requireRoom(trx, userId, now, hasRoomToHold);
     if ((await statusesOf(trx, userId, now)).length >= MAX_ALERTS_PER_USER) {
@@ -95,7 +100,14 @@ export function createAlert(
   });
 }
 
-export function editAlert(db: Database, userId: string, id: string, change: AlertChange, now: number) {
+export function editAlert(
+  db: Database,
+  userId: string,
+  id: string,
+  change: AlertChange,
+  now: number,
+  sourceProblems: SourceProblems,
+) {
   return db.transaction().execute(async (trx): Promise<Saved> => {
     const row = await requireOwnAlert(trx, userId, id);
     const before = { ...fieldsOf(row), status: statusOf(row, now) };
@@ -105,6 +117,7 @@ export function editAlert(db: Database, userId: string, id: string, change: Aler
     if (change.status && status === 'expired') {
       throw new ApiError('invalid', 'This alert has expired. Give it future dates to revive it.', 'status');
     }
+    if (tripChanged) refuseProblems(sourceProblems(after));
     if (revives) await requireRoom(trx, userId, now, hasRoomToHold);
     if (resumes) await requireRoom(trx, userId, now, hasRoomToRun);
 

@@ -18,13 +18,14 @@ export const offerIdOf = ({ id, origin, dest, facts }: Fare): string =>
 
 /** Each offer once, the first winning: a source may list one twice. */
 export function distinctFares(fares: Iterable<Fare>): Fare[] {
-  const byPrice = new Map<number, Fare | Set<string>>();
+  const alike = new Map<number, Fare | Set<string>>();
   return [...fares].filter((fare) => {
-    // An id is costly, and only fares at one price can share one.
-    const earlier = byPrice.get(fare.price);
-    if (!earlier) return byPrice.set(fare.price, fare);
+    // An id is costly, and only fares with one price and departure can share one.
+    const key = fare.price + fare.departsAt;
+    const earlier = alike.get(key);
+    if (!earlier) return alike.set(key, fare);
     const ids = earlier instanceof Set ? earlier : new Set([offerIdOf(earlier)]);
-    byPrice.set(fare.price, ids);
+    alike.set(key, ids);
     return ids.size < ids.add(offerIdOf(fare)).size;
   });
 }

@@ -37,7 +37,7 @@ export const alertRoutes: Routes = (app, services, limits) => {
     '/alerts',
     { schema: { body: newAlertSchema, response: { 200: alertSchema, 201: alertSchema } } },
     async (request, reply) => {
-      const saved = await createAlert(db, request.user.id, request.body, now());
+      const saved = await createAlert(db, request.user.id, request.body, now(), fares.alertProblems);
       reply.code(saved.hasNewTrip ? 201 : 200);
       return answerSave(request, reply, saved);
     },
@@ -59,7 +59,7 @@ export const alertRoutes: Routes = (app, services, limits) => {
       answerSave(
         request,
         reply,
-        await editAlert(db, request.user.id, request.params.id, request.body, now()),
+        await editAlert(db, request.user.id, request.params.id, request.body, now(), fares.alertProblems),
       ),
   );
 
