@@ -10,6 +10,7 @@ import {
   raisedNotifications,
   startProduct,
   tapNotification,
+  text,
 } from './app';
 
 export const OLD_LINK = 'https://seller.example/book/81';
@@ -33,11 +34,14 @@ async function watchSellers(page: Page) {
   return {
     sellers,
     opened,
-    opens: (...addresses: string[]) => expect.poll(opened).toEqual(addresses),
-    /** Nothing is known to have not happened until it has had time to. */
+    /** Exactly this page was opened. It is closed again. */
+    async opens(address: string) {
+      await expect.poll(opened).toEqual([address]);
+      await sellers()[0]!.close();
+    },
+    /** Opening a page asks "Did you book?" at once, so this needs no wait. */
     async opensNothing() {
-      await page.waitForTimeout(700);
-      expect(opened()).toEqual([]);
+      expect([await text(page, 'Did you book?').count(), opened()]).toEqual([0, []]);
     },
   };
 }
@@ -61,6 +65,7 @@ export async function notifiedOfDrop({
   const { page, user } = await onboardedApp(server, browser);
   const alert = await saveAlert(server, user, changes);
   expect((await server.check()).drops_listed).toBe(1);
+  const [notified] = (await alert.read()).offers;
   await bringToFront(page);
   await expect.poll(() => raisedNotifications(page)).toHaveLength(1);
   gateway.calls.length = 0;
@@ -77,10 +82,20 @@ export async function notifiedOfDrop({
     confirms: () => gateway.calls.filter(({ body }) => body?.purpose === 'browse').map(({ body }) => body),
     sell: (...onSale: unknown[]) => answerWith(selling(...onSale)),
     /** The source keeps its next answer back until the function returned is called. */
-    sellSlowly(...onSale: unknown[]) {
-      const held = holdFirstCall(selling(...onSale));
+    answerLater(respond: Responder) {
+      const held = holdFirstCall(respond);
       answerWith(held.respond);
       return held.release;
+    },
+    /** Lets time pass for the page's timers and the server, at no cost to the test. */
+    async pass(ms: number) {
+      server.advanceClock(ms);
+      await page.context().clock.fastForward(ms);
+    },
+    /** Opens the notified flight as if for the first time. */
+    async openAfresh() {
+      await page.evaluate(() => localStorage.removeItem('fpt.flights'));
+      await page.goto(`/app/flight/${notified.id}?alert=${alert.id}`);
     },
     tap: () => tapNotification(page),
     async wait(minutes: number) {
