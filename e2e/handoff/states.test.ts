@@ -21,6 +21,7 @@ interface State {
 }
 
 const STATES: State[] = [
+  { source: status(500), shows: ['Prices unavailable, try again', 'Retry'], book: [UNCONFIRMED, OLD_LINK] },
   {
     source: selling(relisted(74)),
     shows: [
@@ -53,7 +54,6 @@ const STATES: State[] = [
     shows: ['Now from another seller', 'Kiwi has the same flights'],
     book: [/^Book for €74/, FRESH_LINK],
   },
-  { source: status(500), shows: ['Prices unavailable, try again', 'Retry'], book: [UNCONFIRMED, OLD_LINK] },
   {
     source: selling(relisted(74, { booking_url: 'javascript:alert(1)' })),
     shows: ['no link that is safe to open', 'Copy flight numbers'],
@@ -73,7 +73,7 @@ test.each([0, 3000])('every answer of a source that takes %d ms', async (delayMs
     if (delayMs > 0) {
       await bookButton(page).click();
       await sees(page, 'checking the price first');
-      await pass(delayMs / 2);
+      await pass(delayMs);
       await opensNothing();
     }
     release();
@@ -131,7 +131,7 @@ test('gone: it shows after one call, and the wider flights follow, through a fai
   await tap();
   await sees(page.getByRole('status'), 'This fare is gone');
   await sees(page, '€17.50 more');
-  await page.getByLabel('Looking for other flights').waitFor();
+  await sees(page, 'Looking for other flights');
 
   answerWider!(status(500));
   await sees(page, 'Prices unavailable, try again');
@@ -140,7 +140,7 @@ test('gone: it shows after one call, and the wider flights follow, through a fai
   await sees(page, '€4 less');
   expect(await seriousAxeFindings(page)).toEqual([]);
 
-  await button(page, 'Tell me again under €80').click();
+  await button(page, /^Tell me again under €80/).click();
   await sees(page, "You'll hear of any fare at €80 or less");
   expect(await alert.read()).toMatchObject({ last_price: 70, last_notified_price: null });
 

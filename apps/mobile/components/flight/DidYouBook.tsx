@@ -1,10 +1,11 @@
 import { isRunning } from '@fpt/core/alerts';
-import { formatDay } from '@fpt/core/dates';
-import { directionsOf, itineraryName, offerPrice, type Offer } from '@fpt/core/itineraries';
+import { describeDates, itineraryName, offerPrice, type Offer } from '@fpt/core/itineraries';
 import { describeParty } from '@fpt/core/trips';
 import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ticket from 'lucide-react-native/icons/ticket';
+import { useCallback } from 'react';
 import { Notice, type NoticeAction } from '@/components/ui/Notice';
 import { FailureNotice } from '@/components/ui/ProblemNotices';
 import { useSourceAlert } from '@/hooks/useSourceAlert';
@@ -21,9 +22,8 @@ interface Props {
 }
 
 function describeVisit(offer: Offer): string {
-  const day = formatDay(directionsOf(offer)[0].departure.day);
   const party = offer.passengers > 1 ? ` for ${describeParty(offer.passengers)}` : '';
-  return `${itineraryName(offer)}, ${day}, ${offerPrice(offer)}${party}.`;
+  return `${itineraryName(offer)}, ${describeDates(offer)}, ${offerPrice(offer)}${party}.`;
 }
 
 export function DidYouBook({ visit, onNotYet, extraAction }: Props) {
@@ -37,6 +37,8 @@ export function DidYouBook({ visit, onNotYet, extraAction }: Props) {
       countEvent('booked');
     },
   });
+  const { reset } = booked;
+  useFocusEffect(useCallback(() => reset, [reset]));
 
   if (!visit) {
     const text = booked.data && 'Your alert is paused.';
@@ -46,7 +48,7 @@ export function DidYouBook({ visit, onNotYet, extraAction }: Props) {
   }
 
   const keepWatching = () => {
-    booked.reset();
+    reset();
     forgetVisit(visit);
     onNotYet?.();
   };

@@ -40,7 +40,10 @@ export function FlightDetail({ flight, origin }: { flight: CachedFlight; origin:
   const visit = useFlights(({ visits }) => visits.find((each) => areSameFlights(each.offer, opened)));
   const isDemo = useIsDemo();
   const share = useMutation({ mutationFn: shareText });
-  const isAlertsOwnFare = alert?.passengers === passengers && chosen === opened;
+  // What this screen finds speaks for the alert only while it shows the fare that the alert told of.
+  const isFareTold =
+    chosen === opened && alert?.passengers === passengers && alert.last_notified_price === priceEach(opened);
+  const priceNow = isGone ? null : priceEach(offer);
 
   // Bad news, a newly picked fare and the outcome of Share show at the top, which may have been scrolled away.
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -86,11 +89,11 @@ export function FlightDetail({ flight, origin }: { flight: CachedFlight; origin:
           tripNotices(offer, picked).map(({ title, text }) => (
             <Notice key={title + text} title={title} text={text} isStatic />
           ))}
-        {alert && isAlertsOwnFare && <TellMeAgain alert={alert} price={isGone ? null : priceEach(offer)} />}
+        {alert && <TellMeAgain alert={alert} price={isFareTold ? priceNow : alert.last_price} />}
       </Column>
       {isGone && <Alternatives {...control} origin={origin} picked={picked} />}
-      {!isNoLongerSold(state) && <OtherFares {...control} />}
       <Timeline itinerary={offer} />
+      {!isNoLongerSold(state) && <OtherFares {...control} />}
       <Section title="Fare">
         <DetailRows details={fareDetails(offer)} />
       </Section>

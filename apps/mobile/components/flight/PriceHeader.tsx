@@ -1,7 +1,8 @@
 import type { Alert } from '@fpt/core/api';
 import { MINUTE_MS } from '@fpt/core/dates';
-import { airlinesOf, describeBaggage } from '@fpt/core/itineraries';
+import { airlinesOf, describeBaggage, describeDates } from '@fpt/core/itineraries';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Luggage from 'lucide-react-native/icons/luggage';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
@@ -47,6 +48,17 @@ interface Props {
   now: number;
 }
 
+function Fact({ glyph, text }: { glyph: Glyph; text: string }) {
+  return (
+    <Row gap="xs" style={styles.shrinks}>
+      <Icon glyph={glyph} small />
+      <AppText variant="row" style={styles.shrinks}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
 export function PriceHeader({ handOff, alert, now }: Props) {
   const { offer, seenAt } = handOff;
   const state = fareStateOf(handOff, now);
@@ -86,11 +98,9 @@ export function PriceHeader({ handOff, alert, now }: Props) {
             {conversion}
           </AppText>
         )}
-        <Row gap="xs" style={styles.bags}>
-          <Icon glyph={Luggage} tone="text" small />
-          <AppText variant="row" style={styles.shrinks}>
-            {describeBaggage(offer)}
-          </AppText>
+        <Row wrap gap="md" style={styles.facts}>
+          <Fact glyph={CalendarDays} text={describeDates(offer)} />
+          <Fact glyph={Luggage} text={describeBaggage(offer)} />
         </Row>
       </Column>
       <Column role="status" aria-live={isNews ? 'polite' : 'off'} style={styles.centered}>
@@ -119,7 +129,7 @@ export function PriceHeader({ handOff, alert, now }: Props) {
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   airlines: { justifyContent: 'center', maxWidth: '100%' },
-  bags: { maxWidth: '100%' },
+  facts: { justifyContent: 'center', maxWidth: '100%', rowGap: 0 },
   shrinks: { flexShrink: 1 },
   line: {
     maxWidth: '100%',

@@ -1,6 +1,6 @@
 /** What a row in a list says of an offer beside its times, so that nothing awkward waits for Flight detail. */
 import { currentAirportCode } from '../airports';
-import { daysBetween } from '../dates';
+import { daysBetween, formatDay } from '../dates';
 import { countOf } from '../trips';
 import { airportLabel } from './names';
 import { tripNotices, type PickedAirports } from './notices';
@@ -14,6 +14,12 @@ export function describeTimeAway(itinerary: Itinerary): string | null {
   const nights = daysBetween(outbound.departure.day, homeward.departure.day);
   return nights === 0 ? 'Day trip' : countOf(nights, 'night');
 }
+
+/** "Fri 9 Jul" or "Fri 9 Jul, 7 nights" */
+export const describeDates = (itinerary: Itinerary): string =>
+  [formatDay(directionsOf(itinerary)[0].departure.day), describeTimeAway(itinerary)]
+    .filter(Boolean)
+    .join(', ');
 
 /** One line, led by the checked bags, which decide most fares. */
 export function describeBaggage({ bags }: Pick<Offer, 'bags'>): string {
