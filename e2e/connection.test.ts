@@ -93,7 +93,7 @@ describe('a server that cannot be reached', () => {
     ["some other service's JSON", { status: 200, json: { ok: true } }],
   ] as const)('behind %s leaves the cached alerts in place', async ([, reply]) => {
     const { page, fareBecomes } = await appWithAlert();
-    await page.route(/\/(alerts|notifications)/, (route) => route.fulfill(reply));
+    await page.route('**/sync', (route) => route.fulfill(reply));
     await bringToFront(page);
     await button(page, 'Retry').waitFor();
     await page.reload();

@@ -1,7 +1,15 @@
 import type { Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 import { THEMES } from '../apps/mobile/constants/colors';
-import { bringToFront, button, onboardedApp, openTab, sees, seesNo, startProduct } from './support/app';
+import {
+  bringToFront,
+  button,
+  onboardedApp,
+  openTab,
+  raisedNotifications,
+  sees,
+  startProduct,
+} from './support/app';
 import { seriousAxeFindings } from './support/browse';
 
 async function openSettings(options?: Parameters<typeof onboardedApp>[1]) {
@@ -94,11 +102,13 @@ describe('Settings', () => {
 
   it('follows the notification permission', async () => {
     const { page } = await openSettings({ permissions: [] });
-    await sees(page, /^Off$/);
+    await sees(page, 'Price drops: off');
+    await sees(page, "your browser's site settings");
     await page.context().grantPermissions(['notifications']);
     await bringToFront(page);
-    await sees(page, /^On$/);
-    await seesNo(page, /^Off$/);
+    await sees(page, 'Price drops: while open');
+    await button(page, 'Send a test notification').click();
+    await expect.poll(() => raisedNotifications(page)).toHaveLength(1);
   });
 });
 
@@ -114,7 +124,14 @@ describe('axe', () => {
 
   it('finds nothing serious in the sheets of Settings', async () => {
     const { page } = await openSettings({ viewport: { width: 320, height: 568 } });
-    for (const row of [/^Theme/, /^App icon/, /^Data credits/]) {
+    for (const row of [
+      /^Theme/,
+      /^App icon/,
+      /^Add a device/,
+      /^Your devices/,
+      /^Delete my/,
+      /^Data credits/,
+    ]) {
       await button(page, row).click();
       await page.getByRole('dialog').waitFor();
       expect(await seriousAxeFindings(page)).toEqual([]);

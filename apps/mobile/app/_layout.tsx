@@ -1,4 +1,6 @@
 import { Stack } from 'expo-router';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { WipedScreen } from '@/components/account/WipedScreen';
 import { loadDestinationDeck } from '@/components/explore/LazyDestinationDeck';
 import { loadAirportMap } from '@/components/map/LazyAirportMap';
 import { AppFrame } from '@/components/shell/AppFrame';
@@ -8,6 +10,7 @@ import { useAppStart } from '@/hooks/useAppStart';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import { useDownloadAhead } from '@/hooks/useOnDemand';
 import { sentenceParser } from '@/lib/copilot/sentenceParser';
+import { useAccount } from '@/lib/stores/account';
 
 const loadTheRest = () =>
   Promise.all([loadAirportMap(), loadDestinationDeck(), sentenceParser.isSupported && sentenceParser.load()]);
@@ -22,5 +25,12 @@ function Screens() {
 export const ErrorBoundary = CrashScreen;
 
 export default function RootLayout() {
-  return <AppFrame>{useAppStart() && <Screens />}</AppFrame>;
+  const isReady = useAppStart();
+  const wipedBy = useAccount((state) => state.wipedBy);
+  return (
+    // expo-router's own provider gives a browser no insets, and the page reaches under the notch.
+    <SafeAreaProvider>
+      <AppFrame>{isReady && (wipedBy ? <WipedScreen wipedBy={wipedBy} /> : <Screens />)}</AppFrame>
+    </SafeAreaProvider>
+  );
 }

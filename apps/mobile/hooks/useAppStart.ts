@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { FONT_FILES } from '@/constants/fonts';
 import { storesLoaded } from '@/lib/stores/persisted';
-import { keepInSync } from '@/lib/sync/sync';
+import { keepInSync } from '@/lib/sync/keepInSync';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -10,6 +10,7 @@ export function useNotificationTaps(): void {
   useEffect(
     () =>
       notifier.onTap((tapped) => {
+        if (!tapped.offer_id) return;
         useDrops.setState({ tapped });
         router.push(flightHref(tapped.offer_id, { alertId: tapped.alert_id }));
         countEvent('notification_opened');

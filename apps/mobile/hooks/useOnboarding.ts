@@ -3,7 +3,8 @@ import { currencyOfCountry, isCurrency, type Currency } from '@fpt/core/money';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { askForNotifications, changePreferences } from '@/lib/preferences';
+import { askForNotifications } from '@/lib/notifications/actions';
+import { changePreferences } from '@/lib/preferences';
 import { useAccount } from '@/lib/stores/account';
 
 function localCurrency(): Currency {

@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/api/queryClient';
+import { pushes } from '@/lib/device/pushes';
 import { useAccount, type Preferences } from '@/lib/stores/account';
 import { useAlerts } from '@/lib/stores/alerts';
 import { useDevice } from '@/lib/stores/device';
-import { useDrops } from '@/lib/stores/drops';
-import { useFlights } from '@/lib/stores/flights';
+import { resetStores } from '@/lib/stores/persisted';
 import { sync } from '@/lib/sync/sync';
 import { NOW } from './fixtures';
 import { resetPhone } from './phone';
@@ -19,8 +19,9 @@ export function resetApp(): void {
   resetPhone();
   resetServer();
   queryClient.clear();
-  for (const store of [useAccount, useAlerts, useDevice, useDrops, useFlights])
-    store.setState(store.getInitialState() as never, true);
+  void resetStores();
+  useDevice.setState(useDevice.getInitialState(), true);
+  void pushes.stop();
 }
 
 export const syncNow = () => act(sync);
@@ -34,6 +35,7 @@ export async function launch(address = '/') {
 
 /** The same, for someone who has been through onboarding and has one alert. */
 export function launchOnboarded(address?: string, preferences: Partial<Preferences> = {}) {
+  Object.assign(server.user, preferences);
   useAccount.setState((state) => ({
     isOnboarded: true,
     preferences: { ...state.preferences, home_airport_code: 'LHR', ...preferences },

@@ -1,4 +1,4 @@
-import type { Alert, DropNotification, User } from '@fpt/core/api';
+import type { Alert, Device, DropNotification, User } from '@fpt/core/api';
 import { TRIP_DEFAULTS } from '@fpt/core/trips';
 import { offerWith } from '../../../packages/core/src/itineraries/testing/offers';
 
@@ -58,3 +58,21 @@ export const DROP: DropNotification = {
   pushed: false,
   to_raise: true,
 };
+
+export const messageOf = ({ id, title, body, alert_id, offer_id, price, currency }: DropNotification) => ({
+  id,
+  title,
+  body,
+  alert_id,
+  offer_id,
+  price,
+  currency,
+});
+
+export const KEY = 'k'.repeat(43);
+
+const DEVICE = { created_at: NOW, last_seen_at: NOW, gets_pushes: false };
+export const DEVICES: Device[] = [
+  { ...DEVICE, id: 'device-1', name: 'iPhone app', is_current: true },
+  { ...DEVICE, id: 'device-2', name: 'Firefox on Linux', is_current: false },
+];

@@ -25,6 +25,9 @@ const ROUTES: Record<string, [address: string, ...shown: (string | RegExp)[]]> =
   'results.tsx': [draftHref('/results', TRIP), /21:55/, 'Watch this trip'],
   'calendar.tsx': [draftHref('/calendar', TRIP), 'July 2027', '€67'],
   'paywall.tsx': [paywallHref('search'), 'Skip the queue', 'Week', 'Month', 'Year'],
+  'drops.tsx': ['/drops', 'No drops yet'],
+  'join.tsx': ['/join', 'Your link', 'The alert on this device comes along'],
+  'home-screen.tsx': ['/home-screen', 'Make a link', /Share menu/],
   '+not-found.tsx': ['/nowhere', /LHR → BCN/],
 };
 

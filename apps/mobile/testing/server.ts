@@ -3,12 +3,26 @@ import { randomUUID } from 'node:crypto';
 import type * as Api from '@fpt/core/api';
 import { daysOfMonth } from '@fpt/core/dates';
 import type { AxiosRequestConfig } from 'axios';
-import { ALERT, NOW, OFFER, USER } from './fixtures';
+import { ALERT, DEVICES, KEY, messageOf, NOW, OFFER, USER } from './fixtures';
 
 function freshServer() {
   const user: Api.User = { ...USER, id: randomUUID() };
   const alert: Api.Alert = { ...ALERT, user_id: user.id };
-  return { user, alert, isAlertDeleted: false, offer: OFFER, drops: [] as Api.DropNotification[] };
+  const facts: Api.ServerFacts = {
+    demo: true,
+    push: 'local',
+    web_push_key: null,
+    check_interval_minutes: 120,
+  };
+  return {
+    user,
+    facts,
+    devices: [...DEVICES],
+    alert,
+    isAlertDeleted: false,
+    offer: OFFER,
+    drops: [] as Api.DropNotification[],
+  };
 }
 
 export const server = freshServer();
@@ -24,13 +38,28 @@ const pricePoint = (checked_at: string, price: number): Api.PricePoint => ({
 });
 
 const ROUTES: Record<string, (request: AxiosRequestConfig) => unknown> = {
-  'GET /health': () => ({ demo: true, push: 'local', check_interval_minutes: 120 }),
   'POST /events': () => undefined,
   'POST /auth/anonymous': (): Api.Session => ({ token: 'token', user_id: server.user.id }),
-  'GET /me': () => server.user,
+  'GET /sync': (): Api.Sync => ({
+    user: server.user,
+    server: server.facts,
+    alerts: server.isAlertDeleted ? [] : [server.alert],
+    drops: server.drops,
+  }),
   'PATCH /me': ({ data }) => Object.assign(server.user, data),
-  'GET /notifications': () => ({ notifications: server.drops }),
-  'GET /alerts': () => ({ alerts: server.isAlertDeleted ? [] : [server.alert] }),
+  'DELETE /me': () => undefined,
+  'POST /me/key': (): Api.AccountKey => ({ key: KEY }),
+  'POST /auth/key': (): Api.Session => ({ token: 'joined', user_id: server.user.id }),
+  'GET /me/devices': () => ({ devices: server.devices }),
+  'DELETE /me/devices/device-1': () => undefined,
+  'DELETE /me/devices/device-2': () => void server.devices.pop(),
+  'POST /notifications/claim': ({ data }) => ({
+    messages: server.drops.filter(({ id }) => data.ids.includes(id)).map(messageOf),
+  }),
+  'POST /notifications/test': (): Api.TestResult => ({
+    status: 'listed',
+    message: { id: 'test-1', title: 'A test', body: 'Drops look like this.' },
+  }),
   [`GET /alerts/${ALERT.id}`]: (): Api.AlertDetail => ({
     ...server.alert,
     history: [pricePoint('2027-03-08T12:00:00.000Z', 96), pricePoint(NOW, OFFER.price)],

@@ -6,6 +6,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@/lib/api/transport', () => ({ send: jest.requireActual('./server').answer }));
 jest.mock('expo-notifications', () => jest.requireActual('./phone').notifications);
 jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
+jest.mock('expo-background-task', () => jest.requireActual('./phone').backgroundTasks);
+jest.mock('expo-task-manager', () => jest.requireActual('./phone').taskManager);
+jest.mock('expo/build/environment/ExpoGo', () => ({
+  ...jest.requireActual('expo/build/environment/ExpoGo'),
+  isRunningInExpoGo: () => jest.requireActual('./phone').phone.isExpoGo,
+}));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
@@ -16,5 +22,13 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+// Gesture Handler listens to shared values on the next frame, and Reanimated's own mock has no listeners.
+const reanimated = require('react-native-reanimated');
+const { useSharedValue } = reanimated;
+reanimated.useSharedValue = (initial: unknown) =>
+  new Proxy(useSharedValue(initial), {
+    get: (value, name) => (name === 'addListener' || name === 'removeListener' ? () => {} : value[name]),
+  });
 
 beforeEach(resetApp);

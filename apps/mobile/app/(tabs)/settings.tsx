@@ -1,5 +1,7 @@
 import { AboutSection } from '@/components/settings/AboutSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { DataSection } from '@/components/settings/DataSection';
+import { DevicesSection } from '@/components/settings/DevicesSection';
 import { NotificationsSection } from '@/components/settings/NotificationsSection';
 import { PremiumSection } from '@/components/settings/PremiumSection';
 import { TravelSection } from '@/components/settings/TravelSection';
@@ -14,6 +16,8 @@ export default function SettingsScreen() {
       <NotificationsSection />
       <AppearanceSection />
       <PremiumSection />
+      <DevicesSection />
+      <DataSection />
       <AboutSection />
     </Screen>
   );

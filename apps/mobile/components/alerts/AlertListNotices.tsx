@@ -1,9 +1,9 @@
 import { routeName } from '@fpt/core/trips';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import { LostPremiumNotice } from '@/components/account/LostPremiumNotice';
+import { ReachNotice } from '@/components/drops/ReachNotice';
 import { LastSellerVisit } from '@/components/flight/LastSellerVisit';
 import { Notice } from '@/components/ui/Notice';
 import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
-import { useNotificationStatus } from '@/hooks/useNotificationStatus';
 import { useAlerts, withoutDeleted } from '@/lib/stores/alerts';
 import { useDevice } from '@/lib/stores/device';
 import { sync } from '@/lib/sync/sync';
@@ -28,15 +28,13 @@ function LapseNotice() {
 export function AlertListNotices() {
   const stranded = useAlerts((state) => state.stranded);
   const { isOnline, syncFailure } = useDevice();
-  const { isOff, text, action } = useNotificationStatus();
   return (
     <>
+      <ReachNotice />
       <OfflineNotice text="Prices here will update once you are back online." />
       {isOnline && <FailureNotice error={syncFailure} onRetry={sync} />}
       <LastSellerVisit />
-      {isOff && (
-        <Notice glyph={BellOff} title="Notifications are off" text={text} actions={action && [action]} />
-      )}
+      <LostPremiumNotice />
       <LapseNotice />
       {stranded.map((entry) => (
         <StrandedNotice key={entry.alert.id} {...entry} />

@@ -1,18 +1,21 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useRouter } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Ticket from 'lucide-react-native/icons/ticket';
+import { Fragment } from 'react';
 import { AirportField } from '@/components/trip/AirportField';
 import { CurrencyField } from '@/components/trip/CurrencyField';
 import { Button } from '@/components/ui/Button';
-import { Card, RowsCard } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
+import { useNotificationReach } from '@/hooks/useNotificationReach';
 import { useOnboarding } from '@/hooks/useOnboarding';
+import { reachIfAllowed } from '@/lib/notifications/reach';
+import { NotificationFacts } from './NotificationFacts';
 import { OnboardingStep } from './OnboardingStep';
 
 export function Onboarding() {
   const { step, goOn, goBack, home, setHome, currency, setCurrency, finish } = useOnboarding();
+  const router = useRouter();
+  const reach = useNotificationReach(reachIfAllowed);
   const next = <Button key={step} label="Continue" disabled={home.length === 0} onPress={goOn} />;
 
   const steps = [
@@ -25,7 +28,12 @@ export function Onboarding() {
           <AirportField label="Home airport" glyph={House} codes={home} onChange={setHome} isSingleAirport />
         </Card>
       ),
-      buttons: next,
+      buttons: (
+        <>
+          {next}
+          <Button kind="secondary" label="I already have alerts" onPress={() => router.push('/join')} />
+        </>
+      ),
     },
     {
       label: 'Prices',
@@ -42,23 +50,16 @@ export function Onboarding() {
       label: 'Notifications',
       title: 'Hear when a fare drops',
       text: 'Good fares go quickly, so it pays to be told.',
-      controls: (
-        <RowsCard>
-          <ListRow
-            glyph={BellRing}
-            title="One notification a drop"
-            detail="And another only if it falls further."
-          />
-          <ListRow glyph={Ticket} title="Straight to the flight" detail="A tap opens it, ready to book." />
-          <ListRow glyph={ShieldCheck} title="Nothing else" detail="No ads and no reminders." />
-        </RowsCard>
-      ),
-      buttons: (
-        <>
-          <Button label="Turn on notifications" onPress={() => finish({ withNotifications: true })} />
-          <Button kind="secondary" label="Not now" onPress={() => finish({ withNotifications: false })} />
-        </>
-      ),
+      controls: <NotificationFacts reach={reach} />,
+      buttons:
+        reach?.level === 'off' ? (
+          <Button key={step} label="Continue" onPress={() => finish({ withNotifications: false })} />
+        ) : (
+          <Fragment key={step}>
+            <Button label="Turn on notifications" onPress={() => finish({ withNotifications: true })} />
+            <Button kind="secondary" label="Not now" onPress={() => finish({ withNotifications: false })} />
+          </Fragment>
+        ),
     },
   ];
   const { controls, buttons, ...words } = steps[step]!;

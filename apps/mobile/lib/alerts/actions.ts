@@ -2,18 +2,40 @@ import { isSameTrip, type AlertChange, type AlertFields, type CreatedVia } from 
 import type { Alert } from '@fpt/core/api';
 import { countEvent } from '@/lib/analytics';
 import { api } from '@/lib/api/endpoints';
-import { endUndo, receiveAlert, receiveDetail, useAlerts } from '@/lib/stores/alerts';
+import { failedWith } from '@/lib/api/failure';
+import { currentSession } from '@/lib/api/session';
 import { pause } from '@/lib/pause';
+import { currentIdOf, endUndo, findAlert, receiveAlert, receiveDetail, useAlerts } from '@/lib/stores/alerts';
+import { useDevice } from '@/lib/stores/device';
+import { sendDeletes } from '@/lib/sync/deletes';
+import { poll } from '@/lib/sync/poll';
+import { restoreAlert } from '@/lib/sync/restore';
 import { sync } from '@/lib/sync/sync';
-import { sendDeletes } from '@/lib/sync/syncAlerts';
 
 export const UNDO_MS = 6000;
 const FIRST_PRICE_WAITS_MS = [200, 500, 1000, 2000, 4000];
 
+/** A request about an alert. If its account was lost, the alert is first saved under the new one. */
+async function aboutAlert<Reply>(id: string, request: (currentId: string) => Promise<Reply>): Promise<Reply> {
+  const asked = currentIdOf(id);
+  const wasStranded = useAlerts.getState().stranded.some(({ alert }) => alert.id === asked);
+  try {
+    return await request(asked);
+  } catch (error) {
+    if (!failedWith(error, 'not_found')) throw error;
+    const { user_id } = await currentSession();
+    if ((findAlert(id)?.user_id ?? user_id) !== user_id) await poll();
+    if (!wasStranded && currentIdOf(id) === asked) throw error;
+    await restoreAlert(currentIdOf(id));
+    void sync();
+    return request(currentIdOf(id));
+  }
+}
+
 export async function refreshDetail(id: string): Promise<Alert> {
-  const cached = () => useAlerts.getState().alerts.find((alert) => alert.id === id);
+  const cached = () => findAlert(id);
   const before = cached();
-  const detail = await api.alert(id);
+  const detail = await aboutAlert(id, api.alert);
   // A change that ended meanwhile is newer than this answer.
   if (JSON.stringify(cached()) !== JSON.stringify(before)) return refreshDetail(id);
   receiveDetail(detail);
@@ -41,8 +63,14 @@ async function save(request: () => Promise<Alert>): Promise<Alert> {
   return alert;
 }
 
-export const changeAlert = (id: string, change: AlertChange): Promise<Alert> =>
-  save(() => api.changeAlert(id, change));
+export async function changeAlert(id: string, change: AlertChange): Promise<Alert> {
+  if (change.status === 'paused') useDevice.setState(({ pausing }) => ({ pausing: [...pausing, id] }));
+  try {
+    return await save(() => aboutAlert(id, (currentId) => api.changeAlert(currentId, change)));
+  } finally {
+    useDevice.setState(({ pausing }) => ({ pausing: pausing.filter((other) => other !== id) }));
+  }
+}
 
 export async function setPaused(id: string, isPaused: boolean): Promise<void> {
   await changeAlert(id, { status: isPaused ? 'paused' : 'active' });

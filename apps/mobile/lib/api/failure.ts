@@ -28,3 +28,10 @@ export function toFailure(error: unknown): ApiFailure {
 
 export const failedWith = (error: unknown, ...codes: ApiFailure['code'][]): boolean =>
   codes.includes(toFailure(error).code);
+
+/** For `catch`, where these refusals mean that the work is already done. */
+export const ignoring =
+  (...codes: ApiFailure['code'][]) =>
+  (error: unknown): void => {
+    if (!failedWith(error, ...codes)) throw error;
+  };

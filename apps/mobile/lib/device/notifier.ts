@@ -1,38 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import type { DropMessage, NotificationPermission, Notifier } from './notifier.types';
-
-const CHANNEL = 'price-drops';
-
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
-
-async function ensureChannel() {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Price drops',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-}
+import type { NotificationPermission, Notifier } from './notifier.types';
+import { CHANNEL, ensureChannel, messageOf } from './phoneNotifications';
 
 function permissionOf({
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   return granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
-}
-
-function messageOf({ notification }: Notifications.NotificationResponse): DropMessage | null {
-  const { identifier, content } = notification.request;
-  const { alert_id, offer_id } = content.data ?? {};
-  if (typeof alert_id !== 'string' || typeof offer_id !== 'string') return null;
-  return { id: identifier, alert_id, offer_id, title: content.title ?? '', body: content.body ?? '' };
 }
 
 export const notifier: Notifier = {
@@ -44,30 +19,22 @@ export const notifier: Notifier = {
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
 
-  async pushToken() {
-    try {
-      return String((await Notifications.getDevicePushTokenAsync()).data);
-    } catch {
-      // Expo Go on Android, and a build without Firebase, have no token.
-      return null;
-    }
-  },
-
-  async raise({ id, title, body, alert_id, offer_id }) {
+  async raise({ title, body, ...data }) {
     await ensureChannel();
     await Notifications.scheduleNotificationAsync({
-      identifier: id,
-      content: { title, body, sound: true, data: { alert_id, offer_id } },
+      identifier: data.id,
+      content: { title, body, sound: true, data },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
     });
   },
 
+  clear: () => Notifications.dismissAllNotificationsAsync(),
+
   onTap(listener) {
     function handle(response: Notifications.NotificationResponse | null) {
-      const message = response && messageOf(response);
-      if (!message) return;
+      if (!response) return;
       Notifications.clearLastNotificationResponse();
-      listener(message);
+      listener(messageOf(response.notification));
     }
     handle(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(handle);

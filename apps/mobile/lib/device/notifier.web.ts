@@ -1,10 +1,11 @@
-import { flightHref } from '@/lib/links';
-import type { DropMessage, NotificationPermission, Notifier } from './notifier.types';
+import type { Message } from '@fpt/core/api';
+import { activeWorker, BASE_PATH, onWorkerMessage } from './browser';
+import type { NotificationPermission, Notifier } from './notifier.types';
 
-const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
 /** Long enough for every other tab to find the drop in the storage that they share. */
 const CLAIM_MS = 60_000;
-const tapListeners = new Set<(message: DropMessage) => void>();
+const PICTURES = { icon: `${BASE_PATH}/icon-192.png`, badge: `${BASE_PATH}/badge.png` };
+const tapListeners = new Set<(message: Message) => void>();
 
 function currentPermission(): NotificationPermission {
   // Browsers withhold notifications from pages on plain HTTP, other than localhost.
@@ -23,21 +24,14 @@ const claim = (dropId: string) =>
       .catch(() => answer(true));
   });
 
-/** Ends also when the worker fails to start, so that nothing waits on it for ever. */
-async function started(registration: ServiceWorkerRegistration) {
-  const starting = registration.installing ?? registration.waiting;
-  while (starting && !registration.active && starting.state !== 'redundant')
-    await new Promise((resolve) => starting.addEventListener('statechange', resolve, { once: true }));
-}
-
-async function raiseThroughWorker({ id, title, body, offer_id, alert_id }: DropMessage) {
-  const worker = await navigator.serviceWorker.register(`${BASE_PATH}/notifications.js`);
-  await started(worker);
-  await worker.showNotification(title, {
-    body,
-    tag: id,
-    data: BASE_PATH + flightHref(offer_id, { alertId: alert_id }),
-  });
+/** For a page whose worker did not start. A tap then works only while the page is open. */
+function raiseFromPage(message: Message) {
+  const notification = new Notification(message.title, { body: message.body, tag: message.id });
+  notification.onclick = () => {
+    window.focus();
+    notification.close();
+    for (const listener of tapListeners) listener(message);
+  };
 }
 
 export const notifier: Notifier = {
@@ -48,26 +42,31 @@ export const notifier: Notifier = {
     return currentPermission();
   },
 
-  pushToken: async () => null,
-
   async raise(message) {
-    if (navigator.locks && !(await claim(message.id))) return;
-    try {
-      // In a browser with no locks, the tag makes a second tab's copy replace the first.
-      const notification = new Notification(message.title, { body: message.body, tag: message.id });
-      notification.onclick = () => {
-        window.focus();
-        notification.close();
-        for (const listener of tapListeners) listener(message);
-      };
-    } catch {
-      await raiseThroughWorker(message);
-    }
+    if (!(await claim(message.id))) return;
+    const worker = await activeWorker().catch(() => null);
+    // A push has the same tag, so one replaces the other.
+    if (worker)
+      await worker.showNotification(message.title, {
+        body: message.body,
+        tag: message.id,
+        data: message,
+        ...PICTURES,
+      });
+    else raiseFromPage(message);
+  },
+
+  async clear() {
+    for (const notification of await (await activeWorker()).getNotifications()) notification.close();
   },
 
   onTap(listener) {
     tapListeners.add(listener);
-    return () => void tapListeners.delete(listener);
+    const stopHearingWorker = onWorkerMessage('tap', listener);
+    return () => {
+      tapListeners.delete(listener);
+      stopHearingWorker();
+    };
   },
 
   openSettings: null,

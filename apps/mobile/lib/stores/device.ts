@@ -7,8 +7,19 @@ interface DeviceState {
   /** Why the last sync failed, if it did. */
   syncFailure: ApiFailure | null;
   permission: NotificationPermission | null;
+  canRunInBackground: boolean;
+  isRegisteringPush: boolean;
+  /** The alerts whose pause is on its way to the server. */
+  pausing: string[];
 }
 
-export const useDevice = create<DeviceState>(() => ({ isOnline: true, syncFailure: null, permission: null }));
+export const useDevice = create<DeviceState>(() => ({
+  isOnline: true,
+  syncFailure: null,
+  permission: null,
+  canRunInBackground: false,
+  isRegisteringPush: false,
+  pausing: [],
+}));
 
 export const useIsOnline = () => useDevice((state) => state.isOnline);

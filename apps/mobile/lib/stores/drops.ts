@@ -1,26 +1,67 @@
-import type { DropNotification } from '@fpt/core/api';
-import type { DropMessage } from '@/lib/device/notifier.types';
+import type { DropNotification, Message } from '@fpt/core/api';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { persistedStore } from './persisted';
 
-interface DropsState {
-  /** Newest first. Each was raised, if at all, when it entered this list. */
-  drops: (DropNotification & { isSeen: boolean })[];
-  /** The last notification tapped, which a remote push can bring before the list does. */
-  tapped: DropMessage | null;
+export interface Drop extends DropNotification {
+  isSeen: boolean;
+  /** This device has shown it as a notification. */
+  isRaised: boolean;
 }
 
-export const useDrops = persistedStore<DropsState>('drops', { drops: [], tapped: null });
+interface DropsState {
+  /** The server's list, newest first. */
+  drops: Drop[];
+  /** Asked of the server and not yet raised. It stops offering a drop once asked, though its answer may be lost. */
+  claimed: string[];
+  /** The last notification tapped, which a remote push can bring before the list does. */
+  tapped: Message | null;
+}
+
+export const useDrops = persistedStore<DropsState>(
+  'drops',
+  { drops: [], claimed: [], tapped: null },
+  (stored) => ({
+    tapped: stored.tapped,
+    // 0.1.0 raised a drop as it listed it, and the next sync says which are over.
+    drops: stored.drops.map((drop) => ({
+      ...drop,
+      price: null,
+      currency: null,
+      state: 'current',
+      to_raise: false,
+      isRaised: true,
+    })),
+  }),
+);
+
+export function receiveDrops(listed: DropNotification[]): void {
+  const { drops: before } = useDrops.getState();
+  const known = new Map(before.map((drop) => [drop.id, drop]));
+  const drops = replaceEqualDeep(
+    before,
+    listed.map((drop) => {
+      const { isSeen = false, isRaised = false } = known.get(drop.id) ?? {};
+      return { ...drop, isSeen, isRaised };
+    }),
+  );
+  if (drops !== before) useDrops.setState({ drops });
+}
+
+export function markDrops(mark: 'isSeen' | 'isRaised', isMeant: (drop: Drop) => boolean): void {
+  const { drops } = useDrops.getState();
+  if (drops.every((drop) => drop[mark] || !isMeant(drop))) return;
+  useDrops.setState({ drops: drops.map((drop) => (isMeant(drop) ? { ...drop, [mark]: true } : drop)) });
+}
+
+export const markDropsSeen = (alertId: string): void =>
+  markDrops('isSeen', (drop) => drop.alert_id === alertId);
 
 export const useUnseenDrop = (alertId: string) =>
-  useDrops((state) => state.drops.find((drop) => drop.alert_id === alertId && !drop.isSeen));
+  useDrops((state) =>
+    state.drops.find((drop) => drop.alert_id === alertId && !drop.isSeen && drop.state === 'current'),
+  );
 
-export const useMessageAbout = (offerId: string): DropMessage | undefined =>
+export const useMessageAbout = (offerId: string): Pick<Message, 'title' | 'body'> | undefined =>
   useDrops(({ drops, tapped }) =>
     tapped?.offer_id === offerId ? tapped : drops.find((drop) => drop.offer_id === offerId),
   );
-
-export function markDropsSeen(alertId: string): void {
-  useDrops.setState(({ drops }) => ({
-    drops: drops.map((drop) => (drop.alert_id === alertId ? { ...drop, isSeen: true } : drop)),
-  }));
-}
