@@ -6,7 +6,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { ALERT, DEVICES, KEY, messageOf, NOW, OFFER, USER } from './fixtures';
 
 function freshServer() {
-  const user: Api.User = { ...USER, id: randomUUID() };
+  const user: Api.User = { ...USER, id: randomUUID(), device_id: randomUUID() };
   const alert: Api.Alert = { ...ALERT, user_id: user.id };
   const facts: Api.ServerFacts = {
     demo: true,
