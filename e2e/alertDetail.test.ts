@@ -156,7 +156,7 @@ describe('a link to an alert', () => {
     const { page, alert } = await appWithAlert();
     await page.goto('/health');
     await page.evaluate(() => localStorage.removeItem('fpt.alerts'));
-    await page.route('**/alerts', (route) => route.abort());
+    await page.route('**/sync', (route) => route.abort());
     await page.goto(`/app/alert/${alert.id}`);
     await sees(page, '€10 over your €80 budget');
     await button(page, 'Back').click();

@@ -37,7 +37,7 @@ describe('Alerts', () => {
     // With the page's timers stopped, no poll can bring the new price.
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
     await fareBecomes(85);
-    const listed = page.waitForResponse('**/alerts');
+    const listed = page.waitForResponse('**/sync');
     await drag(page, card(page), 0, 150);
     expect((await (await listed).json()).alerts).toMatchObject([{ last_price: 85 }]);
     await page.clock.resume();

@@ -27,8 +27,7 @@ async function withSentence(sentence: string) {
 }
 
 const pathOf = (request: Request) => new URL(request.url()).pathname;
-const isPoll = (request: Request) =>
-  request.method() === 'GET' && ['/me', '/alerts', '/notifications'].includes(pathOf(request));
+const isPoll = (request: Request) => request.method() === 'GET' && pathOf(request) === '/sync';
 
 describe('Copilot', () => {
   it('acceptance 6: Copilot parsing', async () => {

@@ -58,8 +58,9 @@ describe('the Paywall', () => {
     const server = await startWithRealFares();
     const { page, user } = await onboardedApp(server);
     // As if the server had left demo mode since the app last asked.
-    await page.route('**/health', async (route) =>
-      route.fulfill({ json: { ...(await user.get('/health')), demo: true } }),
+    const before = await user.get('/sync');
+    await page.route('**/sync', (route) =>
+      route.fulfill({ json: { ...before, server: { ...before.server, demo: true } } }),
     );
     await page.reload();
     await openPaywall(page);

@@ -65,7 +65,7 @@ export async function fillLondonBarcelona(page: Page) {
 /** Refreshes Alerts, and waits until a sync that began after this call has ended. */
 export async function refresh(page: Page) {
   const control = button(page, /Refresh$/);
-  await Promise.all([page.waitForResponse('**/notifications*'), control.click()]);
+  await Promise.all([page.waitForResponse('**/sync'), control.click()]);
   await page.getByText(/^Last updated/).waitFor();
 }
 

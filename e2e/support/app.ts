@@ -13,9 +13,23 @@ export const startProduct = (options: Parameters<typeof startServer>[0] = {}) =>
 
 /** Keeps each notification that the page raises, so that a test can read and tap it. */
 function recordNotifications() {
-  const raised: Notification[] = ((window as any).raised = []);
+  const raised: object[] = ((window as any).raised = []);
+  if (!window.ServiceWorkerRegistration) return;
+  // The real one calls the browser maker's push service.
+  PushManager.prototype.subscribe = () => Promise.reject(new Error('No push service in tests.'));
+  const { showNotification } = ServiceWorkerRegistration.prototype;
+  ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+    await showNotification.call(this, title, options);
+    const data = { type: 'tap', message: options?.data };
+    const tap = () => navigator.serviceWorker.dispatchEvent(new MessageEvent('message', { data }));
+    raised.push({ title, body: options?.body, tap });
+  };
   window.Notification = new Proxy(Notification, {
-    construct: (target, args) => raised[raised.push(Reflect.construct(target, args)) - 1],
+    construct(target, [title, options]) {
+      const notification = new target(title, options);
+      raised.push({ title, body: options.body, tap: () => notification.dispatchEvent(new Event('click')) });
+      return notification;
+    },
   });
 }
 
@@ -95,7 +109,8 @@ export async function onboard(page: Page) {
   await button(page, /^Currency:/).press('Enter');
   await button(page, /^Euro/).press('Enter');
   await button(page, 'Continue').press('Enter');
-  await button(page, 'Turn on notifications').click();
+  await page.getByText(/^On this device/).waitFor();
+  await button(page, /^(Turn on notifications|Continue)$/).click();
   await page.getByRole('tab', { name: 'Alerts' }).waitFor();
 }
 
@@ -110,7 +125,7 @@ export const raisedNotifications = (page: Page): Promise<{ title: string; body: 
   page.evaluate(() => (window as any).raised.map(({ title, body }: Notification) => ({ title, body })));
 
 export const tapNotification = (page: Page, index = 0) =>
-  page.evaluate((at) => void (window as any).raised[at].dispatchEvent(new Event('click')), index);
+  page.evaluate((at) => void (window as any).raised[at].tap(), index);
 
 /** What coming back to the app does, without the wait for its next poll. */
 export const bringToFront = (page: Page) =>

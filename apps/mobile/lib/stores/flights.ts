@@ -25,7 +25,16 @@ interface FlightsState {
   visits: SellerVisit[];
 }
 
-export const useFlights = persistedStore<FlightsState>('flights', { flights: [], visits: [] });
+export const useFlights = persistedStore<
+  FlightsState,
+  { flights: (CachedFlight & { isAtSeller?: boolean })[] }
+>('flights', { flights: [], visits: [] }, ({ flights }) => ({
+  flights: flights.map(({ offer, latest, goneAt }) => ({ offer, latest, goneAt })),
+  visits: flights
+    .filter(({ isAtSeller }) => isAtSeller)
+    .slice(0, 1)
+    .map(({ offer, latest }) => ({ offer: latest ?? offer })),
+}));
 
 export const useCachedFlight = (offerId: string) =>
   useFlights((state) => state.flights.find(({ offer }) => offer.id === offerId));

@@ -36,6 +36,9 @@ export const SCREEN_NAMES = [
   'calendar',
   'explore',
   'settings',
+  'drops',
+  'join',
+  'home_screen',
   'paywall',
 ] as const;
 export type ScreenName = (typeof SCREEN_NAMES)[number];

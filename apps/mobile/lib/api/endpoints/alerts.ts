@@ -12,7 +12,7 @@ export const alertCalls = {
   changeAlert: (id: string, change: AlertChange) =>
     having('max_price', patch<Api.Alert>(alertUrl(id), change)),
   deleteAlert: (id: string) => sendAsUser<void>({ method: 'DELETE', url: alertUrl(id) }),
-  priceGuide: (data: Api.PriceGuideRequest, signal: AbortSignal) =>
+  priceGuide: (data: Api.PriceGuideRequest, signal?: AbortSignal) =>
     having(
       'most_days',
       sendAsUser<Api.PriceGuide>({
