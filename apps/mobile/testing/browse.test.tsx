@@ -1,7 +1,7 @@
 import type { Destinations } from '@fpt/core/api';
 import { HOUR_MS } from '@fpt/core/dates';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { api } from '@/lib/api/endpoints';
 import { ApiFailure, unreachable } from '@/lib/api/failure';
 import { useSeenPrices } from '@/lib/browse/seenPrices';
@@ -130,9 +130,8 @@ describe('results left open', () => {
     expect(search).not.toHaveBeenCalled();
 
     await press('Refresh');
-    await sees(/21:55/);
+    await waitFor(() => seesNo(/^Prices from/));
     expect(search.mock.lastCall).toMatchObject([{ depart_from: '2027-07-06' }]);
-    seesNo(/^Prices from/);
   });
 
   it('keep their header once every day has passed', async () => {

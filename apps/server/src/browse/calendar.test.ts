@@ -121,3 +121,18 @@ describe('the calendar of a whole trip', () => {
     expect([month.complete, priced(month), gateway.calls]).toEqual([false, [], []]);
   });
 });
+
+it('shows the prices that checks have seen, with their time, when the source has no calendar', async () => {
+  const { server, user, searches } = await startWithPeers(withNoCalendar(selling(offer(90))));
+  await saveAlert(server, user);
+  await server.check();
+  const checkedAt = server.now();
+  const callsOfChecks = searches().length;
+  server.advanceClock(3 * HOUR_MS);
+
+  const month = await user.post('/calendar', { ...JULY, around: '2027-07-09' });
+  expect(month.complete).toBe(false);
+  expect(priced(month)).toMatchObject([{ date: '2027-07-09', min_price: 90 }]);
+  expect(Date.parse(priced(month)[0].seen_at)).toBeLessThanOrEqual(checkedAt);
+  expect(searches()).toHaveLength(callsOfChecks);
+});

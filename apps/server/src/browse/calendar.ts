@@ -1,16 +1,24 @@
 import { FREE_CALENDAR_DAYS } from '@fpt/core/accounts';
 import type { CalendarMonth, CalendarRequest } from '@fpt/core/api';
 import { dayFromNumber, daysOfMonth, laterDay, toInstant } from '@fpt/core/dates';
-import { allowedDepartures, dateRulesOf, daySpan, lastDayFor, todayAt, tripProblems } from '@fpt/core/trips';
+import {
+  allowedDepartures,
+  dateRulesOf,
+  daySpan,
+  lastDayFor,
+  todayAt,
+  tripProblems,
+  type DateRules,
+} from '@fpt/core/trips';
 import { refuseProblems } from '../errors';
 import type { Caller } from '../source/callQueue';
 import { pricesByDay, type PriceSources } from './dayPrices';
 
 /** The days of the month that the trip may leave on. */
-function departureDays(request: CalendarRequest, today: string): string[] {
-  const month = daysOfMonth(request.month);
+function departureDays(rules: DateRules, month: string, today: string): string[] {
+  const days = daysOfMonth(month);
   const lastDay = lastDayFor('departure', today);
-  return allowedDepartures(dateRulesOf(request), daySpan(laterDay(month[0]!, today), month.at(-1)!))
+  return allowedDepartures(rules, daySpan(laterDay(days[0]!, today), days.at(-1)!))
     .map(({ day }) => dayFromNumber(day))
     .filter((day) => day <= lastDay);
 }
@@ -32,8 +40,8 @@ export async function monthOfPrices(
   isPremium: boolean,
   caller: Caller,
 ): Promise<CalendarMonth> {
-  const { month: _, around, ...terms } = request;
-  const days = departureDays(request, todayAt(terms.origin_codes[0], sources.now()));
+  const { month, around, ...terms } = request;
+  const days = departureDays(dateRulesOf(terms), month, todayAt(terms.origin_codes[0], sources.now()));
   const open = isPremium ? days : freeDays(days, around);
   const [first] = open;
   if (!first) return { days: [], complete: true };
