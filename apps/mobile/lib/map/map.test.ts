@@ -126,21 +126,31 @@ describe('the markers', () => {
     expect(Math.abs(cameraInto(fiji, camera, FRAME).lon - 180)).toBeLessThan(5);
   });
 
-  it('lead from a cluster to a pin for every airport, even two at one spot', () => {
-    const unreached = allAirports().filter(({ code, lon, lat }) => {
-      let camera = aimed({ lon, lat, zoom: 0 }, { lon, lat, zoom: 4 });
-      for (let taps = 0; taps <= MAX_ZOOM; taps++) {
-        const find = () => markersAt(camera).find((one) => codesOf(one).includes(code));
-        // Near the edge its cluster can be just off the screen, until a drag and a pinch bring it in.
-        if (!find()) camera = aimed(camera, { lon, lat, zoom: camera.zoom + 1 });
-        const marker = find();
-        if (!marker) return true;
-        if (!isCluster(marker) && codesOf(marker)[0] === code) return false;
-        camera = cameraInto(marker, camera, FRAME);
-      }
-      return true;
-    });
+  it('have a pin for every airport at some zoom, even for two at one spot', () => {
+    const unreached = allAirports().filter(({ code, lon, lat }) =>
+      [MAX_ZOOM, MAX_ZOOM - 1].every(
+        (zoom) => !markersAt({ lon, lat, zoom }).some((one) => codesOf(one)[0] === code && !isCluster(one)),
+      ),
+    );
     expect(unreached.map(({ code }) => code)).toEqual([]);
+  });
+
+  it("lead from any cluster to its own airport's pin", () => {
+    fc.assert(
+      fc.property(anyCamera, fc.nat(), (start, pick) => {
+        let camera: Camera = start;
+        const markers = markersAt(camera);
+        fc.pre(markers.length > 0);
+        let marker = markers[pick % markers.length];
+        const [code] = codesOf(marker);
+        for (let taps = 0; isCluster(marker); taps++) {
+          expect(taps).toBeLessThan(5);
+          camera = cameraInto(marker, camera, FRAME);
+          marker = markersAt(camera).find((one) => codesOf(one)[0] === code)!;
+        }
+      }),
+      RUNS,
+    );
   });
 
   it.each([
