@@ -14,7 +14,7 @@ import type { CheckServices } from './services';
 import { createStep } from './step';
 
 /** More steps run than the source takes calls, so that its queue is not empty while some of them write. */
-const STEPS_PER_CALL = 4;
+const STEPS_PER_CALL = 6;
 const WAIT_FOR_OTHERS_MS = 100;
 /** Under a quota a watched date can wait weeks for its turn. */
 const RATIONED_DATE_IDLE_MS = 60 * DAY_MS;

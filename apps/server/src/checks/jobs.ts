@@ -58,6 +58,7 @@ const storedCallOf = (row: CheckCallRow): StoredCall => ({
 
 /** Leases up to `count` free jobs with one conditional update, so no two processes get the same. */
 export async function claimJobs(db: Database, holder: Holder, count: number, now: number): Promise<Job[]> {
+  if (count === 0) return [];
   const wasJustLeft = sql`leased_until between ${now - FRESH_AFTER_A_BREAK_MS} and ${now + FRESH_AFTER_A_BREAK_MS}`;
   const free = db
     .selectFrom('check_jobs')

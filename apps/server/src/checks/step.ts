@@ -66,7 +66,7 @@ export function createStep(services: Services, holder: Holder): () => Promise<Ch
     async function make({ stored, ...planned }: CallForAlerts & { stored: StoredCall }): Promise<MadeCall> {
       if (stored.outcome) return { ...planned, outcome: stored.outcome };
       const seen = await ask(stored, planned, counts);
-      await writes.storeAnswer({ call: stored, seen });
+      await writes.storeAnswer(stored, seen);
       atHand.push(...seen.fares);
       return { ...planned, outcome: seen.outcome };
     }
@@ -94,10 +94,10 @@ export function createStep(services: Services, holder: Holder): () => Promise<Ch
       if (!result || isFailure(result) || (hasFailedCall && !hasFreshPrice)) counts.failed += 1;
       if (result) outcomes.push({ alert, result, freshSince: job.freshSince });
       if (outcomes.length < ALERTS_PER_WRITE) continue;
-      await writes.storePrices({ outcomes: outcomes.splice(0) });
+      await writes.storePrices(outcomes.splice(0));
       halted.throwIfAborted();
     }
-    await writes.storePrices({ outcomes, done: { job, counts } });
+    await writes.storePrices(outcomes, { job, counts });
     return counts;
   }
   return () => step().catch(halt);

@@ -1,7 +1,7 @@
 /** The three writes of a step. Steps that run side by side share their transactions, as each is a flush to disk. */
 import { storeResults, type Outcome } from '../alerts/storeResults';
 import { createBatcher } from '../db/batcher';
-import type { CheckCounts } from '../db/schema';
+import type { CheckCounts, Database } from '../db/schema';
 import { recordDrops } from '../delivery/recordDrops';
 import { addCounts, addToCycle, noCounts } from './cycleRow';
 import { claimJobs, deleteJobs, markMade, type Job, type StoredCall } from './jobs';
@@ -9,71 +9,78 @@ import type { Holder } from './leases';
 import { storeSeen, type Seen } from './seen';
 import type { CheckServices } from './services';
 
-export const ALERTS_PER_WRITE = 100;
+export const ALERTS_PER_WRITE = 200;
 const DATES_PER_WRITE = 2000;
-const JOBS_PER_CLAIM = 100;
 
-interface Answered {
-  call: StoredCall;
-  seen: Seen;
-}
-
-interface Priced {
-  outcomes: Outcome[];
-  /** Set on a job's last page. */
+interface Write {
+  wantsJob?: true;
+  answer?: { call: StoredCall; seen: Seen };
+  outcomes?: Outcome[];
   done?: { job: Job; counts: CheckCounts };
 }
+
+const loadOf = ({ answer, outcomes }: Write) =>
+  (answer?.seen.dates.length ?? 0) / DATES_PER_WRITE + (outcomes?.length ?? 0) / ALERTS_PER_WRITE;
 
 export function createWrites(
   { db, fares, outbox, now }: Pick<CheckServices, 'db' | 'fares' | 'outbox' | 'now'>,
   holder: Holder,
 ) {
-  const claim = (steps: void[]) => claimJobs(db, holder, steps.length, now());
-
-  const storeAnswers = (answers: Answered[]) =>
-    db.transaction().execute(async (trx) => {
-      await storeSeen(
-        trx,
-        answers.map(({ seen }) => seen),
-        { isUnderQuota: fares.quota !== null, now: now() },
-      );
-      await markMade(
-        trx,
-        answers.map(({ call, seen }) => ({ ...call, outcome: seen.outcome })),
-      );
-    });
-
-  async function storePrices(pages: Priced[]) {
-    const drops = await db.transaction().execute(async (trx) => {
-      const priced = await storeResults(
-        trx,
-        pages.flatMap(({ outcomes }) => outcomes),
-        now(),
-      );
-      const done = pages.flatMap((page) => page.done ?? []);
-      await deleteJobs(
-        trx,
-        done.map(({ job }) => job),
-      );
-      await addToCycle(
-        trx,
-        holder,
-        done.reduce((total, { counts }) => addCounts(total, counts), noCounts()),
-      );
-      return recordDrops(trx, priced, now());
-    });
-    if (drops > 0) void outbox.sendDue();
+  async function storeAnswers(trx: Database, answers: NonNullable<Write['answer']>[]) {
+    if (answers.length === 0) return;
+    await storeSeen(
+      trx,
+      answers.map(({ seen }) => seen),
+      { isUnderQuota: fares.quota !== null, now: now() },
+    );
+    await markMade(
+      trx,
+      answers.map(({ call, seen }) => ({ ...call, outcome: seen.outcome })),
+    );
   }
 
+  async function endJobs(trx: Database, done: NonNullable<Write['done']>[]) {
+    if (done.length === 0) return;
+    await deleteJobs(
+      trx,
+      done.map(({ job }) => job),
+    );
+    await addToCycle(
+      trx,
+      holder,
+      done.reduce((total, { counts }) => addCounts(total, counts), noCounts()),
+    );
+  }
+
+  async function writeAll(writes: Write[]): Promise<(Job | undefined)[]> {
+    const { drops, jobs } = await db.transaction().execute(async (trx) => {
+      await storeAnswers(
+        trx,
+        writes.flatMap(({ answer }) => answer ?? []),
+      );
+      const priced = await storeResults(
+        trx,
+        writes.flatMap(({ outcomes }) => outcomes ?? []),
+        now(),
+      );
+      await endJobs(
+        trx,
+        writes.flatMap(({ done }) => done ?? []),
+      );
+      return {
+        drops: await recordDrops(trx, priced, now()),
+        jobs: await claimJobs(trx, holder, writes.filter(({ wantsJob }) => wantsJob).length, now()),
+      };
+    });
+    if (drops > 0) void outbox.sendDue();
+    return writes.map(({ wantsJob }) => wantsJob && jobs.shift());
+  }
+
+  const write = createBatcher(writeAll, loadOf);
   return {
-    claimJob: createBatcher(claim, { rows: JOBS_PER_CLAIM, rowsOf: () => 1 }),
-    storeAnswer: createBatcher(storeAnswers, {
-      rows: DATES_PER_WRITE,
-      rowsOf: ({ seen }) => seen.dates.length,
-    }),
-    storePrices: createBatcher(storePrices, {
-      rows: ALERTS_PER_WRITE,
-      rowsOf: ({ outcomes }) => outcomes.length,
-    }),
+    claimJob: () => write({ wantsJob: true }),
+    storeAnswer: (call: StoredCall, seen: Seen) => write({ answer: { call, seen } }),
+    /** `done` goes with a job's last prices. */
+    storePrices: (outcomes: Outcome[], done?: Write['done']) => write({ outcomes, done }),
   };
 }

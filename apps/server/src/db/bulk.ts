@@ -5,8 +5,8 @@ import type { AlertRow, Database } from './schema';
 /** A query that gives `rows` back. They travel as one JSON value, so the statement is the same for any number. */
 export function selectRows<Row>(rows: readonly Row[], columns: readonly (keyof Row & string)[]) {
   const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
-  const values = columns.map((column, index) => `value ->> ${index} as ${column}`);
-  return sql`select ${sql.raw(values.join())} from json_each(${json})`;
+  const values = columns.map((column, index) => `jsonb_extract(value, '$[${index}]') as ${column}`);
+  return sql`select ${sql.raw(values.join())} from jsonb_each(${json})`;
 }
 
 /** For `where(column, 'in', ...)` with a list of any length. */
