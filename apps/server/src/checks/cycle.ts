@@ -63,7 +63,11 @@ export async function runCycle(services: CheckServices): Promise<CycleReport> {
   const holder = await joinCycle(db, settings.CHECK_INTERVAL_MINUTES * MINUTE_MS, startedAt);
   const warn = (error: unknown) => log.debug({ err: error }, 'A lease could not be written');
   let renewal = Promise.resolve();
-  const heartbeat = setInterval(() => (renewal = renewLeases(db, holder, now()).catch(warn)), RENEW_EVERY_MS);
+  const heartbeat = setInterval(() => {
+    renewal = renewLeases(db, holder, now()).catch(warn);
+    // The drops found so far do not wait for the cycle's end.
+    void outbox.sendDue();
+  }, RENEW_EVERY_MS);
   try {
     await awaitPlan(services, holder, counts);
     await runJobs(services, holder, counts);

@@ -15,7 +15,7 @@ import { readSeen, type Seen } from './seen';
 import type { CheckServices } from './services';
 import { ALERTS_PER_WRITE, createWrites } from './writes';
 
-type Services = Pick<CheckServices, 'db' | 'fares' | 'outbox' | 'settings' | 'now' | 'stopping'>;
+type Services = Pick<CheckServices, 'db' | 'fares' | 'settings' | 'now' | 'stopping'>;
 
 /**
  * Gives the step of a planned cycle: claim a job, make its calls, price its alerts. The step resolves with its

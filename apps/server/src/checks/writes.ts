@@ -23,7 +23,7 @@ const loadOf = ({ answer, outcomes }: Write) =>
   (answer?.seen.dates.length ?? 0) / DATES_PER_WRITE + (outcomes?.length ?? 0) / ALERTS_PER_WRITE;
 
 export function createWrites(
-  { db, fares, outbox, now }: Pick<CheckServices, 'db' | 'fares' | 'outbox' | 'now'>,
+  { db, fares, now }: Pick<CheckServices, 'db' | 'fares' | 'now'>,
   holder: Holder,
 ) {
   async function storeAnswers(trx: Database, answers: NonNullable<Write['answer']>[]) {
@@ -53,7 +53,7 @@ export function createWrites(
   }
 
   async function writeAll(writes: Write[]): Promise<(Job | undefined)[]> {
-    const { drops, jobs } = await db.transaction().execute(async (trx) => {
+    const jobs = await db.transaction().execute(async (trx) => {
       await storeAnswers(
         trx,
         writes.flatMap(({ answer }) => answer ?? []),
@@ -67,12 +67,9 @@ export function createWrites(
         trx,
         writes.flatMap(({ done }) => done ?? []),
       );
-      return {
-        drops: await recordDrops(trx, priced, now()),
-        jobs: await claimJobs(trx, holder, writes.filter(({ wantsJob }) => wantsJob).length, now()),
-      };
+      await recordDrops(trx, priced, now());
+      return claimJobs(trx, holder, writes.filter(({ wantsJob }) => wantsJob).length, now());
     });
-    if (drops > 0) void outbox.sendDue();
     return writes.map(({ wantsJob }) => wantsJob && jobs.shift());
   }
 
