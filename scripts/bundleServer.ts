@@ -3,9 +3,9 @@ import { build } from 'esbuild';
 import { ROOT, SERVER_BUNDLE } from './paths';
 
 /** The command line as one file. Only the native SQLite module is left to be installed. */
-export async function bundleServer(outfile = SERVER_BUNDLE): Promise<void> {
+export async function bundleServer(outfile = SERVER_BUNDLE, entry = 'apps/server/src/cli.ts'): Promise<void> {
   await build({
-    entryPoints: [join(ROOT, 'apps/server/src/cli.ts')],
+    entryPoints: [join(ROOT, entry)],
     outfile,
     bundle: true,
     platform: 'node',
