@@ -1,4 +1,5 @@
 /** Run once for each release: keeps a database that it wrote, and what its API said about it. */
+import { createECDH, randomBytes } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -15,11 +16,23 @@ import { ROOT } from '../../../scripts/paths';
 
 const folder = mkdtempSync(join(tmpdir(), 'fpt-'));
 let now = Date.parse('2027-03-10T12:00Z');
-const services = await openServices(parseSettings({ DATABASE_URL: join(folder, 'fares.db') }), () => now);
-await bindToFareSource(services);
-const app = await buildApp(services, folder);
 
-async function call(token: string, method: 'GET' | 'POST' | 'PATCH', url: string, body?: object) {
+async function open(env: Record<string, string>) {
+  const services = await openServices(
+    parseSettings({ DATABASE_URL: join(folder, 'fares.db'), ...env }),
+    () => now,
+  );
+  await bindToFareSource(services);
+  return { services, app: await buildApp(services, folder) };
+}
+
+// At first with the settings that leave rows of their own. The answers are taken without them, as the test asks them.
+let { services, app } = await open({
+  FARE_PROVIDER_CALLS_PER_DAY: '5000',
+  WEB_PUSH_CONTACT: 'mailto:operator@fares.example',
+});
+
+async function call(token: string, method: 'GET' | 'POST' | 'PATCH' | 'DELETE', url: string, body?: object) {
   const reply = await app.inject({ method, url, body, headers: { authorization: `Bearer ${token}` } });
   if (reply.statusCode >= 300) throw new Error(`${method} ${url}: ${reply.body}`);
   await services.settled();
@@ -54,6 +67,20 @@ await save(premium, {
 });
 for (const dest of ['MAD', 'FCO', 'AMS']) await save(lapsed, { dest_codes: [dest] });
 await runCycle(services);
+await services.close();
+
+// Web Push is off now, so nothing is sent to this address.
+({ services, app } = await open({ WEB_PUSH_TRUSTED_HOSTS: 'push.example:443' }));
+const browser = (await call('', 'POST', '/auth/key', await call(premium, 'POST', '/me/key'))).token;
+const keys = {
+  p256dh: createECDH('prime256v1').generateKeys('base64url'),
+  auth: randomBytes(16).toString('base64url'),
+};
+await call(browser, 'PATCH', '/me', {
+  device_name: 'Laptop',
+  push_subscription: { endpoint: 'https://push.example/1', keys },
+});
+await call(await signUp(), 'DELETE', '/me');
 
 now += 2 * DAY_MS;
 await call(premium, 'PATCH', `/alerts/${pausing.id}`, { status: 'paused' });
@@ -63,11 +90,11 @@ await call('', 'POST', '/events', { events: [{ name: 'screen_view', screen: 'ale
 await runCycle(services);
 
 const answers = [];
-for (const token of [premium, lapsed]) {
+for (const token of [premium, browser, lapsed]) {
   const { alerts } = await call(token, 'GET', '/alerts');
   const { notifications } = await call(token, 'GET', '/notifications');
   const paths = new Set<string>([
-    ...['/health', '/me', '/alerts', '/notifications'],
+    ...['/health', '/me', '/me/devices', '/alerts', '/notifications'],
     ...alerts.map(({ id }: any) => `/alerts/${id}`),
     ...notifications.map(({ offer_id }: any) => `/offers/${offer_id}`),
   ]);
