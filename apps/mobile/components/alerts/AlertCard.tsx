@@ -9,6 +9,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Facts } from '@/components/ui/Facts';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { LargePrice } from '@/components/ui/LargePrice';
@@ -31,7 +32,6 @@ import { useUnseenDrop } from '@/lib/stores/drops';
 import type { Tone } from '@/lib/tone';
 import { SwipeableCard } from './SwipeableCard';
 import { TrendLine } from './TrendLine';
-import { TripFacts } from './TripFacts';
 
 interface Props {
   alert: Alert;
@@ -102,7 +102,7 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
           </AppText>
           <Tag {...statusTag(alert)} />
         </Row>
-        <TripFacts facts={[...whereAndWhen(alert, now), ...describeTripOptions(alert)]} />
+        <Facts facts={[...whereAndWhen(alert, now), ...describeTripOptions(alert)]} />
       </Column>
       <LastPrice alert={alert} now={now} />
       {drop && (

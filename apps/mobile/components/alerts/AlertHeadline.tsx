@@ -5,11 +5,11 @@ import { describeTripOptions, isReturnTrip, routeName } from '@fpt/core/trips';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CappedText } from '@/components/ui/CappedText';
+import { Facts } from '@/components/ui/Facts';
 import { Column, Row } from '@/components/ui/Flex';
 import { LargePrice } from '@/components/ui/LargePrice';
 import { SampleFaresTag, Tag } from '@/components/ui/Tag';
 import { againstBudget, statusTag, whereAndWhen, whyNoPrice } from '@/lib/alerts/wording';
-import { TripFacts } from './TripFacts';
 
 interface Props {
   alert: Alert;
@@ -62,8 +62,8 @@ export function AlertHeadline({ alert, now }: Props) {
         <CappedText variant="sheetTitle" role="heading" mostGrowth={1.3}>
           {routeName(alert)}
         </CappedText>
-        <TripFacts facts={whereAndWhen(alert, now)} variant="row" />
-        {options.length > 0 && <TripFacts facts={options} />}
+        <Facts facts={whereAndWhen(alert, now)} variant="row" />
+        {options.length > 0 && <Facts facts={options} />}
       </Column>
       <Row wrap>
         <Tag {...statusTag(alert)} />

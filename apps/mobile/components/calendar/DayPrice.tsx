@@ -19,15 +19,7 @@ export function CheapestMark({ width }: { width: number }) {
   );
 }
 
-export function DayPrice({
-  price,
-  age,
-  isCheapest,
-}: {
-  price: string;
-  age?: string | null;
-  isCheapest?: boolean;
-}) {
+export function DayPrice({ price, isCheapest }: { price: string; isCheapest?: boolean }) {
   return (
     <>
       <CappedText
@@ -39,17 +31,20 @@ export function DayPrice({
       >
         {price}
       </CappedText>
-      {age && (
-        <CappedText mostGrowth={CELL_GROWTH} variant="cellNote" tone="muted">
-          {age}
-        </CappedText>
-      )}
       {isCheapest && (
         <View style={styles.corner}>
           <CheapestMark width={size.dot} />
         </View>
       )}
     </>
+  );
+}
+
+export function DayAge({ age }: { age: string }) {
+  return (
+    <CappedText mostGrowth={CELL_GROWTH} variant="cellNote" tone="muted">
+      {age}
+    </CappedText>
   );
 }
 

@@ -5,10 +5,11 @@ import type { PriceCalendar } from '@/hooks/usePriceCalendar';
 import { shortAgeOfPrice } from '@/lib/browse/age';
 import { cellPrice, cheapestDates, describeDayAge, describeDayPrice, isPriced } from '@/lib/browse/calendar';
 import { useIsOnline } from '@/lib/stores/device';
-import { DayPrice, LockedPrice } from './DayPrice';
+import { DayAge, DayPrice, LockedPrice } from './DayPrice';
 
-// It keeps the day's number level with those that have a price under them.
-const NO_PRICE = <DayPrice price={'\u00a0'} />;
+// A blank line keeps a day's number level with those that have more under them.
+const BLANK = '\u00a0';
+const NO_PRICE = <DayPrice price={BLANK} />;
 
 export function PriceGrid({ standIn, ...calendar }: PriceCalendar & { standIn?: ReactNode }) {
   const { days, query, now, month, firstMonth, setMonth, openDay, upgrade } = calendar;
@@ -24,18 +25,27 @@ export function PriceGrid({ standIn, ...calendar }: PriceCalendar & { standIn?: 
         : { content: NO_PRICE, spoken: 'price not known' };
     }
     const isCheapest = cheapest.includes(day.date);
-    // When every day was priced together, the line above the grid gives their age once.
-    const age = day.seen_at && !query.data?.complete ? shortAgeOfPrice(Date.parse(day.seen_at), now) : null;
     return {
       fill: isCheapest ? 'tinted' : undefined,
-      content: <DayPrice price={cellPrice(day.min_price, day.currency)} age={age} isCheapest={isCheapest} />,
+      content: <DayPrice price={cellPrice(day.min_price, day.currency)} isCheapest={isCheapest} />,
       spoken: describeDayPrice(day) + describeDayAge(day, now) + (isCheapest ? ', among the cheapest' : ''),
     };
   }
 
+  const ageOf = (day?: CalendarDay) => day?.seen_at && shortAgeOfPrice(Date.parse(day.seen_at), now);
+  // When every day was priced together, the line above the grid gives their age once.
+  const showsAges = !query.data?.complete && days.some(ageOf);
+
   function lookOf(date: string): DayLook {
     const day = dayAt(date);
-    return day ? { ...lookOfDay(day), isDisabled: !isOnline } : { content: NO_PRICE, isDisabled: true };
+    const look = day ? lookOfDay(day) : { content: NO_PRICE };
+    const content = (
+      <>
+        {look.content}
+        {showsAges && <DayAge age={ageOf(day) || BLANK} />}
+      </>
+    );
+    return { ...look, content, isDisabled: !day || !isOnline };
   }
 
   return (

@@ -2,6 +2,7 @@ import { routeName } from '@fpt/core/trips';
 import { PriceStatus } from '@/components/search/PriceStatus';
 import { AppText } from '@/components/ui/AppText';
 import { Loading } from '@/components/ui/EmptyState';
+import { Facts } from '@/components/ui/Facts';
 import { Column, Row } from '@/components/ui/Flex';
 import { SampleFaresTag } from '@/components/ui/Tag';
 import type { PriceCalendar } from '@/hooks/usePriceCalendar';
@@ -26,9 +27,7 @@ export function RouteCalendar(calendar: PriceCalendar) {
           <AppText variant="cardTitle">{routeName(request)}</AppText>
           <SampleFaresTag />
         </Row>
-        <AppText variant="secondary">
-          {routeTags(request)} · {describeCalendar(request, today)}
-        </AppText>
+        <Facts facts={[routeTags(request), ...describeCalendar(request, today)]} />
       </Column>
       {query.data && status}
       <PriceGrid {...calendar} standIn={query.data ? undefined : status} />

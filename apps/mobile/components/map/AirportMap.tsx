@@ -14,7 +14,7 @@ import { useMapCamera } from '@/hooks/useMapCamera';
 import { countEvent } from '@/lib/analytics';
 import { MAX_ZOOM } from '@/lib/map/camera';
 import { landPath } from '@/lib/map/land';
-import { cameraInto, isCluster, markersIn, type Marker } from '@/lib/map/markers';
+import { cameraInto, hasRoomForName, isCluster, markersIn, type Marker } from '@/lib/map/markers';
 import { viewOf, type Size } from '@/lib/map/projection';
 import { startingCamera } from '@/lib/map/start';
 import { usePreferences } from '@/lib/stores/account';
@@ -59,6 +59,7 @@ export function AirportMap({ onPick }: AirportMapProps) {
             <MapMarker
               key={marker.sites[0].airport.code}
               marker={marker}
+              isNamed={hasRoomForName(marker, frame)}
               onPress={() => press(marker)}
               wasDragged={wasDragged}
             />

@@ -11,9 +11,10 @@ const ONE_LINE = { numberOfLines: 1, mostGrowth: 1.2 };
 
 interface Props extends Pick<TouchableProps, 'onPress' | 'wasDragged'> {
   marker: Marker;
+  isNamed: boolean;
 }
 
-export function MapMarker({ marker, ...touch }: Props) {
+export function MapMarker({ marker, isNamed, ...touch }: Props) {
   const { accent } = useTheme();
   const { x, y, width, sites } = marker;
   const { code, city, scheduled } = sites[0].airport;
@@ -37,7 +38,7 @@ export function MapMarker({ marker, ...touch }: Props) {
         </View>
       )}
       <CappedText variant="tag" centered style={[styles.city, { width: 2 * width }]} {...ONE_LINE}>
-        {city}
+        {isNamed ? city : '\u00a0'}
       </CappedText>
     </Touchable>
   );

@@ -13,13 +13,15 @@ export interface RouteMapProps {
   dest: string;
   width: number;
   height: number;
-  /** The heights that text takes at the top and at the foot. The route stays between them. */
+  /** The heights that text takes at the top and at the foot. The route goes between them. */
   above: number;
   below: number;
 }
 
 /** Room around the route for its dots. */
 const INSET = space.md;
+/** On a short card a route may run behind the text, or the globe would shrink to a dot. */
+const LEAST_ROOM = 72;
 
 /** A route on the globe's coastlines, as a backdrop. */
 export const RouteMap = memo(function RouteMap({ origin, dest, width, height, above, below }: RouteMapProps) {
@@ -27,7 +29,9 @@ export const RouteMap = memo(function RouteMap({ origin, dest, width, height, ab
   const start = findAirport(origin);
   const end = findAirport(dest);
   if (!start || !end) return null;
-  const stage = { top: above + INSET, width: width - 8 * INSET, height: height - above - below - 2 * INSET };
+  const gap = height - above - below;
+  const room = Math.max(gap - 2 * INSET, LEAST_ROOM);
+  const stage = { top: above + (gap - room) / 2, width: width - 8 * INSET, height: room };
   const { view, top, from, to, line } = drawRoute(start, end, { width, height }, stage);
   return (
     <View aria-hidden testID="route-map" style={styles.backdrop}>

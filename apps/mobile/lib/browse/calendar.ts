@@ -71,8 +71,8 @@ export function describeDayAge({ seen_at }: CalendarDay, now: number): string {
   return age ? `, seen ${age}` : '';
 }
 
-/** "Return, 7 nights · Business · Per person, in EUR" */
-export function describeCalendar(request: CalendarRequest, today: string): string {
+/** "Return, 7 nights", "Business", "Per person, in EUR" */
+export function describeCalendar(request: CalendarRequest, today: string): string[] {
   const { return_from, return_to } = request;
   const weekdays = describeWeekdays(request.depart_weekdays);
   const dates = [
@@ -85,5 +85,5 @@ export function describeCalendar(request: CalendarRequest, today: string): strin
     dates.filter(Boolean).join(', '),
     ...describeTripOptions({ ...request, depart_from: today, depart_to: today }),
     `Per person, in ${request.currency}`,
-  ].join(' · ');
+  ];
 }

@@ -20,6 +20,8 @@ export interface Marker {
 }
 
 export const MARKER_HEIGHT = 52;
+/** Of a pin's code or a cluster's count. */
+const BADGE_WIDTH = 48;
 const LEAST_WIDTH = 64;
 const LETTER_WIDTH = 7.5;
 /** Airports this far off the screen still count, so that clusters hold steady during a drag. */
@@ -73,9 +75,12 @@ function createLayout() {
   };
 }
 
-const liesWhollyIn = ({ width, height }: Size, marker: Marker) =>
-  Math.abs(marker.x - width / 2) <= (width - marker.width) / 2 &&
-  Math.abs(marker.y - height / 2) <= (height - MARKER_HEIGHT) / 2;
+const fitsIn = (frame: Size, { x, y }: Marker, width: number) =>
+  Math.abs(x - frame.width / 2) <= (frame.width - width) / 2 &&
+  Math.abs(y - frame.height / 2) <= (frame.height - MARKER_HEIGHT) / 2;
+
+/** Near the map's sides a marker goes without its name, which would be cut. */
+export const hasRoomForName = (marker: Marker, frame: Size): boolean => fitsIn(frame, marker, marker.width);
 
 /** The markers to draw. One that the map's edge would cut is left out. */
 export function markersIn(view: View): Marker[] {
@@ -98,7 +103,7 @@ export function markersIn(view: View): Marker[] {
     if (taken) taken.sites.push(site);
     else layout.add({ x, y, width: widthFor(site), sites: [site] });
   }
-  return layout.markers.filter((marker) => liesWhollyIn(view, marker));
+  return layout.markers.filter((marker) => fitsIn(view, marker, BADGE_WIDTH));
 }
 
 /** A cluster holds a choice. Airfields with no flights make none beside an airport that has them. */

@@ -26,7 +26,7 @@ export function drawRoute(origin: Airport, dest: Airport, frame: Size, stage: St
   const along = dot(ends[0], axes.down);
   const radius = Math.min(
     stage.width / 2 / Math.abs(across),
-    Math.max(stage.height, 1) / 2 / Math.abs(along),
+    stage.height / 2 / Math.abs(along),
     LARGEST_RADIUS,
   );
   // A view is centred on its frame, so the frame is stretched until its centre is the stage's.

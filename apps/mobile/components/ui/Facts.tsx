@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Flex';
+import { AppText } from './AppText';
+import { Row } from './Flex';
 import type { TextVariant } from '@/constants/typography';
 
 /** Short facts with dots between them. Short of room, a fact moves down whole. */
-export function TripFacts({ facts, variant = 'secondary' }: { facts: string[]; variant?: TextVariant }) {
+export function Facts({ facts, variant = 'secondary' }: { facts: string[]; variant?: TextVariant }) {
   return (
     <Row wrap style={styles.line}>
       {facts.map((fact, index) => (
