@@ -5,6 +5,7 @@ import type { Alert } from '@fpt/core/api';
 import { formatMoney } from '@fpt/core/money';
 import { routeName } from '@fpt/core/trips';
 import { describe, expect, test } from 'vitest';
+import { statusTag } from '../apps/mobile/lib/alerts/wording';
 import { version } from '../package.json';
 import { startNextOffline } from './support/alerts';
 import { button, openApp, openTab, sees, seesNo, startProduct } from './support/app';
@@ -43,7 +44,7 @@ describe.for(RELEASES)('the cache written by %s', (release) => {
 
     for (const alert of alerts) {
       const card = button(page, new RegExp(`^${routeName(alert)} `));
-      await sees(card, new RegExp(`^${alert.status}$`, 'i'));
+      await sees(card, statusTag(alert).label);
       await sees(card, `Budget ${formatMoney(alert.max_price, alert.currency)}`);
       await sees(card, formatMoney(alert.last_price!, alert.currency));
       const hasUnseenDrop = drops.some((drop: any) => drop.alert_id === alert.id && !drop.isSeen);

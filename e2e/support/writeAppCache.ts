@@ -22,7 +22,12 @@ await bindToFareSource(services);
 const app = await buildApp(services, WEB_BUILD);
 const baseURL = await app.listen({ host: '127.0.0.1', port: 0 });
 const browser = await launchChromium();
-const page = await browser.newPage({ baseURL, viewport: PHONE_VIEWPORT, locale: 'en-IE' });
+const page = await browser.newPage({
+  baseURL,
+  viewport: PHONE_VIEWPORT,
+  locale: 'en-IE',
+  permissions: ['notifications'],
+});
 const press = (name: string | RegExp) => page.getByRole('button', { name }).first().click();
 
 await page.clock.setSystemTime(now);

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { useState } from 'react';
 import { joinAccount } from '@/lib/account/actions';
 import { readKey } from '@/lib/account/keyLink';
 
@@ -9,20 +8,10 @@ import { readKey } from '@/lib/account/keyLink';
 export function useJoin() {
   const router = useRouter();
   const { '#': fragment } = useLocalSearchParams<{ '#'?: string }>();
-  const [linkedKey, setLinkedKey] = useState<string | null>(null);
+  const linkedKey = readKey(fragment ?? '');
   const [pasted, setPasted] = useState('');
   const [problem, setProblem] = useState<string>();
   const { mutate, reset, isPending, error } = useMutation({ mutationFn: joinAccount, gcTime: 0 });
-
-  const keyInAddress = readKey(fragment ?? '');
-  if (keyInAddress && keyInAddress !== linkedKey) setLinkedKey(keyInAddress);
-  // Out of the address, so that it is not bookmarked or shared with the page.
-  useEffect(() => {
-    if (!fragment) return;
-    // The router puts back whatever fragment the address still has.
-    if (Platform.OS === 'web') history.replaceState(history.state, '', location.pathname);
-    router.setParams({ '#': undefined });
-  }, [fragment, router]);
 
   return {
     asksForLink: linkedKey === null || pasted !== '' || error !== null,

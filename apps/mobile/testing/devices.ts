@@ -9,7 +9,7 @@ import type { Request } from '../lib/api/transport';
 /** Stands between the app and the server. `pass` sends the request on. */
 type Network = (name: string, pass: () => Promise<unknown>) => Promise<unknown>;
 
-const newHardware = () => ({
+export const newHardware = () => ({
   storage: new Map<string, string>(),
   permission: 'granted',
   appState: 'active',
@@ -87,6 +87,7 @@ export async function launch(server: TestServer, hardware = newHardware()) {
     ...(await import('../lib/stores/alerts')),
     ...(await import('../lib/stores/device')),
     ...(await import('../lib/stores/drops')),
+    ...(await import('../lib/stores/flights')),
     ...(await import('../lib/stores/persisted')),
   };
   await app.storesLoaded();

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { space } from '@/constants/spacing';
 import { useNotificationReach } from '@/hooks/useNotificationReach';
 import { useNotificationRemedy } from '@/hooks/useNotificationRemedy';
 
@@ -20,7 +21,7 @@ export function ReachNotice() {
     return <Notice glyph={BellOff} title="Notifications are off" text={whole} actions={actions} />;
   if (action) return <Notice isStatic glyph={BellRing} title={text} text={advice} actions={actions} />;
   return (
-    <Row>
+    <Row style={styles.line}>
       <Icon glyph={BellRing} small />
       <AppText variant="secondary" style={styles.words}>
         {level === 'at_once' ? text : whole}
@@ -29,4 +30,4 @@ export function ReachNotice() {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({ line: { marginBottom: space.sm }, words: { flex: 1 } });
