@@ -43,7 +43,6 @@ function standIn(hardware: Hardware, serverUrl: string) {
     '@/lib/device/secretStore': {
       secretStore: { read, write, remove: async (key: string) => storage.delete(key) },
     },
-    '@/lib/device/backgroundTask': { backgroundTask: { stop: nothing } },
     '@/lib/device/notifier': {
       notifier: {
         permission: async () => hardware.permission,

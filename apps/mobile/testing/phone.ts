@@ -41,7 +41,6 @@ export const backgroundTasks = {
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   getStatusAsync: async () => (phone.allowsBackgroundWork ? 2 : 1),
   registerTaskAsync: jest.fn(async () => {}),
-  unregisterTaskAsync: jest.fn(async () => {}),
 };
 
 let handler: NotificationHandler;

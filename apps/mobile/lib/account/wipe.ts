@@ -1,5 +1,4 @@
 import { queryClient } from '@/lib/api/queryClient';
-import { backgroundTask } from '@/lib/device/backgroundTask';
 import { notifier } from '@/lib/device/notifier';
 import { pushes } from '@/lib/device/pushes';
 import { useAccount, type WipedBy } from '@/lib/stores/account';
@@ -12,5 +11,5 @@ export async function wipeDevice(wipedBy: WipedBy): Promise<void> {
   await Promise.all([resetStores(), useAccount.setState({ wipedBy })]);
   await forgetSession();
   queryClient.clear();
-  await Promise.allSettled([notifier.clear(), pushes.stop(), backgroundTask.stop()]);
+  await Promise.allSettled([notifier.clear(), pushes.stop()]);
 }

@@ -13,7 +13,7 @@ export const backgroundTask = {
     TaskManager.defineTask(TASK, async () => ((await work()) ? Success : Failed));
   },
 
-  /** False where it will not run, as in Expo Go. */
+  /** False where it cannot run, as in Expo Go. The library cannot tell whether the user has forbidden it. */
   async start(): Promise<boolean> {
     try {
       if ((await BackgroundTask.getStatusAsync()) !== BackgroundTask.BackgroundTaskStatus.Available)
@@ -24,6 +24,4 @@ export const backgroundTask = {
       return false;
     }
   },
-
-  stop: (): Promise<void> => BackgroundTask.unregisterTaskAsync(TASK),
 };

@@ -1,2 +1,2 @@
 // A closed page runs nothing of its own.
-export const backgroundTask = { define() {}, start: async () => false, stop: async () => {} };
+export const backgroundTask = { define() {}, start: async () => false };

@@ -17,8 +17,8 @@ export type Host =
 /** The device's end of remote pushes: a relay's on a phone, and Web Push in a browser. */
 export interface Pushes {
   host(): Host;
-  /** `known` is the address that the server has. Rejects when the push service cannot be asked. */
-  address(known: string | null, webPushKey: string | null): Promise<PushAddress>;
+  /** `known` is the address that the server has. Null leaves it so. Rejects when the push service fails. */
+  address(known: string | null, webPushKey: string | null): Promise<PushAddress | null>;
   /** The pushes that the device still has a trace of, also those that came while the app was closed. */
   received(): Promise<Message[]>;
   /** Pushes about these alerts are not shown, where the system leaves that to the app. */

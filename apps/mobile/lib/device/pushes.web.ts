@@ -1,7 +1,7 @@
 import type { Message } from '@fpt/core/api';
 import { MUTED_ALERTS, TOLD_CACHE } from '@/worker/messages';
 import { activeWorker, isAppleTouchDevice, isOnHomeScreen, onWorkerMessage } from './browser';
-import { NO_ADDRESS, type Host, type PushAddress, type Pushes } from './pushes.types';
+import { type Host, type PushAddress, type Pushes } from './pushes.types';
 import { acrossTabs } from './tabs';
 
 function host(): Host {
@@ -22,7 +22,7 @@ export const pushes: Pushes = {
   host,
 
   async address(known, webPushKey) {
-    if (webPushKey === null || host() !== 'browser') return NO_ADDRESS;
+    if (webPushKey === null || host() !== 'browser') return null;
     const { endpoint, keys } = (await acrossTabs('subscribe', () => subscribe(known, webPushKey))).toJSON();
     return { push_subscription: { endpoint, keys } } as PushAddress;
   },

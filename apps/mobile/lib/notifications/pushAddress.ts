@@ -24,6 +24,7 @@ export async function registerPushAddress(): Promise<void> {
   useDevice.setState({ isRegisteringPush: true });
   try {
     const change = isAllowed ? await pushes.address(known, server.web_push_key) : NO_ADDRESS;
+    if (!change) return;
     const sending = JSON.stringify([user.device_id, addressOf(change)]);
     // An address that was sent and is gone again is one that the push service called dead.
     if (addressOf(change) === known || (known === null && sending === lastSent)) return;

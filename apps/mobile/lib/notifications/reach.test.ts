@@ -31,7 +31,7 @@ describe('what a device is told that it will get', () => {
     [{ host: 'phone', server: RELAY, canRunInBackground: true }, 'background', 'try_again'],
     [{ host: 'phone', hasAddress: true, canRunInBackground: true }, 'background'],
     [{ host: 'phone', server: WEB_PUSH, hasAddress: true, canRunInBackground: true }, 'background'],
-    [{ host: 'phone', hasAddress: true }, 'while_open', 'open_settings'],
+    [{ host: 'phone', hasAddress: true }, 'while_open'],
     [{ host: 'phone', permission: 'denied' }, 'off', 'open_settings'],
     [{ host: 'expo_go', server: BOTH, hasAddress: true }, 'while_open'],
   ])('%j is %s', ([facts, level, remedy]) => {

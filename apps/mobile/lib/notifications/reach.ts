@@ -26,7 +26,7 @@ export const LEVELS = {
   at_once: { label: 'At once', text: 'Drops arrive at once, also with the app closed.' },
   background: {
     label: 'Now and then',
-    text: 'With the app closed, drops arrive late: your phone looks now and then, sometimes only overnight.',
+    text: 'With the app closed, drops arrive late: your phone looks now and then if its settings allow, maybe only overnight.',
   },
   while_open: { label: 'While open', text: 'Drops arrive only while the app is open.' },
   off: { label: 'Off', text: 'Drops show only inside the app.' },
@@ -56,7 +56,7 @@ function whyOff(facts: DeviceFacts): Reach {
 }
 
 function whyNoPush(facts: DeviceFacts): Omit<Reach, 'level'> {
-  const { host, server, canRunInBackground } = facts;
+  const { host, server } = facts;
   if (host === 'expo_go')
     return { advice: 'Expo Go does not run when closed. An installed build of the app does.' };
   if (host === 'browser_without_push') return { advice: 'This browser takes no pushes. Most others do.' };
@@ -66,10 +66,7 @@ function whyNoPush(facts: DeviceFacts): Omit<Reach, 'level'> {
   if (host === 'browser') return { advice: 'For more, whoever runs this server can turn on Web Push.' };
   if (server.web_push_key)
     return { advice: "This server's web app gets them at once. Add it under Devices in Settings." };
-  const relay = 'Whoever runs this server can make it instant with a push relay.';
-  return canRunInBackground
-    ? { advice: relay }
-    : { advice: `Allow the app to refresh in the background. ${relay}`, remedy: 'open_settings' };
+  return { advice: 'For more, whoever runs this server can set up a push relay.' };
 }
 
 export function reachOf(facts: DeviceFacts): Reach {

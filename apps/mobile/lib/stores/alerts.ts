@@ -14,7 +14,7 @@ export interface StrandedAlert {
   /** Why the new account would not take it. Null until it has been tried. */
   refusal: string | null;
   /** A relay may have pushed a drop of it that the app never learnt of. */
-  hadRelay?: boolean;
+  mayHaveBeenPushed?: boolean;
 }
 
 interface AlertsState {
@@ -80,10 +80,12 @@ function detailsThatHold({ alerts: before, details }: AlertsState, after: Alert[
   });
 }
 
+type Strand = (alert: Alert) => StrandedAlert;
+
 const isSameAlert = (a: Alert, b: Alert) => isSameTrip(a, b) && a.max_price === b.max_price;
 
 /** Gives each cached alert of another account a new id, and strands it unless `listed` already has its twin. */
-function withFormerAlertsMoved(state: AlertsState, listed: Alert[], userId: string, hadRelay: boolean) {
+function withFormerAlertsMoved(state: AlertsState, listed: Alert[], userId: string, strand: Strand) {
   const movedTo = { ...state.movedTo };
   const stranded = state.stranded.filter(({ alert }) => alert.user_id === userId);
   const unlisted = state.stranded.map(({ alert }) => alert);
@@ -94,7 +96,9 @@ function withFormerAlertsMoved(state: AlertsState, listed: Alert[], userId: stri
     movedTo[alert.id] = id;
     // A device that comes back to an account finds its alerts under their first ids.
     delete movedTo[id];
-    if (!twin) stranded.push({ alert: { ...alert, id, user_id: userId }, refusal: null, hadRelay });
+    if (twin) continue;
+    const entry = strand(alert);
+    stranded.push({ ...entry, alert: { ...entry.alert, id, user_id: userId } });
   }
   const isStranded = (id?: string) => stranded.some(({ alert }) => alert.id === id);
   const deleting = state.deleting.map((entry) =>
@@ -108,11 +112,15 @@ function withFormerAlertsMoved(state: AlertsState, listed: Alert[], userId: stri
 }
 
 /** Takes the server's list. Cached alerts of another account are set aside in the same write, so none is lost. */
-export function receiveAlerts(alerts: Alert[], userId: string, hadRelay: boolean): void {
+export function receiveAlerts(
+  alerts: Alert[],
+  userId: string,
+  strand: Strand = (alert) => ({ alert, refusal: null }),
+): void {
   useAlerts.setState((state) =>
     // What did not change keeps its identity, so that a poll redraws nothing.
     replaceEqualDeep(state, {
-      ...withFormerAlertsMoved(state, alerts, userId, hadRelay),
+      ...withFormerAlertsMoved(state, alerts, userId, strand),
       alerts,
       updatedAt: Date.now(),
       details: detailsThatHold(state, alerts),

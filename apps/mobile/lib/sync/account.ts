@@ -2,6 +2,7 @@ import { api } from '@/lib/api/endpoints';
 import { ignoring } from '@/lib/api/failure';
 import { deviceName } from '@/lib/device/deviceName';
 import { receiveUser, useAccount } from '@/lib/stores/account';
+import { useAlerts } from '@/lib/stores/alerts';
 import { storedSession, storeSession } from '@/lib/stores/session';
 
 /** Sends the preferences chosen here, and the device's name if the server lacks it. */
@@ -16,8 +17,13 @@ export async function sendChoices(): Promise<void> {
 
 /** Without this, the server would go on checking and pushing the alerts that the device took with it. */
 export async function leaveFormerAccounts(): Promise<void> {
-  const { former, ...session } = (await storedSession()) ?? {};
-  if (!former || !('token' in session)) return;
+  const stored = await storedSession();
+  if (!stored?.former) return;
+  const { former, ...session } = stored;
+  const { stranded } = useAlerts.getState();
+  const haveAlertsMoved =
+    useAccount.getState().user?.id === session.user_id && stranded.every(({ refusal }) => refusal);
+  if (!haveAlertsMoved) return;
   for (const left of former) await api.signOut(left).catch(ignoring('unauthorized', 'account_deleted'));
   if ((await storedSession())?.token === session.token) await storeSession(session);
 }

@@ -4,7 +4,6 @@ import { backgroundTask } from '@/lib/device/backgroundTask';
 import { pushes } from '@/lib/device/pushes';
 import { keepPushesMuted } from '@/lib/notifications/muted';
 import { retryPushAddress } from '@/lib/notifications/pushAddress';
-import { useAccount } from '@/lib/stores/account';
 import { endUndo, useAlerts } from '@/lib/stores/alerts';
 import { useDevice } from '@/lib/stores/device';
 import { sync } from './sync';
@@ -15,12 +14,6 @@ const LONGEST_RETRY_MS = 30_000;
 
 const waitAfter = (failures: number) =>
   failures === 0 ? POLL_MS : Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
-
-/** The user can allow or forbid background work in the system's settings at any time. */
-async function startBackgroundTask() {
-  if (useAccount.getState().wipedBy) return;
-  useDevice.setState({ canRunInBackground: await backgroundTask.start() });
-}
 
 /** Syncs now, on a timer, on a push, on reconnecting and on coming to the front. Returns the way to stop. */
 export function keepInSync(): () => void {
@@ -46,15 +39,12 @@ export function keepInSync(): () => void {
     // An app that has left the screen may not run again for days, while a deleted alert went on notifying.
     const leavesDeletes = state === 'background' && useAlerts.getState().deleting.length > 0;
     if (leavesDeletes) endUndo(Infinity);
-    if (state === 'active') {
-      retryPushAddress();
-      void startBackgroundTask();
-    }
+    if (state === 'active') retryPushAddress();
     if (leavesDeletes || state === 'active') void syncAndWait();
   }
 
   getNetworkStateAsync().then(followNetwork, syncAndWait);
-  void startBackgroundTask();
+  void backgroundTask.start().then((canRunInBackground) => useDevice.setState({ canRunInBackground }));
   const subscriptions = [
     addNetworkStateListener(followNetwork),
     AppState.addEventListener('change', followAppState),

@@ -152,6 +152,21 @@ describe('after a 401 no drop is told twice, and a deeper one is told', () => {
     },
   );
 
+  it('and a push from before the budget was changed silences nothing', async () => {
+    const { device, id, fareBecomes, loseAccountOf } = await startWatching();
+    await fareBecomes(60);
+    await device.sync();
+    device.hardware.pushed = [...device.hardware.raised];
+    await fareBecomes(95);
+    await device.changeAlert(id, { max_price: 85 });
+    await device.sync();
+    await loseAccountOf(device);
+    await device.sync();
+    await fareBecomes(82);
+    await device.sync();
+    expect(device.hardware.raised.map(({ price }) => price)).toEqual([60, 82]);
+  });
+
   it('one whose alert had to wait for room', async () => {
     const { device, id, server, fareBecomes, loseAccountOf } = await losePremiumAccount();
     await fareBecomes(74);

@@ -5,15 +5,9 @@ import { pickTrip } from '@fpt/core/trips';
 import { AppState } from 'react-native';
 import { api } from '@/lib/api/endpoints';
 import { failedWith, toFailure } from '@/lib/api/failure';
-import { pushes } from '@/lib/device/pushes';
 import { useAccount } from '@/lib/stores/account';
-import {
-  currentIdOf,
-  forgetStranded,
-  receiveAlert,
-  useAlerts,
-  type StrandedAlert,
-} from '@/lib/stores/alerts';
+import { forgetStranded, receiveAlert, useAlerts, type StrandedAlert } from '@/lib/stores/alerts';
+import { lowestTold } from './toldWhileAway';
 
 export const NO_ROOM = `The free plan has room for ${FREE_ALERT_LIMIT} alerts.`;
 
@@ -30,22 +24,16 @@ function hasRoom(): boolean {
  * A phone keeps no trace of a push that was swiped away. With the app in front, the alert's card is about to show
  * today's fare, so that fare can count as told.
  */
-async function fareOnScreen({ alert, hadRelay }: StrandedAlert): Promise<number | null> {
-  if (!hadRelay || AppState.currentState !== 'active' || !isRunning(alert.status) || hasExpired(alert))
-    return null;
+async function fareOnScreen({ alert, mayHaveBeenPushed }: StrandedAlert): Promise<number | undefined> {
+  if (
+    !mayHaveBeenPushed ||
+    AppState.currentState !== 'active' ||
+    !isRunning(alert.status) ||
+    hasExpired(alert)
+  )
+    return undefined;
   const guide = await api.priceGuide({ ...pickTrip(alert), outdated_offer_ids: [] }).catch(() => null);
-  return guide?.cheapest?.price ?? null;
-}
-
-/** The lowest price that this device has told of, so that the new account does not tell it again. */
-async function priceTold(entry: StrandedAlert): Promise<number | null> {
-  const { id, currency, max_price, last_notified_price } = entry.alert;
-  const pushed = (await pushes.received()).filter(
-    (push) => push.alert_id && currentIdOf(push.alert_id) === id && push.currency === currency,
-  );
-  const prices = [last_notified_price, await fareOnScreen(entry), ...pushed.map(({ price }) => price)];
-  const lowest = Math.min(...prices.map((price) => price ?? Infinity));
-  return lowest <= max_price ? lowest : null;
+  return guide?.cheapest?.price;
 }
 
 /** Does nothing for an alert that is not stranded. */
@@ -60,7 +48,7 @@ export async function restoreAlert(id: string): Promise<void> {
     created_via,
     restored: true,
     status: status === 'paused' ? 'paused' : 'active',
-    already_notified_price: await priceTold(entry),
+    already_notified_price: lowestTold(entry.alert, [await fareOnScreen(entry)]),
   });
   receiveAlert(saved);
   forgetStranded(id);
