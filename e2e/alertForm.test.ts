@@ -106,7 +106,7 @@ describe('Create', () => {
     await sees(page, /Within 105 km: .*GRO/);
     await button(page, 'Add another origin airport').click();
     await searchAirport(page, 'MAN');
-    await button(page, 'Add or remove origin airports').click();
+    await button(page, 'Add or remove origin airports').press('Enter');
     await button(page, 'Add an airport').click();
     await searchAirport(page, 'BHX');
     await button(page, /^Remove Manchester/).click();

@@ -1,4 +1,4 @@
-import { isSameTrip, tenPercentUnder, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
+import { isSameTrip, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
 import type { Currency } from '@fpt/core/money';
 import type { Trip } from '@fpt/core/trips';
 import { useCallback, useEffect, useState } from 'react';
@@ -7,15 +7,8 @@ import type { Draft } from '@/lib/links';
 import { usePreferences } from '@/lib/stores/account';
 import { budgetOfEach, presetBudget, type TypedBudget } from '@/lib/trips/budget';
 import { alertFormOf, errorsToShow, resolveAlertForm, type AlertForm } from '@/lib/trips/form';
-import { usePriceGuide, type GuideState } from './usePriceGuide';
-
-/** Where an untouched budget belongs. Nowhere new while the guide is on its way. */
-function suggestedBudget(state: GuideState, currency: Currency, via?: CreatedVia): number | undefined {
-  if (state.status === 'loading') return undefined;
-  const cheapest = state.status === 'ready' ? state.guide.cheapest?.price : undefined;
-  if (cheapest === undefined) return presetBudget(currency);
-  return via === 'copilot' ? cheapest : tenPercentUnder(cheapest, currency);
-}
+import { suggestedBudget } from '@/lib/trips/guide';
+import { usePriceGuide } from './usePriceGuide';
 
 /** The state of Create and Edit. An edit passes the `saved` trip, whose days may stay though they have passed. */
 export function useAlertForm(draft: Draft, { saved, via }: { saved?: Trip; via?: CreatedVia }) {

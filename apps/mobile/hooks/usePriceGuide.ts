@@ -1,21 +1,16 @@
-import type { PriceGuide } from '@fpt/core/api';
 import { pickTrip, type Trip } from '@fpt/core/trips';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/lib/api/endpoints';
 import { useIsOnline } from '@/lib/stores/device';
 import { useFlights } from '@/lib/stores/flights';
 import { tripErrors } from '@/lib/trips/form';
+import type { GuideState } from '@/lib/trips/guide';
 import { outdatedOfferIds } from '@/lib/trips/outdatedOffers';
 import { useNow } from './useNow';
 import { useSettled } from './useSettled';
 
 /** Each look may cost fare calls, so a trip that is still being changed is not asked about. */
 const EDITING_PAUSE_MS = 700;
-
-export type GuideState =
-  | { status: 'idle' | 'loading' }
-  | { status: 'failed'; retry: () => void }
-  | { status: 'ready'; guide: PriceGuide };
 
 /** What the trip in a form costs. It is idle while the trip is incomplete or the device offline. */
 export function usePriceGuide(form: Trip, saved?: Trip): GuideState {

@@ -1,18 +1,13 @@
 import { isSameTrip, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
-import { isReturnTrip } from '@fpt/core/trips';
 import type { ReactNode } from 'react';
-import { BudgetAdvice } from '@/components/trip/BudgetAdvice';
-import { BudgetField } from '@/components/trip/BudgetField';
 import { CurrencyField } from '@/components/trip/CurrencyField';
 import { DealBreakersSection } from '@/components/trip/DealBreakersSection';
-import { GuideLine } from '@/components/trip/GuideLine';
-import { RuledOutNotice } from '@/components/trip/RuledOutNotice';
+import { GuidedBudget } from '@/components/trip/GuidedBudget';
 import { TripFields } from '@/components/trip/TripFields';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Column } from '@/components/ui/Flex';
 import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
 import { Screen } from '@/components/ui/Screen';
 import { useAlertForm } from '@/hooks/useAlertForm';
@@ -22,7 +17,7 @@ import { feelSuccess } from '@/lib/device/haptics';
 import type { Draft } from '@/lib/links';
 import { useIsOnline } from '@/lib/stores/device';
 import { whatToCheck } from '@/lib/trips/form';
-import { summariseBudget } from '@/lib/trips/guideWording';
+import { summariseBudget } from '@/lib/trips/guide';
 
 interface Props {
   draft: Draft;
@@ -39,14 +34,13 @@ interface Props {
 export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }: Props) {
   const { form, guide, errors, isChanged, change, changeCurrency, changeBudget, holdBudget, handleSubmit } =
     useAlertForm(draft, { saved, via });
-  const prices = guide.status === 'ready' ? guide.guide : undefined;
   const { leave, question } = useDiscardGuard(isChanged);
   const save = useAlertSave(onSave);
   const isOnline = useIsOnline();
   const toCheck = whatToCheck(errors);
   const losesHistory = saved !== undefined && saved.last_checked_at !== null && !isSameTrip(saved, form);
   const hint = toCheck ?? (losesHistory ? 'A changed trip starts a new price history.' : null);
-  const summary = toCheck || guide.status === 'idle' ? null : summariseBudget(form, prices?.cheapest);
+  const summary = toCheck ? null : summariseBudget(form, guide);
 
   const submit = handleSubmit((fields) =>
     save.run(fields, () => {
@@ -86,19 +80,13 @@ export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }
     >
       {children}
       <TripFields trip={form} errors={errors} onChange={change} />
-      <Column>
-        <BudgetField
-          form={form}
-          note={isReturnTrip(form) ? 'For the whole trip, return included' : undefined}
-          error={errors.budget}
-          onChange={changeBudget}
-          onFocus={holdBudget}
-        >
-          <GuideLine state={guide} trip={form} />
-        </BudgetField>
-        {prices?.cheapest && <BudgetAdvice form={form} cheapest={prices.cheapest} onChange={changeBudget} />}
-        <RuledOutNotice ruledOut={prices?.ruled_out} trip={form} />
-      </Column>
+      <GuidedBudget
+        form={form}
+        guide={guide}
+        error={errors.budget}
+        onChange={changeBudget}
+        onFocus={holdBudget}
+      />
       <CurrencyField currency={form.currency} onChange={changeCurrency} />
       <DealBreakersSection trip={form} errors={errors} onChange={change} />
       {question && (

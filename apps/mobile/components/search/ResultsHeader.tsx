@@ -25,6 +25,11 @@ export function ResultsHeader({ search, summary, query, isQueued, offers, order,
         <Notice title="Some fares may be missing" text="Not every airport or day could be checked." />
       )}
       <RuledOutNotice ruledOut={data?.ruled_out} trip={search} />
+      {data?.ruled_out && (
+        <Row>
+          <SampleFaresTag />
+        </Row>
+      )}
       {offers.length > 0 && (
         <>
           <Segments label="Sort by" options={ORDER_NAMES} value={order} onChange={setOrder} />

@@ -16,9 +16,16 @@ interface Props {
   onChange: (codes: string[]) => void;
 }
 
+const CODES_NAMED = 4;
+
+/** "London Heathrow (LHR)", "London (LON), 6 airports" or "London +1 (LHR, MAN)" */
 function describePlace(codes: string[]): string {
-  if (codes.length > 1) return `${placeName(codes)} (${placeTag(codes)}), ${codes.length} airports`;
-  return codes[0] ? airportLabel(codes[0]) : '';
+  if (codes.length <= 1) return codes[0] ? airportLabel(codes[0]) : '';
+  const name = placeName(codes);
+  const tag = placeTag(codes);
+  const isWholeCity = !tag.includes('+');
+  if (isWholeCity) return `${name} (${tag}), ${codes.length} airports`;
+  return codes.length <= CODES_NAMED ? `${name} (${codes.join(', ')})` : `${name}, ${codes.length} airports`;
 }
 
 export function AirportField({ label, codes, glyph, error, isSingleAirport, accessory, onChange }: Props) {

@@ -9,7 +9,7 @@ import { useSettled } from '@/hooks/useSettled';
 import { resultsHref } from '@/lib/browse/links';
 import { budgetOfEach, readBudget, type TypedBudget } from '@/lib/trips/budget';
 import type { AlertForm } from '@/lib/trips/form';
-import { priceForOne } from '@/lib/trips/guideWording';
+import { priceForOne } from '@/lib/trips/guide';
 
 /** On the way to 900 a budget is 9 and then 90, which deserve no warning. */
 const TYPING_PAUSE_MS = 500;

@@ -7,8 +7,7 @@ import { SampleFaresTag } from '@/components/ui/Tag';
 import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
 import { useNow } from '@/hooks/useNow';
-import type { GuideState } from '@/hooks/usePriceGuide';
-import { describeGuide } from '@/lib/trips/guideWording';
+import { describeGuide, type GuideState } from '@/lib/trips/guide';
 
 const WITHOUT_GUIDE = {
   loading: 'Checking what this trip costs…',
@@ -31,7 +30,7 @@ export function GuideLine({ state, trip }: { state: GuideState; trip: Trip }) {
       >
         {state.status === 'ready' ? describeGuide(state.guide, trip, now) : WITHOUT_GUIDE[state.status]}
       </AppText>
-      {isPriced && <SampleFaresTag />}
+      {state.status === 'ready' && <SampleFaresTag />}
       {state.status === 'failed' && <Button kind="quiet" label="Try again" onPress={state.retry} />}
     </Column>
   );

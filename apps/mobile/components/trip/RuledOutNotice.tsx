@@ -1,7 +1,7 @@
 import type { RuledOut } from '@fpt/core/api';
 import type { Trip } from '@fpt/core/trips';
 import { Notice, type NoticeAction } from '@/components/ui/Notice';
-import { describeRuledOut } from '@/lib/trips/guideWording';
+import { describeRuledOut } from '@/lib/trips/guide';
 
 interface Props {
   /** Nothing shows without one. */

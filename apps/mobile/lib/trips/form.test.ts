@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { offerWith } from '../../../../packages/core/src/itineraries/testing/offers';
 import { readBudget } from './budget';
 import { alertFormOf, readAlertForm, whatToCheck } from './form';
-import { describeGuide, describeRuledOut, summariseBudget } from './guideWording';
+import { describeGuide, describeRuledOut, suggestedBudget, summariseBudget } from './guide';
 import { outdatedOfferIds } from './outdatedOffers';
 import { describeDays, describeReturn, switchReturn } from './returns';
 
@@ -99,10 +99,21 @@ describe('the guide', () => {
     ).toBe(words);
   });
 
+  it("puts an untouched budget 10% under the cheapest fare, and Copilot's at that fare", () => {
+    const ready = { status: 'ready', guide };
+    expect([suggestedBudget(ready, 'EUR', 'form'), suggestedBudget(ready, 'EUR', 'copilot')]).toEqual([
+      867, 964,
+    ]);
+    expect([
+      suggestedBudget({ status: 'loading' }, 'SEK'),
+      suggestedBudget({ status: 'failed' }, 'SEK'),
+    ]).toEqual([undefined, 1500]);
+  });
+
   it('compares each with each for a party', () => {
     const form = { ...FORM, passengers: 4, budget: '900', budget_for: 'all' };
-    expect(summariseBudget(form, cheapest)).toEqual({
-      text: 'Budget €225 each · cheapest fare €964 each',
+    expect(summariseBudget(form, { status: 'ready', guide })).toEqual({
+      text: 'Budget €225 each · cheapest €964 each',
       tone: 'warning',
     });
   });

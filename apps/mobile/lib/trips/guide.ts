@@ -1,10 +1,24 @@
-import { judgeBudget } from '@fpt/core/alerts';
+/** The price guide in a form: the budget that it suggests, and its wording. */
+import { judgeBudget, tenPercentUnder, type CreatedVia } from '@fpt/core/alerts';
 import type { PriceGuide, RuledOut } from '@fpt/core/api';
 import { formatAge, MINUTE_MS } from '@fpt/core/dates';
-import { formatMoney } from '@fpt/core/money';
+import { formatMoney, type Currency } from '@fpt/core/money';
 import { describeChoices, listOf, type Trip } from '@fpt/core/trips';
 import type { Tone } from '@/lib/tone';
-import { readBudget, type BudgetForm } from './budget';
+import { presetBudget, readBudget, type BudgetForm } from './budget';
+
+export type GuideState =
+  | { status: 'idle' | 'loading' }
+  | { status: 'failed'; retry: () => void }
+  | { status: 'ready'; guide: PriceGuide };
+
+/** Where an untouched budget belongs. Nowhere new while the guide is on its way. */
+export function suggestedBudget(state: GuideState, currency: Currency, via?: CreatedVia): number | undefined {
+  if (state.status === 'loading') return undefined;
+  const cheapest = state.status === 'ready' ? state.guide.cheapest?.price : undefined;
+  if (cheapest === undefined) return presetBudget(currency);
+  return via === 'copilot' ? cheapest : tenPercentUnder(cheapest, currency);
+}
 
 /** An older price is shown with its age. */
 const CURRENT_FOR_MS = 15 * MINUTE_MS;
@@ -33,19 +47,22 @@ export function describeGuide(
 
 const VERDICT_TONES = { met: 'accent', plausible: 'muted', farUnder: 'warning' } as const;
 
-/** "Budget €150 · cheapest fare €964". It stands beside Save, since the budget may be scrolled out of sight. */
-export function summariseBudget(
-  form: BudgetForm,
-  cheapest?: PriceGuide['cheapest'],
-): { text: string; tone: Tone } | null {
+/** "Budget €150 · cheapest €964". It stands beside Save, since the budget may be scrolled out of sight. */
+export function summariseBudget(form: BudgetForm, state: GuideState): { text: string; tone: Tone } | null {
   const amounts = readBudget(form);
-  if ('problem' in amounts) return null;
-  const budget = `Budget ${priceForOne({ price: amounts.each }, form)}`;
-  if (!cheapest) return { text: budget, tone: 'muted' };
-  return {
-    text: `${budget} · cheapest fare ${priceForOne(cheapest, form)}`,
-    tone: VERDICT_TONES[judgeBudget(amounts.each, cheapest.price)],
-  };
+  if ('problem' in amounts || state.status === 'idle') return null;
+  const beside = (fares: string, tone: Tone) => ({
+    text: `Budget ${priceForOne({ price: amounts.each }, form)} · ${fares}`,
+    tone,
+  });
+  if (state.status === 'loading') return beside('checking fares…', 'muted');
+  const guide = state.status === 'ready' ? state.guide : undefined;
+  if (guide?.ruled_out) return beside('no fare fits', 'warning');
+  if (!guide?.cheapest) return beside('no fare known', 'muted');
+  return beside(
+    `cheapest ${priceForOne(guide.cheapest, form)}`,
+    VERDICT_TONES[judgeBudget(amounts.each, guide.cheapest.price)],
+  );
 }
 
 export function describeRuledOut(ruledOut: RuledOut, trip: Trip): { title: string; text: string } {
