@@ -1,9 +1,9 @@
 /** The price guide in a form: the budget that it suggests, and its wording. */
 import { judgeBudget, tenPercentUnder, type CreatedVia } from '@fpt/core/alerts';
 import type { PriceGuide, RuledOut } from '@fpt/core/api';
-import { formatAge, MINUTE_MS } from '@fpt/core/dates';
 import { formatMoney, type Currency } from '@fpt/core/money';
 import { describeChoices, listOf, type Trip } from '@fpt/core/trips';
+import { ageOfPrice } from '@/lib/browse/age';
 import type { Tone } from '@/lib/tone';
 import { presetBudget, readBudget, type BudgetForm } from './budget';
 
@@ -20,9 +20,6 @@ export function suggestedBudget(state: GuideState, currency: Currency, via?: Cre
   return via === 'copilot' ? cheapest : tenPercentUnder(cheapest, currency);
 }
 
-/** An older price is shown with its age. */
-const CURRENT_FOR_MS = 15 * MINUTE_MS;
-
 /** "€202", or "€202 each" for a party. */
 export const priceForOne = (
   { price, approx }: { price: number; approx?: boolean },
@@ -37,9 +34,9 @@ export function describeGuide(
 ): string {
   if (!cheapest && !complete) return 'No price known for this trip yet';
   if (!cheapest) return ruled_out ? 'No fare fits this trip yet' : 'No fares found for this trip yet';
-  const isCurrent = now - Date.parse(cheapest.seen_at) < CURRENT_FOR_MS;
-  const age = isCurrent ? '' : ` ${formatAge(cheapest.seen_at, now)}`;
-  const lowest = `Cheapest ${complete && isCurrent ? 'now' : `seen${age}`} ${priceForOne(cheapest, trip)}`;
+  const age = ageOfPrice(Date.parse(cheapest.seen_at), now);
+  const when = age ? `seen ${age}` : complete ? 'now' : 'seen';
+  const lowest = `Cheapest ${when} ${priceForOne(cheapest, trip)}`;
   if (!most_days) return lowest;
   const ends = new Set([most_days.low, most_days.high].map((price) => formatMoney(price, trip.currency)));
   return `${lowest}; most days ${[...ends].join('\u00a0to\u00a0')}`;
