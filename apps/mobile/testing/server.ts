@@ -80,6 +80,19 @@ const ROUTES: Record<string, (request: AxiosRequestConfig) => unknown> = {
   }),
   'POST /search': (): Api.SearchResult => ({ offers: [server.offer], has_more: false, complete: true }),
   'GET /lowest': (): Api.LowestPrice => priced(OFFER.price),
+  'POST /price-guide': (): Api.PriceGuide => ({
+    currency: 'EUR',
+    cheapest: {
+      price: OFFER.price,
+      approx: false,
+      depart_date: '2027-07-09',
+      seen_at: NOW,
+      offer: server.offer,
+    },
+    most_days: null,
+    complete: true,
+    ruled_out: null,
+  }),
   'POST /calendar': ({ data }): Api.CalendarMonth => ({
     complete: true,
     days: daysOfMonth(data.month).map((date, index) =>

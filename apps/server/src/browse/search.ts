@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { FREE_SEARCH_WAIT_MS } from '@fpt/core/accounts';
 import { isFailure } from '@fpt/core/alerts';
 import type { LowestPrice, SearchResult } from '@fpt/core/api';
-import { tripProblems, type Trip } from '@fpt/core/trips';
+import { tripProblems, whenNew, type Trip } from '@fpt/core/trips';
 import { ruledOutOf } from '../alerts/ruledOut';
 import { pricesUnavailable, refuseProblems } from '../errors';
 import type { Caller } from '../source/callQueue';
@@ -53,7 +53,7 @@ export async function lowestPrice(
   caller: Caller,
 ): Promise<LowestPrice> {
   // Days already past are left out, not refused.
-  const problems = tripProblems(trip, services.now(), trip);
+  const problems = tripProblems(trip, whenNew(trip, services.now()));
   refuseProblems(problems.map(({ field, message }) => ({ field: QUERY_NAMES[field] ?? field, message })));
   const result = await searchTrip(services, trip, { purpose: 'watch', caller, limit: 1 });
   if (isFailure(result)) throw pricesUnavailable();
