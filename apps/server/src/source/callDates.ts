@@ -1,9 +1,17 @@
 /** Cuts a trip's dates into what one call may hold. */
-import { allowedDepartures, type DateRules, type DaySpan } from '@fpt/core/trips';
+import {
+  allowedDepartures,
+  hasDealBreakers,
+  type DateRules,
+  type DaySpan,
+  type Route,
+} from '@fpt/core/trips';
 import type { SourceShape } from './shape';
 
 /** No airline sells a longer stay, and an old alert may hold any return range. */
 const MAX_STAY_DAYS = 550;
+/** At fifty offers for each pair and date, a `browse` reply of this many stays under the limit on its size. */
+export const MAX_BROWSED_PAIR_DATES = 500;
 
 /** Some departure days, with the days to come back on. */
 export interface CallDates {
@@ -76,8 +84,17 @@ export function wantedDates(rules: DateRules, days: readonly DaySpan[], shape: S
   return [...wanted.values()];
 }
 
+/** How many departure days a call may hold. Deal-breakers need every offer of each departure and return. */
+export function maxDaysFor(route: Route, returnDays: DaySpan | null, { maxDays }: SourceShape): number {
+  if (!hasDealBreakers(route)) return maxDays;
+  return Math.min(maxDays, Math.floor(MAX_BROWSED_PAIR_DATES / lengthOf(returnDays)) || 1);
+}
+
 /** The dates of each call that a trip needs for one set of airports. On a one-date source, its allowed pairs. */
-export const datesToAsk = (rules: DateRules, days: readonly DaySpan[], shape: SourceShape): CallDates[] =>
-  wantedDates(rules, days, shape).flatMap((wanted) =>
-    windowsOver(wanted.days, shape.maxDays).map((window) => ({ ...wanted, days: window })),
+export const datesToAsk = (route: Route, days: readonly DaySpan[], shape: SourceShape): CallDates[] =>
+  wantedDates(route, days, shape).flatMap((wanted) =>
+    windowsOver(wanted.days, maxDaysFor(route, wanted.returnDays, shape)).map((window) => ({
+      ...wanted,
+      days: window,
+    })),
   );

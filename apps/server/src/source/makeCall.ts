@@ -4,8 +4,14 @@ import { createCallQueue, type Caller } from './callQueue';
 import type { Quota } from './quota';
 import type { TimeLimits } from './timeLimits';
 
-/** Replies over this size are read one at a time, so that the heap holds one of them at most. */
-const LARGE_REPLY_BYTES = 2 ** 20;
+/** Larger replies are read one at a time, so that the heap holds one of them at most. */
+const LARGE_REPLY = { bytes: 2 ** 20, offers: 2000 };
+
+/** The sample fares come as objects, and a gateway's as bytes. */
+const isLarge = (reply: unknown) =>
+  reply instanceof JsonBody
+    ? reply.size > LARGE_REPLY.bytes
+    : ((reply as { offers?: unknown[] }).offers?.length ?? 0) > LARGE_REPLY.offers;
 
 /** A call's reply, or why it has none. An `unsent` call cost nothing. */
 export type Sent = { askedAt: number } & (
@@ -55,9 +61,7 @@ export function createCallMaker({ concurrency, time, quota }: Limits, now: () =>
         (reply): Sent => ({ outcome: 'answered', reply, askedAt }),
         (error: unknown): Sent => ({ outcome: 'failed', error, askedAt }),
       );
-      const isLarge =
-        'reply' in sent && sent.reply instanceof JsonBody && sent.reply.size > LARGE_REPLY_BYTES;
-      return await (isLarge ? largeReplies.add(() => use(sent)) : use(sent));
+      return await ('reply' in sent && isLarge(sent.reply) ? largeReplies.add(() => use(sent)) : use(sent));
     } finally {
       leave();
     }

@@ -185,7 +185,22 @@ it('takes 100 calls for the widest trip, and smaller ones when deal-breakers nee
   });
   const searched = callsFor(widest, RANGES, NOW, 'browse').spread(Infinity);
   expect(searched.map(({ terms }) => terms.purpose)).toEqual(Array(100).fill('watch'));
-  expect(callsFor({ ...widest, checked_bag: true }, RANGES, NOW).count).toBe(400);
+  expect(callsFor({ ...widest, checked_bag: true }, RANGES, NOW).count).toBe(1250);
+});
+
+it('splits the departure days of a wide return with deal-breakers, so that each reply can be read', () => {
+  const trip = tripWith({
+    depart_to: '2027-07-30',
+    return_from: '2027-08-01',
+    return_to: '2027-09-19',
+    max_hours: 5,
+  });
+  expect(queriesFor(RANGES, trip).map((query) => query.depart_to)).toEqual([
+    '2027-07-10',
+    '2027-07-20',
+    '2027-07-30',
+  ]);
+  expect(callsFor(trip, RANGES, NOW).count).toBe(3);
 });
 
 it('takes a part of a trip evenly with the picked airports first, or nearest to a day', () => {

@@ -1,13 +1,18 @@
 import { dayFromNumber } from '@fpt/core/dates';
 import { routeOf, type DaySpan, type Route } from '@fpt/core/trips';
 import { pairsOf, tiles, type CallAirports } from './callAirports';
-import { lengthOf, overlap, wantedDates, windowsOver, type CallDates } from './callDates';
+import {
+  lengthOf,
+  MAX_BROWSED_PAIR_DATES,
+  maxDaysFor,
+  overlap,
+  wantedDates,
+  windowsOver,
+  type CallDates,
+} from './callDates';
 import type { FareQuery } from './provider';
 import type { SourceShape } from './shape';
 import { termsForBoth, termsOf, type Terms, type UndatedTrip } from './terms';
-
-/** At twenty offers for each pair and date, a `browse` reply of this many stays under the limit on its size. */
-export const MAX_BROWSED_PAIR_DATES = 1500;
 
 /** The departure days that some alerts want of one trip. */
 export interface Need {
@@ -23,7 +28,7 @@ export interface PlannedCall extends CallAirports, CallDates {
 export function maxPairsFor({ purpose }: Terms, dates: CallDates, { maxPairs }: SourceShape): number {
   if (purpose === 'watch') return maxPairs;
   const dateCount = lengthOf(dates.days) * lengthOf(dates.returnDays);
-  return Math.min(maxPairs, Math.ceil(MAX_BROWSED_PAIR_DATES / dateCount));
+  return Math.min(maxPairs, Math.floor(MAX_BROWSED_PAIR_DATES / dateCount) || 1);
 }
 
 /** What one need wants with one range of return days. */
@@ -105,7 +110,7 @@ function shareCalls<N extends Need>(
   let count = 0;
   for (const { wants, returnDays } of groupWants(needs, shape)) {
     const allDays = wants.flatMap((want) => want.days);
-    for (const window of windowsOver(allDays, shape.maxDays)) {
+    for (const window of windowsOver(allDays, maxDaysFor(wants[0]!.route, returnDays, shape))) {
       const callOfPair = new Map<string, PlannedCall>();
       for (const { need, route, terms, days } of wants) {
         const wanted = wantedIn(window, days);

@@ -2,9 +2,12 @@ import { laterDay } from '@fpt/core/dates';
 import { daySpan, routeOf, todayAt, type DaySpan, type Trip } from '@fpt/core/trips';
 import { tiles, type CallAirports } from './callAirports';
 import { datesToAsk, lengthOf, type CallDates } from './callDates';
-import { MAX_BROWSED_PAIR_DATES, maxPairsFor, type PlannedCall } from './planCalls';
+import { maxPairsFor, type PlannedCall } from './planCalls';
 import type { SourceShape } from './shape';
 import { termsOf, type Purpose } from './terms';
+
+/** Past this, each pair's and day's cheapest offers fill any list, and all offers would be too many to read. */
+const MAX_BROWSED_PAIR_DAYS_OF_A_TRIP = 1500;
 
 export const daysLeft = (
   trip: Pick<Trip, 'origin_codes' | 'depart_from' | 'depart_to'>,
@@ -17,8 +20,7 @@ export function callsFor(trip: Trip, shape: SourceShape, now: number, purpose: P
   const days = daysLeft(trip, now);
   // A search takes as many calls as an alert for the same trip.
   const watching = termsOf(trip);
-  // The cheapest offers of this many pairs and days fill any list, and all their offers would be too many to read.
-  const isWide = route.origins.size * route.dests.size * lengthOf(days) > MAX_BROWSED_PAIR_DATES;
+  const isWide = route.origins.size * route.dests.size * lengthOf(days) > MAX_BROWSED_PAIR_DAYS_OF_A_TRIP;
   const terms = isWide ? watching : termsOf(trip, purpose);
   const dates = datesToAsk(route, [days], shape);
   const tilesBySize = new Map<number, CallAirports[]>();
