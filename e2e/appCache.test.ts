@@ -46,7 +46,7 @@ describe.for(RELEASES)('the cache written by %s', (release) => {
       const card = button(page, new RegExp(`^${routeName(alert)} `));
       await sees(card, statusTag(alert).label);
       await sees(card, `Budget ${formatMoney(alert.max_price, alert.currency)}`);
-      await sees(card, formatMoney(alert.last_price!, alert.currency));
+      if (alert.last_price !== null) await sees(card, formatMoney(alert.last_price, alert.currency));
       const hasUnseenDrop = drops.some((drop: any) => drop.alert_id === alert.id && !drop.isSeen);
       await (hasUnseenDrop ? sees : seesNo)(card, 'New drop');
     }

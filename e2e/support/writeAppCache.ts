@@ -1,4 +1,7 @@
-/** Run once for each release: uses its web build for a while, and keeps what the app then has in storage. */
+/**
+ * Run once for each release: uses its web build for a while, and keeps what the app then has in storage.
+ * The file is named after the argument, or else the version in package.json.
+ */
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -54,6 +57,7 @@ const save = (changes: object) => post('/alerts', { ...LONDON_BARCELONA, max_pri
 await post('/billing/purchase', { plan_id: 'year' });
 await save({ dest_codes: ['FCO'], depart_from: '2027-03-11', depart_to: '2027-03-11', max_price: 10 });
 await save({ dest_codes: ['HND'], currency: 'JPY', max_price: 90_000, cabin: 'business', status: 'paused' });
+await save({ dest_codes: ['ATH'], passengers: 3, nights_min: 6, nights_max: 8, checked_bag: true });
 await save({ dest_codes: ['LIS'], origin_nearby_km: 50, return_from: '2027-07-18', return_to: '2027-07-20' });
 const [seen, unseen] = [await save({ max_price: 39.99 }), await save({ dest_codes: ['MAD'] })];
 for (let day = 0; day < 3; day++) {
@@ -65,7 +69,7 @@ for (const { id } of [seen, unseen]) await post('/demo/drop', { alert_id: id });
 await page.clock.setSystemTime(now);
 await page.reload();
 await press(/^London to Barcelona.*New drop/);
-await page.getByText('Best offer').waitFor();
+await page.getByRole('img', { name: /^Price history/ }).waitFor();
 await press('See the flight');
 await page.getByText('Confirmed just now').waitFor();
 
@@ -76,7 +80,7 @@ const stored = await page.evaluate(() =>
 const fixtures = join(ROOT, 'e2e/fixtures/app-cache');
 mkdirSync(fixtures, { recursive: true });
 writeFileSync(
-  join(fixtures, `${version}.json`),
+  join(fixtures, `${process.argv[2] ?? version}.json`),
   `${JSON.stringify({ now, storage: Object.fromEntries(stored) })}\n`,
 );
 

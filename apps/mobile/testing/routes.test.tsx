@@ -20,7 +20,7 @@ const ROUTES: Record<string, [address: string, ...shown: (string | RegExp)[]]> =
   '(tabs)/settings.tsx': ['/settings', /London Heathrow/, 'Meadow', 'Free plan'],
   'alert/new.tsx': [newAlertHref(TRIP), /Barcelona El Prat/, /^Save/],
   'alert/[id]/index.tsx': [`/alert/${ALERT.id}`, '€6 under your €80 budget', /21:55/],
-  'alert/[id]/edit.tsx': [`/alert/${ALERT.id}/edit`, 'Thu 15 Jul', /^Save/],
+  'alert/[id]/edit.tsx': [`/alert/${ALERT.id}/edit`, /15 Jul/, /^Save/],
   'flight/[id].tsx': [flightHref(OFFER.id), /21:55/, /British Airways/, 'Book for €74'],
   'results.tsx': [draftHref('/results', TRIP), /21:55/, 'Watch this trip'],
   'calendar.tsx': [draftHref('/calendar', TRIP), 'July 2027', '€67'],

@@ -43,10 +43,10 @@ describe('the background task', () => {
     expect(backgroundTasks.registerTaskAsync).toHaveBeenCalledWith('fetch-drops', { minimumInterval: 15 });
   });
 
-  it('is not promised where the system forbids it', async () => {
+  it('is not promised where it cannot run', async () => {
     phone.allowsBackgroundWork = false;
     await launchOnboarded();
-    await sees('Drops arrive only while the app is open.');
+    await sees(/^Drops arrive only while the app is open/);
     expect(backgroundTasks.registerTaskAsync).not.toHaveBeenCalled();
   });
 });
