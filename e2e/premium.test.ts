@@ -42,7 +42,7 @@ describe('the Paywall', () => {
   it('says why it opened, and leads home from a reloaded address', async () => {
     const { page } = await onboardedApp(await startProduct());
     for (const [reason, why] of [
-      ['alerts', 'You have used your 2 free alerts'],
+      ['alerts', 'Watch more trips'],
       ['search', 'Skip the queue'],
       ['calendar', 'See every day priced'],
       ['constructor', 'Premium lifts the limits'],
@@ -71,10 +71,11 @@ describe('the Paywall', () => {
     await sees(page, 'Free plan');
   });
 
-  it('lets a failed purchase be tried again, and sells nothing offline', async () => {
-    const { page } = await onboardedApp(await startProduct());
+  it('buys once when an answer is lost and the purchase is tried again, and sells nothing offline', async () => {
+    const { page } = await onboardedApp(await startProduct(), { timezoneId: 'UTC' });
     await openPaywall(page);
-    await page.route('**/billing/purchase', (route) => route.abort(), { times: 1 });
+    await page.route('**/sync', (route) => route.abort());
+    await page.route('**/billing/purchase', (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await buy(page);
     await sees(page, "Can't reach the server");
     await page.context().setOffline(true);
@@ -82,14 +83,16 @@ describe('the Paywall', () => {
     expect(await button(page, /^Get premium/).isDisabled()).toBe(true);
     await page.context().setOffline(false);
     await buy(page);
-    await button(page, /^Premium until/).waitFor();
+    await button(page, 'Premium until 9 Apr 2027').waitFor();
   });
 
   it("with real fares points to the operator, and restores the operator's grant", async () => {
     const server = await startWithRealFares();
     const { page, user } = await onboardedApp(server);
-    await openPaywall(page);
+    await openTab(page, 'Settings');
+    await button(page, /^Free plan/).click();
     await sees(page, 'Only the operator can grant premium');
+    expect(await page.getByRole('radio').count()).toBe(0);
     await sees(page, user.id);
     expect(await button(page, /^Get premium/).count()).toBe(0);
     await button(page, 'Restore purchases').click();
@@ -100,7 +103,7 @@ describe('the Paywall', () => {
     await button(page, /^Premium until/).waitFor();
     await seesNo(page, 'End premium now');
     await button(page, 'Restore purchases').click();
-    await sees(page, 'Premium restored');
+    await button(page, /^Restore purchases.*Premium restored/).waitFor();
   });
 });
 
@@ -111,7 +114,6 @@ describe('premium', () => {
     await animation(page).click();
     await sees(page, 'The animated background comes with premium');
     await buy(page);
-    await animation(page).click();
     await expect.poll(() => user.get('/me')).toMatchObject({ animated_bg: true });
     await page.reload();
     await expect.poll(() => glowShift(page)).toBeGreaterThan(0);
@@ -140,5 +142,14 @@ describe('premium', () => {
     for (const oldest of [/BCN/, /MAD/]) await sees(button(page, oldest), 'Paused because premium ended');
     await openTab(page, 'Settings');
     await sees(page, 'Free plan');
+
+    await openTab(page, 'Alerts');
+    await button(page, 'Create alert').click();
+    await sees(page, 'you have 4. Delete 3 to make room');
+    await buy(page);
+    await sees(page, 'New alert');
+    await button(page, 'Back').click();
+    await seesNo(page, 'Premium has ended');
+    await expect.poll(() => text(page, /^Paused$/).count()).toBe(0);
   });
 });

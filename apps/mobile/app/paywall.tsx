@@ -19,20 +19,21 @@ export default function PaywallScreen() {
       <Pitch reason={reason} />
       {isOperatorOnly && <OperatorOnly />}
       <Benefits />
-      <Section title="Plans">
-        {plans.isPending && <Loading label="Loading plans" />}
-        <FailureNotice error={plans.error} onRetry={plans.refetch} />
-        {plans.data && (
-          <OptionCards
-            label="Plan"
-            options={plans.data}
-            chosenId={isOperatorOnly ? undefined : paywall.planId}
-            disabled={isOperatorOnly}
-            captionOf={({ days, price }) => `${days} days\n${price}`}
-            onChoose={({ id }) => paywall.setPlanId(id)}
-          />
-        )}
-      </Section>
+      {!isOperatorOnly && (
+        <Section title="Plans">
+          {plans.isPending && <Loading label="Loading plans" />}
+          <FailureNotice error={plans.error} onRetry={plans.refetch} />
+          {plans.data && (
+            <OptionCards
+              label="Plan"
+              options={plans.data}
+              chosenId={paywall.planId}
+              captionOf={({ days, price }) => `${days} days\n${price}`}
+              onChoose={({ id }) => paywall.setPlanId(id)}
+            />
+          )}
+        </Section>
+      )}
     </Screen>
   );
 }

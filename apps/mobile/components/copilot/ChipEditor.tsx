@@ -1,32 +1,46 @@
-import { CabinAndStopsSheet } from '@/components/search/CabinAndStopsSheet';
+import type { ReactNode } from 'react';
 import { AirportPicker } from '@/components/trip/AirportPicker';
 import { BudgetField } from '@/components/trip/BudgetField';
+import { CabinAndStopsFields } from '@/components/trip/CabinAndStopsFields';
 import { CurrencySheet } from '@/components/trip/CurrencyField';
+import { DealBreakerFields } from '@/components/trip/DealBreakerFields';
 import { DepartureSheet } from '@/components/trip/DepartureSheet';
 import { ReturnSheet } from '@/components/trip/ReturnSheet';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import type { FieldChip } from '@/lib/copilot/chips';
-import { CHIP_FIELDS } from '@/lib/copilot/form';
+import { TravellersStepper } from '@/components/ui/TravellersStepper';
+import { CHIPS, type ChipName } from '@/lib/copilot/form';
 import type { AlertForm } from '@/lib/trips/form';
 
 interface Props {
-  chip: FieldChip;
+  name: ChipName;
+  error?: string;
   form: AlertForm;
-  today: string;
   onChange: (change: Partial<AlertForm>) => void;
   onClose: () => void;
 }
 
 /** The sheet that a chip opens. */
-export function ChipEditor({ chip: { name, error }, form, onChange, onClose }: Props) {
+export function ChipEditor({ name, error, form, onChange, onClose }: Props) {
+  // Done accepts what the sheet shows, even untouched: "1 traveller" may be the answer to a missing party.
+  function accept() {
+    onChange(Object.fromEntries(CHIPS[name].fields.map((field) => [field, form[field]])));
+    onClose();
+  }
+  const inSheet = (title: string, fields: ReactNode) => (
+    <Sheet title={title} onClose={onClose}>
+      {fields}
+      <Button kind="secondary" label="Done" onPress={accept} />
+    </Sheet>
+  );
+
   switch (name) {
     case 'From':
     case 'To':
       return (
         <AirportPicker
           title={name}
-          onPick={(codes) => onChange({ [CHIP_FIELDS[name][0]]: codes })}
+          onPick={(codes) => onChange({ [CHIPS[name].fields[0]]: codes })}
           onClose={onClose}
         />
       );
@@ -42,15 +56,17 @@ export function ChipEditor({ chip: { name, error }, form, onChange, onClose }: P
           onClose={onClose}
         />
       );
-    case 'Budget':
-      return (
-        <Sheet title="Budget" onClose={onClose}>
-          <BudgetField form={form} error={error} onChange={onChange} />
-          <Button kind="secondary" label="Done" onPress={onClose} />
-        </Sheet>
+    case 'Travellers':
+      return inSheet(
+        name,
+        <TravellersStepper count={form.passengers} onChange={(passengers) => onChange({ passengers })} />,
       );
+    case 'Budget':
+      return inSheet(name, <BudgetField form={form} error={error} onChange={onChange} />);
     case 'Cabin':
     case 'Stops':
-      return <CabinAndStopsSheet trip={form} onChange={onChange} onClose={onClose} />;
+      return inSheet('Cabin and stops', <CabinAndStopsFields trip={form} onChange={onChange} />);
+    case 'Deal-breakers':
+      return inSheet(name, <DealBreakerFields trip={form} onChange={onChange} />);
   }
 }

@@ -13,46 +13,36 @@ import { Notice } from '@/components/ui/Notice';
 import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
 import { Sheet } from '@/components/ui/Sheet';
 import { size, space } from '@/constants/spacing';
-import { BLANK_ENTRY, useCopilot, type CopilotEntry } from '@/hooks/useCopilot';
-import { useCopilotConfirm } from '@/hooks/useCopilotConfirm';
+import { useCopilot } from '@/hooks/useCopilot';
+import type { CopilotConfirmation } from '@/hooks/useCopilotConfirm';
 import { useOnDemand } from '@/hooks/useOnDemand';
 import { countEvent } from '@/lib/analytics';
+import { quoted } from '@/lib/copilot/chips';
+import { discardEntry, typeSentence } from '@/lib/copilot/entry';
 import { sentenceParser } from '@/lib/copilot/sentenceParser';
 import { useIsOnline } from '@/lib/stores/device';
 import { FieldChips } from './FieldChips';
 
 interface Props {
-  entry: CopilotEntry;
-  onChange: (entry: CopilotEntry) => void;
+  confirmation: CopilotConfirmation;
   onClose: () => void;
 }
 
 const EXAMPLES = [
   'Dublin to Lisbon next month under €90',
-  'NYC to Tokyo in May, max $900',
-  'Direct Paris to Rome next weekend',
+  'NYC to Tokyo in May for a week, max $900',
+  'Direct Paris to Rome, any weekend in June',
 ];
 
-export function CopilotSheet({ entry, onChange, onClose }: Props) {
+export function CopilotSheet({ confirmation: { confirm, isBusy, error }, onClose }: Props) {
   const { code: parser, ...download } = useOnDemand('copilot', sentenceParser.load);
-  const { form, fields, today, chips, isTooLong, needsOrigin, unknownPlaces, type, edit } = useCopilot(
-    parser,
-    entry,
-    onChange,
-  );
-  const { confirm, isBusy, error } = useCopilotConfirm({ onSaved: discard, onLeave: onClose });
+  const { sentence, isTooLong, view, outcome } = useCopilot(parser);
   const isOnline = useIsOnline();
-  const isBlank = entry.sentence.trim() === '';
-  const isRead = parser !== undefined && !isBlank && !isTooLong;
-  const nextStep = needsOrigin
-    ? 'Pick where you fly from to go on.'
-    : fields
-      ? 'Confirm saves this alert. The budget is per person.'
-      : 'Confirm opens the form, to finish the rest.';
+  const savesAtOnce = outcome?.fields !== undefined;
   useEffect(() => countEvent('screen_view', 'copilot'), []);
 
   function discard() {
-    onChange(BLANK_ENTRY);
+    discardEntry();
     onClose();
   }
 
@@ -67,8 +57,8 @@ export function CopilotSheet({ entry, onChange, onClose }: Props) {
       <TextField
         label="Your trip, in one sentence"
         placeholder="Where, when and how much"
-        value={entry.sentence}
-        onChangeText={type}
+        value={sentence}
+        onChangeText={typeSentence}
         error={isTooLong ? 'That is too long. Use 500 characters or fewer.' : undefined}
         readOnly={isBusy}
         autoFocus
@@ -81,33 +71,40 @@ export function CopilotSheet({ entry, onChange, onClose }: Props) {
         style={styles.sentence}
       />
       {download.hasFailed && <DownloadStatus name="Copilot" {...download} />}
-      {isBlank && (
+      {sentence.trim() === '' && (
         <Section title="Try one">
           <Row wrap>
             {EXAMPLES.map((example) => (
-              <Chip key={example} label={example} onPress={() => type(example)} />
+              <Chip key={example} label={example} onPress={() => typeSentence(example)} />
             ))}
           </Row>
         </Section>
       )}
-      {unknownPlaces.length > 0 && (
+      {view && view.unknownPlaces.length > 0 && (
         <Notice
           title="Couldn't find that place"
-          text={`Check the spelling of “${unknownPlaces.join('” and “')}”, or pick an airport below.`}
+          text={`Pick an airport for ${quoted(view.unknownPlaces)} below.`}
         />
       )}
-      {isRead && <FieldChips chips={chips} form={form} today={today} onChange={edit} />}
+      {view && view.unread.length > 0 && (
+        <Notice title="Not understood" text={`${quoted(view.unread)}. Reword it, or finish in the form.`} />
+      )}
+      {view && <FieldChips view={view} />}
       <OfflineNotice text="Saving needs a connection. Your sentence is kept." />
       <FailureNotice error={error} />
       <Column>
-        {isRead && <AppText variant="secondary">{nextStep}</AppText>}
+        {outcome && (
+          <AppText variant="secondary">
+            {savesAtOnce ? 'Confirm saves this alert.' : 'Confirm opens the form, to check and finish it.'}
+          </AppText>
+        )}
         <Row>
           <Button kind="secondary" label="Discard" disabled={isBusy} onPress={discard} style={styles.fill} />
           <Button
             label="Confirm"
             isBusy={isBusy}
-            disabled={!isRead || needsOrigin || (fields !== undefined && !isOnline)}
-            onPress={() => confirm(form, fields)}
+            disabled={!outcome || (savesAtOnce && !isOnline)}
+            onPress={() => outcome && confirm(outcome)}
             style={styles.fill}
           />
         </Row>

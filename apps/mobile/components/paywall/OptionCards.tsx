@@ -11,7 +11,6 @@ interface Props<Option extends { id: string | number; name: string }> {
   label: string;
   options: readonly Option[];
   chosenId: Option['id'] | undefined;
-  disabled?: boolean;
   /** Above the option's name. */
   pictureOf?: (option: Option) => ReactNode;
   /** Under it. */
@@ -21,7 +20,7 @@ interface Props<Option extends { id: string | number; name: string }> {
 
 /** One choice among cards, three to a row while their text allows. */
 export function OptionCards<Option extends { id: string | number; name: string }>(props: Props<Option>) {
-  const { label, options, chosenId, disabled, pictureOf, captionOf, onChoose } = props;
+  const { label, options, chosenId, pictureOf, captionOf, onChoose } = props;
   const { accent } = useTheme();
   return (
     <Row wrap role="radiogroup" aria-label={label} style={styles.grid}>
@@ -32,7 +31,6 @@ export function OptionCards<Option extends { id: string | number; name: string }
             <TouchableCard
               role="radio"
               aria-checked={isChosen}
-              disabled={disabled}
               onPress={() => onChoose(option)}
               style={[styles.card, isChosen && { borderColor: accent, backgroundColor: tintOf(accent) }]}
             >

@@ -1,8 +1,9 @@
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
 import type { usePaywall } from '@/hooks/usePaywall';
+import { describeRestored } from '@/lib/billing/wording';
 import { useIsPremium } from '@/lib/stores/account';
-import { RestoreOutcome } from './RestoreOutcome';
 
 /** The two buttons, under whatever came of pressing them, so that it is never scrolled out of sight. */
 export function PaywallFooter({ paywall }: { paywall: ReturnType<typeof usePaywall> }) {
@@ -11,8 +12,8 @@ export function PaywallFooter({ paywall }: { paywall: ReturnType<typeof usePaywa
   return (
     <>
       <OfflineNotice text="Reconnect to get or restore premium." />
-      <FailureNotice error={purchase.error} />
-      <RestoreOutcome user={restoration.data} error={restoration.error} />
+      <FailureNotice error={purchase.error ?? restoration.error} />
+      {restoration.data?.is_premium === false && <Notice title={describeRestored(restoration.data)} />}
       {!paywall.isOperatorOnly && (
         <Button
           label={isPremium ? 'Extend premium' : 'Get premium'}

@@ -12,7 +12,7 @@ export interface Plan {
 /** Where premium is bought. A purchase and a restore give the account, with its entitlement and expiry. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
-  /** Rejects when the purchase is refused, and the account is then unchanged. */
-  purchase(planId: PlanId): Promise<User>;
+  /** Rejects when the purchase is refused, and the account is then unchanged. One `purchaseId` buys once. */
+  purchase(planId: PlanId, purchaseId: string): Promise<User>;
   restore(): Promise<User>;
 }

@@ -1,6 +1,8 @@
 import { FREE_CALENDAR_DAYS, FREE_SEARCH_WAIT_MS } from '@fpt/core/accounts';
-import { FREE_ALERT_LIMIT } from '@fpt/core/alerts';
+import { FREE_ALERT_LIMIT, type Room } from '@fpt/core/alerts';
+import type { User } from '@fpt/core/api';
 import dayjs from 'dayjs';
+import { lackOfRoom } from '@/lib/alerts/room';
 import type { PaywallReason } from '@/lib/links';
 
 /** What the free plan allows of each thing that premium frees. */
@@ -11,10 +13,16 @@ export const FREE_LIMITS = {
   background: 'The free background stays still.',
 };
 
-const PITCHES: Record<PaywallReason, { title: string; text: string }> = {
+const PITCHES: Record<PaywallReason, { title: string; text: string; room?: Room }> = {
   alerts: {
     title: 'Watch more trips',
-    text: `You have used your ${FREE_ALERT_LIMIT} free alerts. Get premium, or delete one to make room.`,
+    text: 'With premium, you can have as many alerts as you like.',
+    room: 'toHold',
+  },
+  resume: {
+    title: 'Keep every alert running',
+    text: 'With premium, all your alerts can run at once.',
+    room: 'toRun',
   },
   search: { title: 'Skip the queue', text: 'With premium, every search starts at once.' },
   calendar: { title: 'See every day priced', text: 'With premium, the whole month shows its fares.' },
@@ -23,8 +31,16 @@ const PITCHES: Record<PaywallReason, { title: string; text: string }> = {
 };
 
 /** Why the Paywall opened. The reason comes from an address, so it can be anything. */
-export const pitchFor = (reason: string | undefined) =>
-  Object.entries(PITCHES).find(([name]) => name === reason)?.[1] ?? PITCHES.settings;
+export function pitchFor(reason: string | undefined): { title: string; text: string } {
+  const { title, text, room } =
+    Object.entries(PITCHES).find(([name]) => name === reason)?.[1] ?? PITCHES.settings;
+  const remedy = room && lackOfRoom(room);
+  return { title, text: remedy ? `${remedy} ${text}` : text };
+}
+
+/** What "Restore purchases" found. */
+export const describeRestored = ({ is_premium }: User): string =>
+  is_premium ? 'Premium restored' : 'Nothing to restore: this account has no premium running';
 
 export const premiumUntil = (expiresAt: string | null): string =>
   expiresAt ? `Premium until ${dayjs(expiresAt).format('D MMM YYYY')}` : 'Premium';

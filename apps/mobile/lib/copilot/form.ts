@@ -1,74 +1,84 @@
-import type { CopilotDraft } from '@fpt/core/copilot';
-import { addDays } from '@fpt/core/dates';
-import { formatAmount, parseAmount, type Currency } from '@fpt/core/money';
-import { MAX_RANGE_DAYS, pickTrip, todayAt, type Trip, TRIP_DEFAULTS } from '@fpt/core/trips';
+import type { CopilotDraft, Topic } from '@fpt/core/copilot';
+import { formatAmount, type Currency } from '@fpt/core/money';
+import { DEAL_BREAKER_FIELDS, pickTrip, TRIP_DEFAULTS } from '@fpt/core/trips';
 import type { Draft } from '@/lib/links';
-import { tripErrors, type AlertForm } from '@/lib/trips/form';
+import { readBudget } from '@/lib/trips/budget';
+import type { AlertForm } from '@/lib/trips/form';
 
-/** The form's fields that each chip stands for, in the chips' order. */
-export const CHIP_FIELDS = {
-  From: ['origin_codes'],
-  To: ['dest_codes'],
-  Depart: ['depart_from', 'depart_to'],
-  Return: ['return_from', 'return_to'],
-  Budget: ['budget'],
-  Currency: ['currency'],
-  Cabin: ['cabin'],
-  Stops: ['stops'],
-} as const satisfies Record<string, readonly (keyof AlertForm)[]>;
+/** The chips in order, each with the part of a sentence and the fields of the form that it stands for. */
+export const CHIPS = {
+  From: { topic: 'origin', fields: ['origin_codes'] },
+  To: { topic: 'destination', fields: ['dest_codes'] },
+  Depart: { topic: 'departure', fields: ['depart_from', 'depart_to'] },
+  Return: { topic: 'return', fields: ['return_from', 'return_to', 'nights_min', 'nights_max'] },
+  Travellers: { topic: 'party', fields: ['passengers'] },
+  Budget: { topic: 'budget', fields: ['budget', 'budget_for'] },
+  Currency: { topic: undefined, fields: ['currency'] },
+  Cabin: { topic: 'cabin', fields: ['cabin'] },
+  Stops: { topic: 'stops', fields: ['stops'] },
+  'Deal-breakers': { topic: 'dealBreakers', fields: ['depart_weekdays', ...DEAL_BREAKER_FIELDS] },
+} as const satisfies Record<string, { topic: Topic | undefined; fields: readonly (keyof AlertForm)[] }>;
 
-export type ChipName = keyof typeof CHIP_FIELDS;
+export type ChipName = keyof typeof CHIPS;
+export const CHIP_NAMES = Object.keys(CHIPS) as ChipName[];
 
-/** Places, dates and a budget that were not said stay empty: not even the home airport is assumed. */
-export function formOfSentence(said: CopilotDraft | undefined, ownCurrency: Currency): AlertForm {
-  const currency = said?.currency ?? ownCurrency;
-  return {
-    ...TRIP_DEFAULTS,
-    origin_codes: said?.origin_codes ?? [],
-    dest_codes: said?.dest_codes ?? [],
-    depart_from: said?.date_from ?? '',
-    depart_to: said?.date_to ?? '',
-    return_from: said?.return_from ?? null,
-    return_to: said?.return_to ?? null,
-    budget: said?.budget === undefined ? '' : formatAmount(said.budget, currency),
-    budget_for: 'each',
-    currency,
-    cabin: said?.cabin ?? 'economy',
-    stops: said?.stops ?? 'any',
+export const setsChip = (values: Partial<AlertForm>, name: ChipName): boolean =>
+  CHIPS[name].fields.some((field) => values[field] !== undefined);
+
+/** The form's fields that the sentence gave, and no others. */
+export function fieldsOfSentence(said: CopilotDraft | undefined, ownCurrency: Currency): Partial<AlertForm> {
+  if (!said) return {};
+  const { budget, currency = ownCurrency, date_from, date_to, is_return, return_from, return_to } = said;
+  const lacksReturnDay = said.unsettled.includes('return') || return_from !== undefined;
+  const fields = {
+    ...pickTrip(said as unknown as AlertForm),
+    depart_from: date_from,
+    depart_to: date_to,
+    // A return that is wanted stays a blank one, so that it cannot be saved as one way.
+    ...(lacksReturnDay && { return_from: return_from ?? '', return_to: return_to ?? '' }),
+    ...(is_return === false && { return_from: null }),
+    budget: budget === undefined ? undefined : formatAmount(budget, currency),
   };
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 }
 
+/** Places, dates and a budget that were not said stay empty: not even the home airport is assumed. */
+export const emptyForm = (currency: Currency): AlertForm => ({
+  ...TRIP_DEFAULTS,
+  origin_codes: [],
+  dest_codes: [],
+  depart_from: '',
+  depart_to: '',
+  budget: '',
+  budget_for: 'each',
+  currency,
+});
+
 /** An edited chip holds until the sentence says something new about it. */
-export function editsThatHold(edits: Partial<AlertForm>, before: AlertForm, after: AlertForm) {
+export function editsThatHold(
+  edits: Partial<AlertForm>,
+  before: Partial<AlertForm>,
+  now: Partial<AlertForm>,
+) {
   const held = { ...edits };
-  for (const fields of Object.values(CHIP_FIELDS)) {
-    const isRetold = fields.some((field) => String(before[field]) !== String(after[field]));
+  for (const name of CHIP_NAMES) {
+    const { fields } = CHIPS[name];
+    const isRetold = fields.some(
+      (field) =>
+        now[field] !== undefined && now[field] !== '' && String(now[field]) !== String(before[field]),
+    );
     if (isRetold) for (const field of fields) delete held[field];
   }
   return held;
 }
 
-export function budgetOf({ budget, currency }: AlertForm): number | undefined {
-  const typed = parseAmount(budget, currency);
-  return 'amount' in typed ? typed.amount : undefined;
-}
-
-/** What Create starts from. */
-export function draftOfForm(form: AlertForm): Draft {
-  const filled = Object.entries(pickTrip(form)).filter(([, value]) => String(value ?? '') !== '');
-  return { ...Object.fromEntries(filled), max_price: budgetOf(form) };
-}
-
-/** The trip whose lowest fare stands in for a budget: over the coming weeks when its dates are unusable. */
-export function tripToPrice(form: AlertForm, now: number): Trip | undefined {
-  const today = todayAt(form.origin_codes[0], now);
-  const soon = {
-    depart_from: today,
-    depart_to: addDays(today, MAX_RANGE_DAYS),
-    return_from: null,
-    return_to: null,
+/** What Create starts from. It supplies the home airport, unless another origin was named and not understood. */
+export function draftOfForm(form: AlertForm, isOriginInDoubt: boolean): Draft {
+  const budget = readBudget(form);
+  const { origin_codes, ...trip } = pickTrip(form);
+  return {
+    ...trip,
+    ...((origin_codes.length > 0 || isOriginInDoubt) && { origin_codes }),
+    ...('each' in budget && { max_price: budget.each }),
   };
-  return [form, { ...form, ...soon }]
-    .map(pickTrip)
-    .find((trip) => Object.keys(tripErrors(trip, now)).length === 0);
 }

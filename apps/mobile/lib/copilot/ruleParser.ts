@@ -3,7 +3,7 @@ import type { LoadedParser } from './sentenceParser';
 
 /** Reaches every table of names that the parser builds on first use. */
 const THROWAWAY =
-  'Direct business flights from London Gatwick or Portland Maine to Wakanda, 1-15 July, back next month, under €80';
+  'Direct business flights from London Gatwick or Portland Maine or Sidney to Wakanda, 1-15 July, back next month, under €80';
 
 export const ruleParser: LoadedParser = {
   parse: parseSentence,

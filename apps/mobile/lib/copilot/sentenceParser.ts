@@ -1,9 +1,9 @@
-import type { CopilotDraft } from '@fpt/core/copilot';
+import type { CopilotDraft, SentenceContext } from '@fpt/core/copilot';
 
 export interface LoadedParser {
   /** Does the slow part of a first sentence, before one is typed. */
   warmUp(): void;
-  parse(text: string, context: { today: string }): CopilotDraft;
+  parse(text: string, context: SentenceContext): CopilotDraft;
 }
 
 /** Reads an alert from a sentence, on the device. */

@@ -1,5 +1,6 @@
+import { PLAN_DAYS, type PlanId } from '@fpt/core/accounts';
 import { FREE_ALERT_LIMIT, RUNNING_STATUSES } from '@fpt/core/alerts';
-import { alertsOfUser } from '../alerts/queries';
+import { DAY_MS } from '@fpt/core/dates';
 import { pages } from '../db/bulk';
 import type { Database, UserRow } from '../db/schema';
 
@@ -17,8 +18,49 @@ const makePremium = (db: Database, userId: string, until: number) =>
 export const setPremium = (db: Database, userId: string, until: number): Promise<UserRow | undefined> =>
   makePremium(db, userId, until).set({ granted_until: until }).executeTakeFirst();
 
-export const sellDemoPremium = (db: Database, userId: string, until: number): Promise<UserRow> =>
-  makePremium(db, userId, until).executeTakeFirstOrThrow();
+/** Undoes a lapse. Alerts that the user paused stay paused. */
+const resumeLapsedAlerts = (db: Database, userId: string, now: number) =>
+  db
+    .updateTable('alerts')
+    .set({ status: 'active', paused_reason: null, watching_since: now })
+    .where('user_id', '=', userId)
+    .where('paused_reason', '=', 'premium_lapsed')
+    .execute();
+
+export const givePremium = (
+  db: Database,
+  userId: string,
+  until: number,
+  now: number,
+): Promise<UserRow | undefined> =>
+  db.transaction().execute(async (trx) => {
+    await resumeLapsedAlerts(trx, userId, now);
+    return setPremium(trx, userId, until);
+  });
+
+/** Adds the plan's days to what is left. A `purchase_id` that was seen before adds nothing. */
+export function sellDemoPremium(
+  db: Database,
+  userId: string,
+  { plan_id, purchase_id }: { plan_id: PlanId; purchase_id?: string },
+  now: number,
+): Promise<UserRow> {
+  return db.transaction().execute(async (trx) => {
+    const user = await trx.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+    if (purchase_id !== undefined) {
+      const recorded = await trx
+        .insertInto('purchases')
+        .values({ user_id: userId, id: purchase_id })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('id')
+        .executeTakeFirst();
+      if (!recorded) return user;
+    }
+    await resumeLapsedAlerts(trx, userId, now);
+    const start = hasPremium(user, now) ? user.premium_expires_at! : now;
+    return makePremium(trx, userId, start + PLAN_DAYS[plan_id] * DAY_MS).executeTakeFirstOrThrow();
+  });
+}
 
 /** Leaves each user what the operator granted. Those left with nothing lapse in the usual way. */
 export async function withdrawDemoPremium(db: Database, now: number): Promise<void> {
@@ -34,10 +76,13 @@ export function lapseIfDue(db: Database, userId: string, now: number): Promise<U
   return db.transaction().execute(async (trx) => {
     const user = await trx.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
     if (user.is_premium === 0 || hasPremium(user, now)) return user;
-    const running = await alertsOfUser(trx, userId)
+    const running = await trx
+      .selectFrom('alerts')
       .select('seq')
+      .where('user_id', '=', userId)
       .where('status', 'in', RUNNING_STATUSES)
       .where('expires_at', '>', now)
+      .orderBy('seq', 'desc')
       .execute();
     const surplus = running.slice(FREE_ALERT_LIMIT).map(({ seq }) => seq);
     if (surplus.length > 0) {

@@ -1,5 +1,6 @@
 import { findAirport, findAirports, type Airport } from './catalog';
 import { airportsOfCityName, cityOf, metroOf, type City } from './cities';
+import { RANK } from './packed';
 import { search } from './search';
 import { stateOf } from './states';
 
@@ -50,6 +51,16 @@ export function placeName(codes: readonly string[]): string {
   const name = elsewhere.length === codes.length - 1 ? airport.city : city.name;
   return withCount(name, otherCities.size + unknown.length);
 }
+
+/** `placeName` with its country, and with its state where the name alone could mislead. */
+export function placeInFull(codes: readonly string[]): string {
+  const [airport, ...others] = findAirports(codes);
+  if (!airport) return placeName(codes);
+  return others.length === 0 ? airportDetail(airport) : `${placeName(codes)}, ${airport.country}`;
+}
+
+/** Whether a traveller can be expected to know where it is. */
+export const isWellKnownAirport = (code: string): boolean => (findAirport(code)?.rank ?? 0) >= RANK.busy;
 
 /** "LHR" for one airport, "LON" for a whole city, else "LHR +1". */
 export function placeTag(codes: readonly string[]): string {

@@ -2,6 +2,8 @@ import { addDays } from '../dates';
 import {
   daysOf,
   monthOf,
+  monthSpan,
+  oneDay,
   SATURDAY,
   twoDays,
   weekdayOnOrAfter,
@@ -9,55 +11,53 @@ import {
   yearOf,
   type CalendarDate,
   type DayPicker,
+  type Span,
 } from './calendar';
-import { COUNT, numberOf } from './counts';
+import { COUNT, numberOf, ordinalOf, SPELLED_ORDINAL } from './counts';
 import { leadIn, phrase, type Sentence } from './sentence';
+import { isJoiningWord } from './vocabulary';
 
 export interface CalendarTerm extends CalendarDate {
   end: number;
   /** A date only as one end of a range, such as the "1" of "1-15 July". */
   needsPartner?: boolean;
+  isWholeMonth?: boolean;
+  /** The weekday said with a day, 0 for Monday. */
+  weekday?: number;
 }
 
 const MONTH_STARTS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 /** The long names are loose in the middle, where they are mistyped: "Febuary", "Septmber". */
 export const MONTH =
   '(jan(?:[uar]{2,4}y)?|feb(?:[uar]{2,5}y)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:[ust]{2,4})?|' +
-  'sep(?:t|[temb]{3,6}r)?|oct(?:[obe]{2,4}r)?|nov(?:[emb]{3,5}r)?|dec(?:[emb]{3,5}r)?)';
+  'sep(?:t|[temb]{3,7}r)?|oct(?:[obe]{2,4}r)?|nov(?:[emb]{3,5}r)?|dec(?:[emb]{3,5}r)?)';
 export const WEEKDAY =
   'mon(?:day)?|tue(?:s|sday)?|wed(?:s|nesday)?|thu(?:r|rs|rsday)?|fri(?:day)?|sat(?:urday)?|sun(?:day)?';
-const DAY = '(\\d\\d?)(?:st|nd|rd|th)?';
-const YEAR = '(?: (?:, |of )?(20[2-4]\\d|next year|this year))?';
-const LEAD = `(?:(?:${WEEKDAY}) (?:, )?)?(?:the )?`;
+const WEEKDAY_STARTS = 'mon tue wed thu fri sat sun'.split(' ');
+export const weekdayNumber = (name = ''): number => WEEKDAY_STARTS.indexOf(name.slice(0, 3));
 
-const DAY_MONTH = phrase(`${LEAD}${DAY} (?:of )?${MONTH}${YEAR}`);
+/** An ordinal before one of these words counts something else. */
+const NOT_A_DAY = `(?! (?:weeks?|weekend|half|time|birthday|anniversary|two|(?:${WEEKDAY}) (?:of|in)) )`;
+const DAY = `(\\d\\d?|(?:\\d\\d?(?:st|nd|rd|th)|${SPELLED_ORDINAL})${NOT_A_DAY})`;
+const YEAR = '(?: (?:, |of )?(20[1-4]\\d|next year|this year))?';
+const LEAD = `(?:(?:${WEEKDAY}) (?:, )?)?(?:the )?`;
+const LEADING_WEEKDAY = phrase(`(${WEEKDAY})`);
+
+const DAY_MONTH = phrase(`${LEAD}${DAY} (?:of |- )?${MONTH}${YEAR}`);
 const MONTH_DAY = phrase(`${LEAD}${MONTH} (?:the )?${DAY}${YEAR}`);
-const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth
-  fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`.split(/\s+/);
-const SPELLED_DAY = phrase(
-  `${LEAD}(?:(twenty|thirty) (?:- )?)?(${ORDINALS.join('|')}|thirtieth) of ${MONTH}${YEAR}`,
-);
+const DAY_FROM_NOW = phrase(`${LEAD}${DAY} (?:of )?(this|next) month`);
 const DAY_ALONE = phrase(`${LEAD}${DAY}${YEAR}`);
 const MONTH_ALONE = phrase(`(?:(this|next) )?${MONTH}${YEAR}`);
 const MONTH_FROM_NOW = phrase('(this|next|the) month');
 const NTH = 'first|1st|second|2nd|third|3rd|fourth|4th|last';
 const PART = phrase(
-  `(?:the )?(?:(early|beginning|start|mid|middle|late|end)|(${NTH}) (?:(${COUNT}) )?(half|weekend|weeks?|days))(?: (?:of|in|-))?`,
+  `(?:the )?(?:(early|beginning|start|mid|middle|late|end)|(${NTH}) (?:(${COUNT}) )?(half|weekend|weeks?|days?|${WEEKDAY}))(?: (?:of|in|-))?`,
 );
 const PART_LINK = phrase('(?:to|or|-|/) (?:mid|middle|late|end|second|2nd|third|3rd|last)');
 const ISO_DATE = phrase('(20\\d\\d)[-/.](\\d\\d?)[-/.](\\d\\d?)');
 const NUMERIC_DATE = phrase(`${LEAD}(\\d\\d?)([-/.])(\\d\\d?)(?:\\2(?:20)?(\\d\\d)|(\\.))?`);
-const HOLIDAYS: [RegExp, month: number, day: number][] = [
-  [phrase('(?:christmas|xmas) eve'), 12, 24],
-  [phrase('(?:christmas|xmas) day'), 12, 25],
-  [phrase('boxing day'), 12, 26],
-  [phrase('new years? eve|nye'), 12, 31],
-  [phrase('new years? day'), 1, 1],
-  [phrase('valentines(?: day)?'), 2, 14],
-];
-const CHRISTMAS = phrase('(?:christmas|xmas)(?! island )');
-/** "Before Christmas" is by the day itself, where "over Christmas" names none. */
-const BY_THE_DAY = leadIn('on|by|before|after');
+const TO_AN_ORDINAL = phrase('(?:to|-|until|till) (?:the )?\\d\\d?(?:st|nd|rd|th)');
+const ON_A_DAY = leadIn('on|by|from|until|till|leaving|departing');
 
 const DATE_PREPOSITION = leadIn('in|during|of|for|until|till|by|before|after|between|around');
 const NOT_BEFORE_A_MONTH = leadIn(
@@ -81,11 +81,22 @@ const dayTerm = (end: number, day: number, month?: number, year?: number): Calen
   year,
 });
 
+function monthFromNow(which: string | undefined, today: string): { month: number; year: number } {
+  const { from } = monthSpan(yearOf(today), monthOf(today) + Number(which === 'next'));
+  return { month: monthOf(from), year: yearOf(from) };
+}
+
 function monthAt(sentence: Sentence, at: number, today: string): CalendarTerm | undefined {
   const fromNow = sentence.match(at, MONTH_FROM_NOW);
   if (fromNow) {
-    const month = fromNow.groups[0] === 'next' ? (monthOf(today) % 12) + 1 : monthOf(today);
-    return { end: fromNow.end, pick: wholeMonth, month, needsPartner: fromNow.groups[0] === 'the' };
+    const [which] = fromNow.groups;
+    return {
+      end: fromNow.end,
+      pick: wholeMonth,
+      isWholeMonth: true,
+      ...monthFromNow(which, today),
+      needsPartner: which === 'the',
+    };
   }
   const named = sentence.match(at, MONTH_ALONE);
   if (!named) return undefined;
@@ -95,6 +106,7 @@ function monthAt(sentence: Sentence, at: number, today: string): CalendarTerm | 
   return {
     end: named.end,
     pick: wholeMonth,
+    isWholeMonth: true,
     month,
     year: yearNumber(year ?? (isYearAway ? 'next year' : year), today),
   };
@@ -118,11 +130,11 @@ function pickerOfPart([third, nth = '', count, unit]: (string | undefined)[]): D
   }
   const index = Math.floor(NTH.split('|').indexOf(nth) / 2);
   if (unit === 'half') return index === 0 ? daysOf(1, 15) : daysOf(16);
-  if (unit === 'weekend') {
-    return ({ from, to }) =>
-      twoDays(weekdayOnOrAfter(nth === 'last' ? addDays(to, -6) : addDays(from, index * 7), SATURDAY));
-  }
-  const length = numberOf(count ?? '1') * (unit === 'days' ? 1 : 7);
+  const nthWeekday = ({ from, to }: Span, weekday: number) =>
+    weekdayOnOrAfter(nth === 'last' ? addDays(to, -6) : addDays(from, index * 7), weekday);
+  if (unit === 'weekend') return (month) => twoDays(nthWeekday(month, SATURDAY));
+  if (weekdayNumber(unit) >= 0) return (month) => oneDay(nthWeekday(month, weekdayNumber(unit)));
+  const length = numberOf(count ?? '1') * (unit?.startsWith('day') ? 1 : 7);
   if (nth === 'last') return ({ to }) => (length > 0 ? { from: addDays(to, 1 - length), to } : undefined);
   return daysOf(index * length + 1, (index + 1) * length);
 }
@@ -132,7 +144,7 @@ function partOfMonthAt(sentence: Sentence, at: number, today: string): CalendarT
   if (!part) return undefined;
   const pick = pickerOfPart(part.groups);
   const month = monthAt(sentence, part.end, today);
-  if (month) return { ...month, pick, needsPartner: false };
+  if (month) return { ...month, pick, isWholeMonth: false, needsPartner: false };
   // The "mid" of "mid to late May", whose link may have been read as a hyphen.
   const end = [part.end, part.end - 1].find((linkAt) => sentence.match(linkAt, PART_LINK));
   return end === undefined ? undefined : { end, pick, needsPartner: true };
@@ -168,51 +180,58 @@ function numericDateAt(sentence: Sentence, at: number): CalendarTerm | undefined
 }
 
 function namedDayAt(sentence: Sentence, at: number, today: string): CalendarTerm | undefined {
+  const named = (end: number, day?: string, month?: string, year?: string) =>
+    ordinalOf(day) <= 31
+      ? dayTerm(end, ordinalOf(day), monthNumber(month), yearNumber(year, today))
+      : undefined;
+
+  const fromNow = sentence.match(at, DAY_FROM_NOW);
+  if (fromNow)
+    return {
+      ...dayTerm(fromNow.end, ordinalOf(fromNow.groups[0])),
+      ...monthFromNow(fromNow.groups[1], today),
+    };
   const dayMonth = sentence.match(at, DAY_MONTH);
-  if (dayMonth) {
-    const [day, month, year] = dayMonth.groups;
-    // "Under 30 July 5" and "for 2 July 5": the month has its own day.
-    const hasOwnDay = sentence.follows(at, BEFORE_A_QUANTITY) && sentence.match(dayMonth.end - 1, MONTH_DAY);
-    if (Number(day) <= 31 && !hasOwnDay)
-      return dayTerm(dayMonth.end, Number(day), monthNumber(month), yearNumber(year, today));
-  }
+  // "Under 30 July 5" and "for 2 July 5": the month has its own day.
+  const hasOwnDay =
+    dayMonth && sentence.follows(at, BEFORE_A_QUANTITY) && sentence.match(dayMonth.end - 1, MONTH_DAY);
+  if (dayMonth && !hasOwnDay) return named(dayMonth.end, ...dayMonth.groups);
   const monthDay = sentence.match(at, MONTH_DAY);
-  if (monthDay) {
-    const [month, day, year] = monthDay.groups;
-    if (Number(day) <= 31)
-      return dayTerm(monthDay.end, Number(day), monthNumber(month), yearNumber(year, today));
-  }
-  const spelled = sentence.match(at, SPELLED_DAY);
-  if (spelled) {
-    const [tens, ordinal = '', month, year] = spelled.groups;
-    const day = (ORDINALS.indexOf(ordinal) + 1 || 30) + (tens === 'twenty' ? 20 : tens ? 30 : 0);
-    return dayTerm(spelled.end, day, monthNumber(month), yearNumber(year, today));
-  }
-  for (const [pattern, month, day] of HOLIDAYS) {
-    const holiday = sentence.match(at, pattern);
-    if (holiday) return dayTerm(holiday.end, day, month);
-  }
-  const christmas = sentence.match(at, CHRISTMAS);
-  return christmas && sentence.follows(at, BY_THE_DAY) ? dayTerm(christmas.end, 25, 12) : undefined;
+  return monthDay && named(monthDay.end, monthDay.groups[1], monthDay.groups[0], monthDay.groups[2]);
 }
 
 function dayAloneAt(sentence: Sentence, at: number, today: string): CalendarTerm | undefined {
   const match = sentence.match(at, DAY_ALONE);
-  const day = Number(match?.groups[0]);
-  if (!match || day > 31) return undefined;
-  const isTheNth = /(?:^| )the \d+[a-z]/.test(sentence.wordsOf(match).join(' '));
+  const [words = '', year] = match?.groups ?? [];
+  if (!match || ordinalOf(words) > 31) return undefined;
+  const hasThe = sentence.wordsOf(match).includes('the');
+  const isLedUpTo = sentence.follows(at, ON_A_DAY) || sentence.match(at, LEADING_WEEKDAY) !== undefined;
+  // "The 3rd" and "on 3rd" are days. "The third" needs more: it is as often the third of something else.
+  const isDay = /^\d+[a-z]/.test(words)
+    ? hasThe || isLedUpTo || sentence.match(match.end, TO_AN_ORDINAL) !== undefined
+    : hasThe && isLedUpTo && isJoiningWord(sentence.word(match.end));
   return {
-    ...dayTerm(match.end, day, undefined, yearNumber(match.groups[1], today)),
-    needsPartner: !isTheNth,
+    ...dayTerm(match.end, ordinalOf(words), undefined, yearNumber(year, today)),
+    needsPartner: !isDay,
   };
+}
+
+function withWeekday(
+  sentence: Sentence,
+  at: number,
+  term: CalendarTerm | undefined,
+): CalendarTerm | undefined {
+  const name = term?.day === undefined ? undefined : sentence.match(at, LEADING_WEEKDAY)?.groups[0];
+  return term && name ? { ...term, weekday: weekdayNumber(name) } : term;
 }
 
 /** A day, a month or a part of one that starts at `at`. */
 export function calendarTermAt(sentence: Sentence, at: number, today: string): CalendarTerm | undefined {
   const term =
-    numericDateAt(sentence, at) ?? namedDayAt(sentence, at, today) ?? partOfMonthAt(sentence, at, today);
+    withWeekday(sentence, at, numericDateAt(sentence, at) ?? namedDayAt(sentence, at, today)) ??
+    partOfMonthAt(sentence, at, today);
   if (term) return term.month === undefined || (term.month >= 1 && term.month <= 12) ? term : undefined;
   const month = monthAt(sentence, at, today);
-  if (!month) return dayAloneAt(sentence, at, today);
+  if (!month) return withWeekday(sentence, at, dayAloneAt(sentence, at, today));
   return isUsedAsMonth(sentence, at) ? month : { ...month, needsPartner: true };
 }

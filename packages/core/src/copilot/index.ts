@@ -1,2 +1,2 @@
-export type { CopilotDraft } from './draft';
-export { MAX_SENTENCE_LENGTH, parseSentence } from './parseSentence';
+export type { CopilotDraft, Topic } from './draft';
+export { MAX_SENTENCE_LENGTH, parseSentence, type SentenceContext } from './parseSentence';

@@ -1,76 +1,139 @@
 import type { Cabin, StopLimit } from '../trips';
-import { COUNT } from './counts';
-import { leadIn, phrase, type Sentence } from './sentence';
+import { leadIn, phrase, type Match, type Sentence } from './sentence';
 
 const STOP = '(?:stop (?:- )?overs?|stops?|stopovers?|layovers?|connections?|changes?|transfers?)';
 const DIRECT = '(?:direct|directly|nonstop|non (?:- )?stop)';
 const AT_MOST = '(?:max|maximum(?: of)?|at most|up to|no more than|not more than|only|<)';
-const UNWANTED = '(?:no|not|without|avoid|avoiding|(?:dont|do not) want|hate)';
+const LIMIT_ENDS = '(?: (?:or (?:less|fewer)|at most|each way))*';
+export const UNWANTED = '(?:no|not|without|avoid|avoiding|(?:dont|do not) (?:want|need)|hate)';
 
 /** In order: "doesn't have to be direct" and "direct or one stop" both hold "direct". */
 const STOP_PHRASES: [StopLimit | undefined, RegExp][] = [
   ['one', phrase(`(?:less|fewer) than (?:2|two) ${STOP}`)],
+  // An alert has no such limits, and neither of its others would be true to them.
+  [
+    undefined,
+    phrase(`(?:(?:1|one) (?:or|-|to) )?(?:${AT_MOST} )?(?:[2-4]|two|three) (?:- )?${STOP}${LIMIT_ENDS}`),
+  ],
+  [undefined, phrase(`at least (?:1|one) ${STOP}`)],
   [
     'one',
     phrase(
-      `(?:(?:${DIRECT}|0) (?:or|-|/|to) (?:with )?)?(?:${AT_MOST} )?(?:1|one|single) (?:- )?(?:short )?${STOP}`,
+      `(?:(?:${DIRECT}|0) (?:or|-|/|to) (?:with )?)?(?:${AT_MOST} )?(?:1|one|single) (?:- )?(?:short )?${STOP}(?: or ${DIRECT})?${LIMIT_ENDS}`,
     ),
   ],
-  // The form has no such limit, and neither of its others would be true to it.
-  [undefined, phrase(`(?:${AT_MOST} )?(?:[2-4]|two|three) (?:- )?${STOP}`)],
   ['any', phrase(`any (?:number of |amount of )?${STOP}`)],
   ['any', phrase(`(?:(?:dont|do not) (?:mind|care about)|(?:ok|okay|fine|happy) with) (?:a |the )?${STOP}`)],
   ['any', phrase(`(?:(?:doesnt|does not|dont|no) (?:have|need)(?: to be| for)?|not necessarily) ${DIRECT}`)],
-  ['direct', phrase(`(?:${UNWANTED}|0|zero) (?:any )?(?:${STOP}|connecting flights)`)],
+  ['direct', phrase(`(?:${UNWANTED}|0|zero) (?:any |a )?(?:${STOP}|connecting flights)`)],
   [
     'any',
     phrase(
-      `${STOP} (?:are |is )?(?:ok|okay|fine|allowed|dont matter|no problem)|${DIRECT} or (?:not|indirect)|indirect`,
+      `(?:${STOP}|connecting flights) (?:are |is )?(?:ok|okay|fine|allowed|dont matter|no problem)|` +
+        `${DIRECT} or (?:not|indirect|connecting)|${DIRECT} not (?:needed|required|necessary|essential)|indirect`,
     ),
   ],
   [undefined, phrase(`(?:not|non) (?:- )?${DIRECT}`)],
-  ['direct', phrase(DIRECT)],
+  ['direct', phrase(`${DIRECT}(?: each way| both ways)?`)],
 ];
 
+/** "Direct, or one stop at most" allows one stop, so the first phrase of the list that is found decides. */
 export function readStops(sentence: Sentence): StopLimit | undefined {
-  const said = STOP_PHRASES.filter(([, pattern]) => sentence.takeAll(pattern).length > 0);
-  return said[0]?.[0];
-}
-
-const CABIN_PHRASES: [Cabin, RegExp][] = [
-  [
-    'premium_economy',
-    phrase('(?:premium|prem) (?:- )?(?:economy|econ|eco)(?: class)?|economy (?:plus|premium)|premium'),
-  ],
-  ['business', phrase('(?:business|biz|buisness) (?:- )?(?:class|cabin|seats?)')],
-  ['first', phrase('(?:first|1st) (?:- )?(?:class|cabin)')],
-  ['economy', phrase('(?:economy|econ|eco|coach)(?: class)?')],
-  ['business', phrase('(?:business|biz)(?! (?:trip|travel|meeting|conference|partner) )')],
-  ['first', phrase('first(?= (?:$|#|,|from |to |under |for |please |on |in ))')],
-];
-const REFUSED = leadIn(`${UNWANTED}(?: in)?`);
-/** "On business" and "my first" are about the trip. */
-const NOT_A_CABIN = leadIn('on|for|my|our|the|at');
-
-export function readCabin(sentence: Sentence): Cabin | undefined {
-  let said: Cabin | undefined;
-  for (const [cabin, pattern] of CABIN_PHRASES) {
-    for (const match of sentence.findAll(pattern)) {
-      const isEverydayWord = match.end - match.start === 1 && (cabin === 'business' || cabin === 'first');
-      if (isEverydayWord && sentence.follows(match.start, NOT_A_CABIN)) continue;
-      if (!sentence.follows(match.start, REFUSED)) said ??= cabin;
-      sentence.take(match);
+  let said: StopLimit | undefined;
+  for (const [limit, pattern] of STOP_PHRASES) {
+    for (const match of sentence.takeAll('stops', pattern)) {
+      if (limit) said ??= limit;
+      else sentence.doubt(match, 'stops');
     }
   }
   return said;
 }
 
-const OTHER_COUNT = phrase(
-  `(?:${COUNT}) (?:adults?|people|persons|pax|passengers?|travell?ers?|kids?|children|child|of us|` +
-    '(?:checked )?bags?|kg|km|miles|hours?|hrs?|h)|\\d\\d?(?:[:.]\\d\\d)? [ap]m|(?:one|1) (?:- )?way',
+const BUSINESS = '(?:bu[is]{1,4}ne?s{1,2}|biz)';
+const ECONOMY = '(?:econ[oa]my|econmy|econ|eco)';
+const CABIN_PHRASES: [Cabin, RegExp][] = [
+  [
+    'premium_economy',
+    phrase(`(?:premium|prem) (?:- )?${ECONOMY}(?: class)?|economy (?:plus|premium)|premium(?: class)?`),
+  ],
+  ['business', phrase(`${BUSINESS} (?:- )?(?:class?|cabin)`)],
+  ['first', phrase('(?:first|1st) (?:- )?(?:class|cabin)')],
+  ['economy', phrase(`(?:${ECONOMY}|coach)(?: (?:- )?class)?|main cabin`)],
+];
+const ANY_CABIN = phrase(
+  '(?:any|whatever|(?:dont|do not)(?: really)? (?:care(?: about)?|mind)(?: the| which| what)?) (?:ticket |seating |seat |flight )?(?:class|cabin)|' +
+    '(?:class|cabin) (?:doesnt|does not) matter',
+);
+const REFUSED = leadIn(`(?:${UNWANTED}|anything but|except)(?: in)?`);
+const LONE_BUSINESS = phrase(BUSINESS);
+const IN_FIRST = phrase(
+  '(?:in|or|fly|flying) first(?= (?:$|#|,|from |to |under |for |please |or ))|first(?= or #)',
+);
+/** "To Rome first" may be a cabin, or the first of two trips. */
+const LONE_FIRST = phrase('first(?= (?:$|#|,|seats?|tickets?|fares?|from|to|under|please))');
+/** "On business" and "a business trip" are about the journey's purpose. */
+const BEFORE_A_PURPOSE = leadIn('on|for|my|our|the|some|have|of|do|doing|important');
+const CABIN_GOES_ON = phrase(
+  '$|#|,|-|/|or|from|to|under|below|max|for|in|on|with|please|only|flights?|fares?|tickets?|seats?|return',
 );
 
-/** Takes "2 adults" and "9 am" out of the way, so that they become no day or budget. */
-export function skipOtherCounts(sentence: Sentence): void {
-  sentence.takeAll(OTHER_COUNT);
+/** Two cabins are a choice that an alert cannot hold, and a refused cabin alone names none. */
+function soleCabin(sentence: Sentence, found: [Cabin, Match][], known?: Cabin): Cabin | undefined {
+  let said = known;
+  for (const [cabin, match] of found) {
+    const whole = sentence.withLead(match, REFUSED);
+    sentence.take('cabin', whole);
+    if (whole.start < match.start) continue;
+    if (said && said !== cabin) sentence.doubtAll('cabin');
+    said ??= cabin;
+  }
+  return said;
+}
+
+export function readCabin(sentence: Sentence): Cabin | undefined {
+  sentence.takeAll(undefined, ANY_CABIN);
+  let said: Cabin | undefined;
+  for (const [cabin, pattern] of CABIN_PHRASES) {
+    said = soleCabin(
+      sentence,
+      sentence.findAll(pattern).map((match) => [cabin, match]),
+      said,
+    );
+  }
+  return said;
+}
+
+/** "Business" and "first" with no "class", once the dates have taken their own "first". */
+export function readLoneCabin(sentence: Sentence, known: Cabin | undefined): Cabin | undefined {
+  const business = sentence
+    .findAll(LONE_BUSINESS)
+    .filter(
+      ({ start, end }) => !sentence.follows(start, BEFORE_A_PURPOSE) && sentence.match(end, CABIN_GOES_ON),
+    );
+  const found = [
+    ...business.map((match): [Cabin, Match] => ['business', match]),
+    ...sentence.findAll(IN_FIRST).map((match): [Cabin, Match] => ['first', match]),
+  ];
+  const said = soleCabin(sentence, found, known);
+  for (const match of sentence.findAll(LONE_FIRST)) {
+    const opensClause = match.start === 0 || /^(?:but|and|at|so)$/.test(sentence.word(match.start - 1));
+    if (!opensClause && !sentence.follows(match.start, BEFORE_A_PURPOSE)) sentence.doubt(match, 'cabin');
+  }
+  if (!said && sentence.claimsOf('cabin').length > 0) sentence.doubtAll('cabin');
+  return said;
+}
+
+const ONE_WAY = phrase(
+  '(?:one|1) (?:- )?way|oneway|ow|single(?= (?:tickets?|fares?|flights?|to|from|on|in|under|,|#|\\d\\S*|$))|no return(?: flight| ticket| needed)?',
+);
+const ROUND_TRIP = phrase(
+  'round (?:- )?trips?|roundtrips?|rt|(?:two|2) (?:- )?way|both ways|back and forth|there and back|aller (?:- )?retour|ida y vuelta',
+);
+
+/** Whether the sentence asks for a return, where it says so in words that have no other use. */
+export function readTicketKind(sentence: Sentence): boolean | undefined {
+  const isOneWay = sentence.takeAll('ticket', ONE_WAY).length > 0;
+  const isReturn = sentence.takeAll('ticket', ROUND_TRIP).length > 0;
+  if (isOneWay && isReturn) for (const claim of sentence.claimsOf('ticket')) sentence.doubt(claim, 'return');
+  return isOneWay || isReturn ? isReturn : undefined;
 }

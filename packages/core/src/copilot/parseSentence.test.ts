@@ -26,6 +26,8 @@ describe('parseSentence', () => {
       budget: 80,
       currency: 'EUR',
       stops: 'direct',
+      unread: [],
+      unsettled: [],
     });
   });
 
@@ -42,11 +44,17 @@ describe('parseSentence', () => {
     expect(parseSentence(`${text}.`, { today: TODAY })).toStrictEqual({
       raw_text: `${text}.`,
       too_long: true,
+      unread: [],
+      unsettled: [],
     });
   });
 
   it.each(['', 'soon', '2027-02-30'])('reads no dates when today is "%s"', (today) => {
-    expect(fieldsOf(parseSentence('to Faro tomorrow', { today }))).toEqual({ dest_codes: ['FAO'] });
+    expect(fieldsOf(parseSentence('to Faro, tomorrow', { today }))).toEqual({
+      dest_codes: ['FAO'],
+      unread: ['tomorrow'],
+      unsettled: [],
+    });
   });
 
   it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'America/Santiago'])(
@@ -54,7 +62,7 @@ describe('parseSentence', () => {
     (zone) => {
       vi.stubEnv('TZ', zone);
       const days = fieldsOf(parseSentence('next weekend, back in March', { today: TODAY }));
-      expect(Object.values(days).filter(Boolean)).toEqual([
+      expect([days.date_from, days.date_to, days.return_from, days.return_to]).toEqual([
         '2027-01-16',
         '2027-01-17',
         '2027-03-01',
@@ -75,10 +83,10 @@ describe('route', () => {
     I'm in Dublin and want to see Faro | DUB > FAO
     Faro | > FAO
     Dublin to anywhere | DUB >
-    Dublin to the south of France | DUB > | ?France
-    Dublin to Faro via Madrid | DUB > FAO
-    to Faro on Singapore Airlines | > FAO
-    to Faro for Paris fashion week | > FAO
+    Dublin to the south of France | DUB > | !destination
+    Dublin to Faro via Madrid | DUB > FAO | ~via Madrid
+    to Faro on Singapore Airlines | > FAO | ~Singapore Airlines
+    to Faro for Paris fashion week | > FAO | ~Paris fashion
     Paris Charles de Gaulle to New York JFK | CDG > JFK
     Chicago O'Hare to Rome (FCO) | ORD > FCO
     London City to Beauvais | LCY > BVA
@@ -92,11 +100,11 @@ describe('route', () => {
     Madrid to Valencia, Venezuela | MAD > VLN
     Portland ME to London Ontario | PWM > YXU
     Dublin to Barbados | DUB > BGI
-    Dublin to Paris, Texas | DUB > | ?Paris, Texas
-    Dublin to New London | DUB > | ?New London
-    Dublin to Japan | DUB > | ?Japan
-    Narnia to Faro | > FAO | ?Narnia
-    from Hogwarts to Middle Earth | ?Hogwarts ?Middle Earth
+    Dublin to Paris, Texas | DUB > | ?Paris, Texas | !destination
+    Dublin to New London | DUB > | ?New London | !destination
+    Dublin to Japan | DUB > | !destination
+    Narnia to Faro | > FAO | ?Narnia | !origin
+    from Hogwarts to Middle Earth | ?Hogwarts ?Middle Earth | !origin !destination
   `);
 });
 
@@ -111,8 +119,8 @@ describe('everyday words', () => {
     we may fly to Faro with May | > FAO
     nice flights in July | 07-01..07-31
     a nice London trip | > LHR+
-    it was cheap for the two of us
-    want to snorkel in Bali | > DPS
+    it was cheap for the two of us | x2
+    want to snorkel in Bali | > DPS | ~snorkel
     business trip to Faro | > FAO
     my first flight to Faro | > FAO
   `);
@@ -133,12 +141,12 @@ describe('dates', () => {
     3-10 January | 01-06..01-10
     5 January | 2028-01-05
     29 Feb | 2028-02-29
-    31 February
+    31 February | ~31 February | !departure
     2027-07-01 to 2027-07-15 | 07-01..07-15
     15/07 | 07-15
     7/4-7/18 | 07-04..07-18
-    03/04
-    03/04/2027
+    03/04 | ~03/04 | !departure
+    03/04/2027 | ~03/04/2027 | !departure
     early May | 05-01..05-10
     mid to late May | 05-11..05-31
     late June early July | 06-21..07-10
@@ -176,12 +184,12 @@ describe('return', () => {
     10 July, back on the 20th | 07-10 | back 07-20
     20 Dec return 3 Jan | 12-20 | back 2028-01-03
     Friday back Sunday | 01-08 | back 01-10
-    1-5 July for a week | 07-01..07-05 | back 07-08..07-12
-    3 July for 5-7 nights | 07-03 | back 07-08..07-10
-    July 3 - 7 nights | 07-03 | back 07-10
-    a day trip on 5 May | 05-05
-    Dublin to Faro return in July | DUB > FAO | 07-01..07-31
-    for a week
+    1-5 July for a week | 07-01..07-05 | 7n
+    3 July for 5-7 nights | 07-03 | 5-7n
+    July 3 - 7 nights | 07-03 | 7n
+    a day trip on 5 May | 05-05 | 0n
+    Dublin to Faro return in July | DUB > FAO | 07-01..07-31 | !return
+    for a week | 7n
   `);
 });
 
@@ -200,18 +208,18 @@ describe('budget', () => {
     $700 CAD | 700 CAD
     £50-80 | 80 GBP
     between 50 and 80 euros | 80 EUR
-    500 kr | 500
+    500 kr | ~500 kr | !budget
     under 80, prices in euros | 80 EUR
     not over 100 euros | 100 EUR
-    over 100
-    try 500
-    flight 412
+    over 100 | ~100
+    try 500 | 500
+    flight 412 | ~412
     July 15 €80 | 07-15 | 80 EUR
     25 EUR 15 July | 07-15 | 25 EUR
     July 15 300 euros | 07-15 | 300 EUR
     July 20 euros | 07-01..07-31 | 20 EUR
     under 30 July 5 | 07-05 | 30
-    for 2 adults at 9 am
+    for 2 adults at 9 am | x2 | ~at 9 am | !dealBreakers
   `);
 });
 
@@ -224,6 +232,6 @@ describe('cabin and stops', () => {
     direct or one stop | one
     1 stop max 300 | 300 | one
     doesn't have to be direct | any
-    up to 2 stops
+    up to 2 stops | ~up to 2 stops | !stops
   `);
 });

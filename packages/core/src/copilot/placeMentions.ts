@@ -1,10 +1,12 @@
 import { findCity, foldText } from '../airports';
+import { RANK } from '../airports/packed';
 import {
   airportOfCity,
-  busyAirportNamed,
+  areaNamed,
   isArea,
   isWellKnown,
   placeInArea,
+  placeNamed,
   placeOfShortWord,
   type NamedPlace,
 } from './placeNames';
@@ -23,6 +25,7 @@ const LONGEST_QUALIFIER = 4;
 const LONGEST_UNKNOWN_NAME = 4;
 const AIRPORT_WORDS = wordSet('airport airports international intl');
 const INITIALS = wordSet('nyc ny sf dc kl');
+const COUNTRY_INITIALS = wordSet('usa uk uae nz');
 /** Everyday words that do tell a city's airports apart. */
 const AIRPORT_QUALIFIERS = wordSet('city north south national');
 const NAME_ENDINGS = wordSet('city town beach coast island islands');
@@ -49,22 +52,30 @@ function oneWordAt(sentence: Sentence, start: number): PlaceMention | undefined 
   const word = sentence.word(start);
   const inCapitals = sentence.standsOut(start);
   const isEveryday = isEverydayWord(word);
+  if (COUNTRY_INITIALS.has(word) || (word === 'us' && inCapitals))
+    return { start, end: start + 1, place: areaNamed(word), isSure: true };
   if (isEveryday && !(inCapitals && word.length === 3)) return undefined;
   const place =
-    word.length === 3 ? placeOfShortWord(word, inCapitals) : (findCity(word) ?? busyAirportNamed(word));
+    word.length === 3
+      ? placeOfShortWord(word, inCapitals)
+      : word.length < 3
+        ? findCity(word)
+        : placeNamed(word);
   if (!place) return undefined;
+  const isKnownByName = isWellKnown(place) || (place.rank >= RANK.large && word.length > 4);
   const isPlainName = word.length > 3 ? !AMBIGUOUS_NAMES.has(word) : inCapitals || INITIALS.has(word);
-  return { start, end: start + 1, place, isSure: isWellKnown(place) && isPlainName && !isEveryday };
+  return { start, end: start + 1, place, isSure: isKnownByName && isPlainName && !isEveryday };
 }
 
 function nameAt(sentence: Sentence, start: number): PlaceMention | undefined {
   if (isJoiningWord(sentence.word(start))) return oneWordAt(sentence, start);
   for (const { words, end } of runsFrom(sentence, start, LONGEST_NAME)) {
     if (end === start + 1) break;
-    const place = findCity(words) ?? busyAirportNamed(words);
+    const place = placeNamed(words);
     // Look-ups ignore spaces, so "YUL in" spells Yulin and "POR to" Porto.
     const isByChance = () =>
       (isJoiningWord(sentence.word(end - 1)) || words.split(' ').every(isEverydayWord)) &&
+      !place?.area &&
       foldText(place?.name ?? '') !== words;
     if (place && !isByChance()) return { start, end, place, isSure: true };
   }
@@ -98,7 +109,7 @@ function withArea(sentence: Sentence, mention: PlaceMention, place: NamedPlace):
     if (there) return { ...mention, end, place: there, isSure: true };
     const isOneName =
       link === ',' || /^(?:to|from)$/.test(sentence.word(mention.start - 1)) || sentence.word(end) === 'to';
-    if (isOneName && words.length > 2 && !findCity(words))
+    if (isOneName && words.length > 2 && !findCity(words) && areaNamed(words)?.area?.kind !== 'region')
       return { start: mention.start, end, isSure: false };
   }
   return mention;
@@ -107,6 +118,7 @@ function withArea(sentence: Sentence, mention: PlaceMention, place: NamedPlace):
 function knownPlaceAt(sentence: Sentence, start: number): PlaceMention | undefined {
   const named = nameAt(sentence, start);
   if (!named?.place) return undefined;
+  if (named.place.area) return named;
   const exact = withAirport(sentence, named, named.place);
   const mention = withArea(sentence, exact, exact.place ?? named.place);
   let { end } = mention;
@@ -116,7 +128,13 @@ function knownPlaceAt(sentence: Sentence, start: number): PlaceMention | undefin
 
 /** A run of words that are not everyday ones, up to the next sure place. */
 function unknownNameAt(sentence: Sentence, start: number): PlaceMention | undefined {
-  const hasPrefix = NAME_PREFIXES.has(sentence.word(start)) && !isEverydayWord(sentence.word(start + 1));
+  // "From Middle Earth"
+  const isTitled =
+    sentence.isBesideRouteWord(start) && /^[A-Z][a-z]+ [A-Z]/.test(sentence.typed({ start, end: start + 2 }));
+  const isPrefix =
+    NAME_PREFIXES.has(sentence.word(start)) ||
+    (isTitled && !isJoiningWord(sentence.word(start)) && !nameAt(sentence, start + 1));
+  const hasPrefix = isPrefix && !isEverydayWord(sentence.word(start + 1));
   if (isEverydayWord(sentence.word(start)) && !hasPrefix) return undefined;
   let end = start + (hasPrefix ? 2 : 1);
   while (end < start + LONGEST_UNKNOWN_NAME) {

@@ -1,34 +1,60 @@
-import { allAirports, findAirport, findCity, foldText, type Airport } from '../airports';
+import { allAirports, distanceKm, findAirport, findCity, foldText, type Airport } from '../airports';
+import { findArea, type Area } from '../airports/areas';
 import { scheduledAirports } from '../airports/catalog';
 import { cityOf } from '../airports/cities';
+import { nameKey } from '../airports/fold';
 import { lazy } from '../airports/lazy';
 import { RANK } from '../airports/packed';
-import { ownName } from '../airports/spelling';
-import { findArea } from '../airports/areas';
+import { namesSpelledLike, ownName } from '../airports/spelling';
 
 export interface NamedPlace {
   name: string;
+  /** Empty for an area with too many airports to watch them all. */
   codes: string[];
   rank: number;
+  area?: Area;
 }
+
+/** "Tuscany" is its two airports, where "Spain" is a question. */
+const MOST_AIRPORTS_OF_A_REGION = 4;
+const MAX_SUGGESTIONS = 6;
+/** A small airport's town is often served by a large one this near. */
+const SERVED_FROM_KM = 80;
 
 export const airportPlace = ({ name, code, rank }: Airport): NamedPlace => ({ name, codes: [code], rank });
 
-export const isWellKnown = ({ rank }: NamedPlace): boolean => rank >= RANK.busy;
+export const isWellKnown = ({ rank }: Pick<NamedPlace, 'rank'>): boolean => rank >= RANK.busy;
+
+export function areaNamed(words: string): NamedPlace | undefined {
+  const area = findArea(words);
+  if (!area) return undefined;
+  const { name, kind, airports } = area;
+  const isSmall = airports.length <= (kind === 'region' ? MOST_AIRPORTS_OF_A_REGION : 1);
+  return { name, codes: isSmall ? airports.map(({ code }) => code) : [], rank: RANK.busy, area };
+}
 
 const busyAirportsByOwnName = lazy(() => {
   const byName = new Map<string, Airport>();
   for (const airport of allAirports()) {
     if (airport.rank < RANK.busy) break;
-    const name = ownName(airport);
+    const name = nameKey(ownName(airport));
     if (name && !byName.has(name)) byName.set(name, airport);
   }
   return byName;
 });
 
 export function busyAirportNamed(words: string): NamedPlace | undefined {
-  const airport = busyAirportsByOwnName().get(words);
+  const airport = busyAirportsByOwnName().get(nameKey(words));
   return airport && airportPlace(airport);
+}
+
+/** A city, an airport or an area. A village gives way to either of the others: Wales is not in Alaska. */
+export function placeNamed(words: string): NamedPlace | undefined {
+  const city = findCity(words);
+  if (city && isWellKnown(city)) return city;
+  const area = areaNamed(words);
+  const isCityOfArea = area?.area?.airports.some(({ code }) => city?.codes.includes(code));
+  return isCityOfArea ? city : (area ?? city ?? busyAirportNamed(words));
 }
 
 /** One of the city's airports, by its code or by words of its name: "Gatwick" after "London". */
@@ -41,6 +67,11 @@ export function airportOfCity(city: NamedPlace, words: string): NamedPlace | und
 
 export const isArea = (words: string): boolean => findArea(words) !== undefined;
 
+const airfieldOf = (town: string) =>
+  allAirports().find(
+    ({ city, scheduled }) => !scheduled && city.length === town.length && foldText(city) === town,
+  );
+
 const paddedNames = lazy(() =>
   scheduledAirports()
     .filter(({ rank }) => rank >= RANK.medium)
@@ -48,12 +79,12 @@ const paddedNames = lazy(() =>
 );
 
 /**
- * "Beauvais", "Salt Lake", or a country with one airport. Whole words only, where airport search would also
+ * "Beauvais" or "Salt Lake". Whole words only, where airport search would also
  * take their beginnings. It is loose enough to be kept for words that must be a place.
  */
 export function placeByPartOfName(words: string): NamedPlace | undefined {
-  const inArea = findArea(words)?.airports;
-  if (inArea) return inArea.length === 1 ? airportPlace(inArea[0]!) : undefined;
+  // A town with an airfield is that town, whatever airport has the word in its name.
+  if (airfieldOf(words)) return undefined;
   const padded = ` ${words} `;
   const airport =
     words.length > 3 ? paddedNames().find((name) => name.words.includes(padded))?.airport : undefined;
@@ -77,4 +108,34 @@ export function placeOfShortWord(word: string, standsOut: boolean): NamedPlace |
   const isCityName = city && foldText(city.name) === word;
   if (airport?.scheduled && (standsOut || !isCityName)) return airportPlace(airport);
   return city ?? (airport && standsOut ? airportPlace(airport) : undefined);
+}
+
+function citiesOf(airports: Airport[], apartFrom: string[] = []): string[][] {
+  const cities = new Map<string, string[]>();
+  for (const airport of airports) {
+    if (cities.size === MAX_SUGGESTIONS) break;
+    const { codes } = cityOf(airport);
+    if (!codes.some((code) => apartFrom.includes(code))) cities.set(codes.join(), codes);
+  }
+  return [...cities.values()];
+}
+
+/** The busy places that a name may be a misspelling of. */
+const spelledLike = (folded: string, leastRank: number) =>
+  namesSpelledLike(folded).flatMap(({ airport }) => (airport.rank >= leastRank ? airport : []));
+
+const busyAirports = lazy(() => allAirports().filter(isWellKnown));
+const busyNear = (centre: Airport | undefined) =>
+  centre ? busyAirports().filter((airport) => distanceKm(airport, centre) <= SERVED_FROM_KM) : [];
+
+/** What else the words may mean, as lists of airports: an area's cities, namesakes and likelier spellings. */
+export function suggestionsFor(words: string, place: NamedPlace | undefined): string[][] {
+  if (!place) return citiesOf([...spelledLike(words, RANK.large), ...busyNear(airfieldOf(words))]);
+  if (place.area) return place.codes.length === 0 ? citiesOf(place.area.airports) : [];
+  const main = findAirport(place.codes[0]!)!;
+  if (foldText(main.city) !== words) return [];
+  const others = isWellKnown(place)
+    ? busyAirports().filter(({ city }) => city.length === main.city.length && foldText(city) === words)
+    : [...spelledLike(words, RANK.busy), ...busyNear(main)];
+  return citiesOf(others, place.codes);
 }

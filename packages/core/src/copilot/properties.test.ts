@@ -5,6 +5,7 @@ import { addDays } from '../dates';
 import { CURRENCIES, CURRENCY_CODES, formatMoney } from '../money';
 import { CABIN_NAMES, CABINS } from '../trips';
 import { parseSentence, type CopilotDraft } from './index';
+import { fieldsOf } from './testing/labels';
 import { isEverydayWord } from './vocabulary';
 
 const RUNS = { seed: 20270106, numRuns: 1000 };
@@ -81,8 +82,11 @@ const request = anyToday.chain((today) =>
   }),
 );
 
+const ownCurrency = (parts: Part[]) => parts.find(({ fields }) => fields.currency)?.fields.currency;
+
 const PIECES = `to from in back between and or - / , . → ± may July 31 0 999 1st the next last weekend weeks days half
-  of early for under € $ k kr 2027-02-30 13/13 99/99/99 1,2,3 2049 0.0 London Nice New Texas constructor stop`;
+  of early for under € $ k kr 2027-02-30 13/13 99/99/99 1,2,3 2049 0.0 London Nice New Texas constructor stop
+  friday return not 2 adults me my wife nights 9am bag each total Spain a`;
 const jumble = fc
   .tuple(fc.array(fc.constantFrom(...PIECES.split(/\s+/)), { maxLength: 14 }), fc.constantFrom(' ', ''))
   .map(([pieces, separator]) => pieces.join(separator));
@@ -92,11 +96,31 @@ describe('any sentence', () => {
     fc.assert(
       fc.property(request, ({ today, parts, separator, letterCase }) => {
         const text = parts.map((part) => part.text).join(separator);
-        const draft = parseSentence(text[letterCase](), { today });
-        const expected = Object.assign({}, ...parts.map((part) => part.fields));
-        expect({ ...draft, raw_text: undefined, origin: undefined, destination: undefined }).toEqual(
-          expected,
-        );
+        const draft = parseSentence(text[letterCase](), { today, currency: ownCurrency(parts) });
+        const expected = Object.assign({ unread: [], unsettled: [] }, ...parts.map((part) => part.fields));
+        expect(fieldsOf(draft)).toEqual(expected);
+      }),
+      RUNS,
+    );
+  });
+
+  it('reports a strange word wherever it is put, and empties the fields that it splits or touches', () => {
+    fc.assert(
+      fc.property(request, fc.nat(), ({ today, parts }, position) => {
+        const words = parts
+          .map((part) => part.text)
+          .join(' ')
+          .split(' ');
+        const at = position % (words.length + 1);
+        const text = [...words.slice(0, at), 'qzx', ...words.slice(at)].join(' ');
+        const draft = parseSentence(text, { today, currency: ownCurrency(parts) });
+        expect(draft.unread.join(), text).toContain('qzx');
+
+        const last = parts.at(-1);
+        if (at < words.length || !last) return;
+        const [field] = Object.keys(last.fields).slice(-1) as [keyof CopilotDraft];
+        if (field !== 'dest_codes' || !last.text.startsWith('to '))
+          expect(draft[field], text).toBeUndefined();
       }),
       RUNS,
     );

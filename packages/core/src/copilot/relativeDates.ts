@@ -1,6 +1,6 @@
 import { addDays } from '../dates';
 import { oneDay, SATURDAY, twoDays, weekdayOf, weekdayOnOrAfter, type Span } from './calendar';
-import { WEEKDAY } from './calendarDates';
+import { WEEKDAY, weekdayNumber } from './calendarDates';
 import { COUNT, numberOf } from './counts';
 import { leadIn, phrase, type Sentence } from './sentence';
 
@@ -9,12 +9,15 @@ export interface RelativeTerm {
   /** A bare weekday counts from `notBefore`, so that "back Sunday" follows the departure. */
   spanFrom: (notBefore: string) => Span;
   needsPartner?: boolean;
+  isHoliday?: boolean;
+  /** Set for a bare weekday, 0 for Monday. */
+  weekday?: number;
+  /** "Fridays" and "any Friday" are no one day. */
+  isRecurring?: boolean;
 }
 
 type Rule = [RegExp, (today: string, groups: (string | undefined)[]) => Span];
 
-const WEEKDAY_STARTS = 'mon tue wed thu fri sat sun'.split(' ');
-const weekdayNumber = (name = '') => WEEKDAY_STARTS.indexOf(name.slice(0, 3));
 const mondayOf = (today: string, weeksAhead: number) => addDays(today, weeksAhead * 7 - weekdayOf(today));
 
 export function daysIn(count: string | undefined, unit = ''): number {
@@ -25,9 +28,13 @@ export function daysIn(count: string | undefined, unit = ''): number {
 /** Weeks start on Monday, and "next" always means the week after this one. */
 const RULES: Rule[] = [
   [phrase('(?:the )?day after tomorrow'), (today) => oneDay(addDays(today, 2))],
-  [phrase('today|tonight'), oneDay],
-  [phrase('tomm?orr?ow|tmrw|2 (?:moro|morrow)'), (today) => oneDay(addDays(today, 1))],
+  [phrase('(?:later )?(?:today|tonight)'), oneDay],
+  [phrase('tomm?orr?ow|tmrw|tmr|tmoz|2 (?:moro|morrow)'), (today) => oneDay(addDays(today, 1))],
   [phrase('(?:the )?weekend after next'), (today) => twoDays(addDays(mondayOf(today, 2), SATURDAY))],
+  [
+    phrase('(?:the )?week after next'),
+    (today) => ({ from: mondayOf(today, 2), to: addDays(mondayOf(today, 2), 6) }),
+  ],
   [phrase('next (?:weekend|wknd)'), (today) => twoDays(addDays(mondayOf(today, 1), SATURDAY))],
   [phrase('this (?:coming )?(?:weekend|wknd)'), (today) => twoDays(addDays(mondayOf(today, 0), SATURDAY))],
   [
@@ -35,21 +42,25 @@ const RULES: Rule[] = [
     (today, names) => oneDay(addDays(mondayOf(today, 1), weekdayNumber(names.find(Boolean)))),
   ],
   [
-    phrase(`this (?:coming )?(${WEEKDAY})`),
-    (today, [name]) => oneDay(weekdayOnOrAfter(today, weekdayNumber(name))),
+    phrase(`(?:this (?:coming )?|coming )(${WEEKDAY})|(${WEEKDAY}) (?:of )?this week`),
+    (today, names) => oneDay(weekdayOnOrAfter(today, weekdayNumber(names.find(Boolean)))),
   ],
   [
-    phrase(`(?:within (?:the next )?|(?:the )?next )(${COUNT}) (days?|weeks?|months?)`),
+    phrase(`(?:within (?:the next )?|(?:over |in )?(?:the )?next )(${COUNT}) (days?|weeks?|months?)`),
     (today, [count, unit]) => ({ from: today, to: addDays(today, daysIn(count, unit)) }),
   ],
   [phrase('next week'), (today) => ({ from: mondayOf(today, 1), to: addDays(mondayOf(today, 1), 6) })],
   [phrase('this week'), (today) => ({ from: today, to: addDays(mondayOf(today, 0), 6) })],
   [
-    phrase(`in (${COUNT}) (days?|weeks?|fortnight)|(${COUNT}) (days?|weeks?) from (?:now|today)`),
+    phrase(
+      `in (${COUNT}) (days?|weeks?|fortnight)(?: time| from (?:now|today))?|(${COUNT}) (days?|weeks?) from (?:now|today)`,
+    ),
     (today, groups) => oneDay(addDays(today, daysIn(groups[0] ?? groups[2], groups[1] ?? groups[3]))),
   ],
 ];
-const WEEKDAY_ALONE = phrase(`(?:the )?(?:following )?(${WEEKDAY})`);
+const WEEKDAY_ALONE = phrase(
+  `(?:(an?|any|every) |(?:the )?(?:following )?)(?:(${WEEKDAY})|((?:mon|tues|wednes|thurs|fri|satur|sun)days))`,
+);
 const BEFORE_A_WEEKDAY = leadIn('on|leaving|out|back|returning|return');
 
 /** Days that are counted from today, named at `at`. */
@@ -61,10 +72,14 @@ export function relativeTermAt(sentence: Sentence, at: number, today: string): R
   if (sentence.word(at) === 'now') return { end: at + 1, spanFrom: () => oneDay(today), needsPartner: true };
   const match = sentence.match(at, WEEKDAY_ALONE);
   if (!match) return undefined;
-  const [name] = match.groups;
+  const [any, one, plural] = match.groups;
+  const name = one ?? plural;
   return {
     end: match.end,
     spanFrom: (notBefore) => oneDay(weekdayOnOrAfter(notBefore, weekdayNumber(name))),
-    needsPartner: (name === 'sun' || name === 'sat') && !sentence.follows(at, BEFORE_A_WEEKDAY),
+    weekday: weekdayNumber(name),
+    isRecurring: Boolean(any ?? plural),
+    needsPartner:
+      (name === 'sun' || name === 'sat' || name === 'wed') && !sentence.follows(at, BEFORE_A_WEEKDAY),
   };
 }

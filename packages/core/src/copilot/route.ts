@@ -1,11 +1,14 @@
 import type { CopilotDraft } from './draft';
 import { findPlaces, type PlaceMention } from './placeMentions';
-import { isWellKnown, placeByPartOfName, type NamedPlace } from './placeNames';
+import { isWellKnown, placeByPartOfName, suggestionsFor, type NamedPlace } from './placeNames';
 import { leadIn, phrase, type Sentence } from './sentence';
-import { isJoiningWord } from './vocabulary';
+import { AMBIGUOUS_NAMES, isJoiningWord } from './vocabulary';
 
 type Side = 'origin' | 'destination';
-type RouteFields = Pick<CopilotDraft, Side | 'origin_codes' | 'dest_codes' | 'unknown_places'>;
+type RouteFields = Pick<CopilotDraft, Side | 'origin_codes' | 'dest_codes' | 'unknown_places'> & {
+  /** For each side. Once a side is in doubt, the place that was read there leads its suggestions. */
+  suggestions: Record<Side, (isInDoubt: boolean) => string[][] | undefined>;
+};
 
 /** One place, or several joined by "or". */
 interface Candidate extends PlaceMention {
@@ -13,19 +16,26 @@ interface Candidate extends PlaceMention {
   side?: Side;
 }
 
-const FILLER =
-  '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around|north|south|east|west|central|of))*';
+const FILLER = '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around|central|(?:city|town) of))*';
 const FROM = leadIn(
-  `(?:from|frm|form|out of|ex|origin|leaving|departing|leave|depart|(?:live|living|based|im|am|were|from (?:my )?home) in)${FILLER}`,
+  `(?:from|frm|form|out of|outta|ex|leaving|departing|leaves?|departs?|flee|escape|(?:origin|departure)(?: city| airport| point)?(?: is| will be| would be)?|` +
+    `(?:live|living|based|located|stuck|here|(?:im|am|were|we are)(?: currently| here| now)?|live and work|i work|from (?:my )?home|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
 );
-const TO = leadIn(`(?:to|into|2|towards|destination|visit|visiting|(?:arriving|landing) (?:in|at))${FILLER}`);
+const TO = leadIn(
+  `(?:to|into|2|towards|destination(?: is| will be| would be)?|visit|visiting|check out|explore|(?:arriving|landing) (?:in|at))${FILLER}`,
+);
 /** Here "to" leads a verb, so an unknown word after it is no place. */
 const INFINITIVE = leadIn(
   '(?:want|wants|like|love|need|hope|hoping|plan|planning|looking|trying|have|able|happy|willing|nice|how) to',
 );
 const OFF_ROUTE = leadIn(
-  '(?:via|through|thru|not|except|avoid|avoiding|with|air|(?:stop|stopover|layover|stopping|connecting) (?:in|at))(?: from| to)?',
+  '(?:via|through|thru|not|except|anywhere but|(?:other|rather) than|instead of|avoid|avoiding|with|air|(?:stop|stopover|layover|stopping|connecting) (?:in|at))(?: from| to)?',
 );
+const IS_HOME = phrase(
+  '(?:is|being|as) (?:where i (?:live|am|call home)|(?:my )?home|(?:the|my) (?:origin|(?:point of )?departure|starting point))',
+);
+const WHEREABOUTS = leadIn('(?:be|being|staying|currently) in');
+const FARTHER_ON = /^(?:,|and|, and|(?:, )?(?:and )?then(?: on)?(?: to)?|or(?: maybe| to| from)?|to|-)$/;
 const AIRLINE = phrase('air|airlines?|airways');
 const OPEN_ENDED = phrase('to (?:anywhere|somewhere|wherever|the|a|#|$)');
 /** Stricter than a joining word: "nice flights" and "nice and cheap" go on. */
@@ -40,9 +50,11 @@ function joinChoices(sentence: Sentence, mentions: PlaceMention[]): Candidate[] 
   for (const mention of mentions) {
     const last = candidates[candidates.length - 1];
     const isName = mention.place || /^[A-Z]/.test(sentence.typed(mention));
-    const link = last?.place && isName ? gap(sentence, last, mention) : '';
+    const link = last?.place && isName ? gap(sentence, last, mention).replace(/^, or$/, 'or') : '';
+    const isListed =
+      link === ',' && sentence.word(mention.end + Number(sentence.word(mention.end) === ',')) === 'or';
     // With only two places, "LHR/BCN" is the route.
-    if (last && (link === 'or' || (link === '/' && mentions.length > 2))) {
+    if (last && (link === 'or' || isListed || (link === '/' && mentions.length > 2))) {
       last.choices.push(mention);
       last.end = mention.end;
     } else candidates.push({ ...mention, choices: [mention] });
@@ -51,12 +63,16 @@ function joinChoices(sentence: Sentence, mentions: PlaceMention[]): Candidate[] 
 }
 
 /** A doubtful name has to end its phrase: "to Split in May", but not "to split the cost". */
-const couldBePlace = (sentence: Sentence, { isSure, place, end }: Candidate) =>
-  isSure || !place || isJoiningWord(sentence.word(end));
+function couldBePlace(sentence: Sentence, { isSure, place, start, end }: Candidate): boolean {
+  const word = sentence.word(start);
+  return (
+    isSure || !place || (word.length > 3 && !AMBIGUOUS_NAMES.has(word)) || isJoiningWord(sentence.word(end))
+  );
+}
 
 function sideByLeadIn(sentence: Sentence, candidate: Candidate): Side | undefined {
   if (!couldBePlace(sentence, candidate)) return undefined;
-  if (sentence.follows(candidate.start, FROM)) return 'origin';
+  if (sentence.follows(candidate.start, FROM) || sentence.match(candidate.end, IS_HOME)) return 'origin';
   const isVerb = !candidate.isSure && sentence.follows(candidate.start, INFINITIVE);
   return sentence.follows(candidate.start, TO) && !isVerb ? 'destination' : undefined;
 }
@@ -71,17 +87,34 @@ function isPair(sentence: Sentence, left: Candidate, right: Candidate): boolean 
   const areKnown = !!left.place && !!right.place;
   if (link === '-') return areKnown || (isAnchored && !!sentence.tokens[right.start]?.attached);
   if (link === '' || link === '/') {
-    const areLikely = isAnchored || [left, right].every(({ place }) => place && isWellKnown(place));
+    // "Flights fro Philly" names no FRO.
+    const isLikely = ({ place, start }: Candidate) =>
+      place && (isWellKnown(place) || (isAnchored && sentence.word(start).length > 3));
+    const areLikely = [left, right].every(
+      (one) => one.isSure || isLikely(one) || sentence.standsOut(one.start),
+    );
     return areKnown && areLikely && (left.isSure || !!sentence.match(right.end, PHRASE_END));
   }
-  return /^(?:to|2)(?: the| sunny)?$/.test(link);
+  return /^(?:to|2|til|till)(?: the| sunny)?$/.test(link);
 }
 
 /** "Nice in July": a doubtful name that is the whole subject of a request. */
 function standsAlone(sentence: Sentence, { place, start, end }: Candidate): boolean {
-  const isSetApart = isJoiningWord(sentence.word(start - 1)) && !!sentence.match(end, PHRASE_END);
+  const isSetApart =
+    isJoiningWord(sentence.word(start - 1)) &&
+    !sentence.follows(start, NOT_A_PLACE_BEFORE) &&
+    !!sentence.match(end, PHRASE_END);
   return !!place && isWellKnown(place) && sentence.hasTakenWords && isSetApart;
 }
+
+const isIn = (place: NamedPlace | undefined, area: NamedPlace | undefined) =>
+  area?.area?.airports.some(({ code }) => place?.codes.includes(code)) === true;
+
+/** Whether it names a place of `chosen` again, or the country around it. */
+const repeats = ({ place }: Candidate, chosen: Candidate | undefined) =>
+  chosen?.choices.some(
+    (one) => isIn(one.place, place) || one.place?.codes.some((code) => place?.codes.includes(code)),
+  ) === true;
 
 function assignSides(sentence: Sentence, candidates: Candidate[]): Partial<Record<Side, Candidate>> {
   for (const candidate of candidates) candidate.side = sideByLeadIn(sentence, candidate);
@@ -93,46 +126,123 @@ function assignSides(sentence: Sentence, candidates: Candidate[]): Partial<Recor
 
   const best = (side: Side) => {
     const onSide = candidates.filter((candidate) => candidate.side === side);
-    return onSide.find(({ isSure }) => isSure) ?? onSide.find(({ place }) => place) ?? onSide[0];
+    const exact = onSide.filter(({ place }) => !place?.area);
+    return exact.find(({ isSure }) => isSure) ?? onSide.find(({ place }) => place) ?? onSide[0];
   };
   let origin = best('origin');
   let destination = best('destination');
-  const loose = candidates.filter(({ side, isSure }) => !side && isSure);
-  if (!origin && !destination && loose.length > 1) origin = loose.shift();
-  // "To Rome for Paris fashion week": only a place named earlier can be where the trip starts.
-  if (!origin && destination && loose[0] && loose[0].start < destination.start) origin = loose.shift();
+  // "To Spain, ideally Seville"
+  const within = candidates.find(
+    ({ side, place }) => !side && place && !place.area && isIn(place, destination?.place),
+  );
+  if (within) destination = within;
+  const loose = candidates.filter(
+    (one) =>
+      !one.side &&
+      one.isSure &&
+      sentence.word(one.start - 1) !== 'of' &&
+      one !== within &&
+      !repeats(one, origin) &&
+      !repeats(one, destination),
+  );
+  const [first, second] = loose;
+  if (!origin && !destination && first && second) {
+    // "Dublin, Faro" is a route. With other words between two places, nothing says which is which.
+    if (!/^[,#/ -]*$/.test(gap(sentence, first, second))) return {};
+    origin = loose.shift();
+  }
+  // "To Rome for Paris fashion week", "a wedding in Siena, flying to Pisa": the trip starts at neither.
+  const isStart =
+    first && (sentence.word(first.start - 1) !== 'in' || sentence.follows(first.start, WHEREABOUTS));
+  if (!origin && destination && isStart && !first.place?.area && first.start < destination.start)
+    origin = loose.shift();
   destination ??=
     loose[0] ?? candidates.find((candidate) => !candidate.side && standsAlone(sentence, candidate));
   return { origin, destination };
 }
 
-function placeOf(
-  sentence: Sentence,
-  candidate?: Candidate,
-): { name?: string; codes?: string[]; unknown: string[] } {
+function readSide(sentence: Sentence, side: Side, candidate: Candidate | undefined) {
   const places: NamedPlace[] = [];
   const unknown: string[] = [];
+  const others: string[][] = [];
   for (const choice of candidate?.choices ?? []) {
-    const place = choice.place ?? placeByPartOfName(sentence.wordsOf(choice).join(' '));
+    const words = sentence.wordsOf(choice).join(' ');
+    const place = choice.place ?? placeByPartOfName(words);
+    others.push(...suggestionsFor(words, place));
     if (place) places.push(place);
     else unknown.push(sentence.typed(choice));
   }
-  if (places.length === 0) return { unknown };
-  const names = new Set(places.map(({ name }) => name));
+  const codes = [...new Set(places.flatMap((place) => place.codes))];
+  if (candidate && unknown.length > 0) sentence.doubtPlace(candidate, side);
+  else if (candidate && places.some((place) => place.codes.length === 0)) {
+    // A country is understood, and still leaves its side to be picked.
+    sentence.take(undefined, candidate);
+    sentence.unsettled.add(side);
+  } else if (candidate) sentence.take(side, candidate);
+
   return {
-    name: [...names].join(' or '),
-    codes: [...new Set(places.flatMap(({ codes }) => codes))],
+    name: [...new Set(places.map(({ name }) => name))].join(' or ') || undefined,
+    codes: codes.length > 0 ? codes : undefined,
     unknown,
+    suggest(isInDoubt: boolean) {
+      const all = isInDoubt && codes.length > 0 ? [codes, ...others] : others;
+      return all.length > 0 ? all : undefined;
+    },
   };
 }
 
-export function readRoute(sentence: Sentence): RouteFields {
-  const mentions = findPlaces(sentence).filter(
-    ({ start, end }) => !sentence.follows(start, OFF_ROUTE) && !sentence.match(end, AIRLINE),
+/** A third place is reported. It empties a side when it could as well be that side: "to Rome and then Paris". */
+function doubtOtherPlaces(
+  sentence: Sentence,
+  candidates: Candidate[],
+  sides: Partial<Record<Side, Candidate>>,
+) {
+  const chosen = Object.entries(sides).filter((entry): entry is [Side, Candidate] => entry[1] !== undefined);
+  for (const other of candidates) {
+    if (chosen.some(([, one]) => one === other) || !other.place || !(other.isSure || other.side)) continue;
+    if (chosen.some(([, one]) => repeats(other, one))) {
+      sentence.take(undefined, other);
+      continue;
+    }
+    const rivalled = chosen.filter(
+      ([side, one]) =>
+        other.side === side || (one.end <= other.start && FARTHER_ON.test(gap(sentence, one, other))),
+    );
+    sentence.doubt(other, ...rivalled.map(([side]) => side));
+  }
+}
+
+/** Where places are written with a capital, an unknown word without one is no place: "to blog about Hamburg". */
+function withoutPlainTalk(sentence: Sentence, mentions: PlaceMention[]): PlaceMention[] {
+  const hasCapital = (mention: PlaceMention) => /^[^a-z]/.test(sentence.typed(mention));
+  const sure = mentions.filter(({ isSure }) => isSure);
+  const usesCapitals = sure.length > 0 && sure.every(hasCapital);
+  return mentions.filter(
+    (mention) =>
+      mention.place ||
+      hasCapital(mention) ||
+      suggestionsFor(sentence.wordsOf(mention).join(' '), undefined).length > 0 ||
+      (!usesCapitals && sentence.word(mention.start - 1) !== 'the') ||
+      sentence.word(mention.start - 1) === 'from',
   );
-  const sides = assignSides(sentence, joinChoices(sentence, mentions));
-  const origin = placeOf(sentence, sides.origin);
-  const destination = placeOf(sentence, sides.destination);
+}
+
+export function readRoute(sentence: Sentence): RouteFields {
+  const mentions = withoutPlainTalk(sentence, findPlaces(sentence)).filter((mention) => {
+    const withLead = sentence.withLead(mention, OFF_ROUTE);
+    const airline = sentence.match(mention.end, AIRLINE);
+    if (airline || (withLead.start < mention.start && mention.isSure)) {
+      sentence.doubt({ start: airline ? mention.start : withLead.start, end: airline?.end ?? mention.end });
+    }
+    return !airline && withLead.start === mention.start;
+  });
+  const candidates = joinChoices(sentence, mentions);
+  const sides = assignSides(sentence, candidates);
+  doubtOtherPlaces(sentence, candidates, sides);
+  const toAt = (sides.destination?.start ?? 0) - 1;
+  if (sentence.word(toAt) === '2') sentence.take(undefined, { start: toAt, end: toAt + 1 });
+  const origin = readSide(sentence, 'origin', sides.origin);
+  const destination = readSide(sentence, 'destination', sides.destination);
   const unknown = [...origin.unknown, ...destination.unknown];
   return {
     origin: origin.name,
@@ -140,5 +250,6 @@ export function readRoute(sentence: Sentence): RouteFields {
     destination: destination.name,
     dest_codes: destination.codes,
     unknown_places: unknown.length > 0 ? unknown : undefined,
+    suggestions: { origin: origin.suggest, destination: destination.suggest },
   };
 }

@@ -1,3 +1,4 @@
+import type { Topic } from './draft';
 import { tokenise, type Token } from './tokens';
 
 /** Stands for a word that a reader has taken. */
@@ -13,6 +14,9 @@ export interface Match extends Stretch {
   groups: (string | undefined)[];
 }
 
+/** What a stretch of words was read as. "Round trip" is a `ticket`, and "after 9am" is `times`. */
+export type Subject = Topic | 'ticket' | 'times';
+
 /** A pattern over whole folded words, which are written with one space between them. */
 export const phrase = (source: string): RegExp => new RegExp(`(?:${source})(?: |$)`, 'y');
 
@@ -24,9 +28,20 @@ export const wordSet = (words: string): ReadonlySet<string> => new Set(words.tri
 /** No lead-in is longer, and the cut keeps a long sentence from costing quadratic time. */
 const LEAD_IN_CHARACTERS = 60;
 
-/** A sentence's words, from which each reader takes those that it has understood. */
+/** Unread words with no more than these between them are reported as one phrase. */
+const WITHIN_A_PHRASE = /^(?:(?:of|the|a|an|and|or|in|on|to|for|my|our|with|-|\/|,)(?: |$)){0,2}$/;
+
+/**
+ * A sentence's words, and the account of them. Each reader takes the words that it has understood, and doubts
+ * those that it knows to matter but cannot read.
+ */
 export class Sentence {
   readonly tokens: readonly Token[];
+  /** The topics that a doubt has left empty. */
+  readonly unsettled = new Set<Topic>();
+  private readonly claims: (Stretch & { subject: Subject })[] = [];
+  private readonly subjects: (Subject | undefined)[] = [];
+  private readonly doubts: (Stretch & { isPlace?: boolean })[] = [];
   private readonly hasLowerCase: boolean;
   private readonly words: string[];
   private line = '';
@@ -81,8 +96,13 @@ export class Sentence {
   }
 
   follows(at: number, pattern: RegExp): boolean {
-    const end = this.offsets[at] ?? this.line.length;
-    return pattern.test(this.line.slice(Math.max(end - LEAD_IN_CHARACTERS, 0), end));
+    return pattern.test(this.lineBefore(at));
+  }
+
+  /** The stretch together with its lead-in, if it has that one. */
+  withLead({ start, end }: Stretch, pattern: RegExp): Stretch {
+    const lead = pattern.exec(this.lineBefore(start))?.[0];
+    return { start: lead ? start - lead.trim().split(' ').length : start, end };
   }
 
   /** Matches from left to right, none overlapping another. */
@@ -96,15 +116,67 @@ export class Sentence {
     return matches;
   }
 
-  takeAll(pattern: RegExp): Match[] {
+  takeAll(subject: Subject | undefined, pattern: RegExp): Match[] {
     const matches = this.findAll(pattern);
-    this.take(...matches);
+    this.take(subject, ...matches);
     return matches;
   }
 
-  take(...stretches: Stretch[]): void {
-    for (const { start, end } of stretches) this.words.fill(TAKEN, start, end);
+  /** With no subject, the words are understood and set nothing. */
+  take(subject: Subject | undefined, ...stretches: Stretch[]): void {
+    for (const { start, end } of stretches) {
+      this.words.fill(TAKEN, start, end);
+      for (let at = start; at < end; at++) this.subjects[at] = subject;
+      if (subject) this.claims.push({ start, end, subject });
+    }
     if (stretches.length > 0) this.layOut();
+  }
+
+  subjectAt(at: number): Subject | undefined {
+    return this.subjects[at];
+  }
+
+  claimsOf(subject: Subject): Stretch[] {
+    return this.claims.filter((claim) => claim.subject === subject);
+  }
+
+  /** Reports the words as unread, and leaves `topics` empty. */
+  doubt(stretch: Stretch, ...topics: Topic[]): void {
+    this.take(undefined, stretch);
+    this.doubts.push(stretch);
+    for (const topic of topics) this.unsettled.add(topic);
+  }
+
+  /** An unknown place is reported by itself, since picking an airport deals with it. */
+  doubtPlace({ start, end }: Stretch, side: Topic): void {
+    const place = { start, end, isPlace: true };
+    this.doubt(place, side);
+  }
+
+  /** For a topic whose parts were each understood, and do not agree. */
+  doubtAll(topic: Topic): void {
+    for (const claim of this.claimsOf(topic)) this.doubt(claim, topic);
+    this.unsettled.add(topic);
+  }
+
+  /** As typed and in order. A field that a doubt emptied is quoted with the words that touch it. */
+  unreadPhrases(): string[] {
+    const emptied = this.claims.filter(({ subject }) => this.unsettled.has(subject as Topic));
+    const parts: typeof this.doubts = [...this.doubts, ...emptied];
+    const phrases: typeof parts = [];
+    for (const { start, end, isPlace } of parts.sort((a, b) => a.start - b.start)) {
+      const last = phrases[phrases.length - 1];
+      const gap = this.tokens.slice(last?.end, start).map(({ word }) => word);
+      if (last && !last.isPlace && !isPlace && WITHIN_A_PHRASE.test(gap.join(' ')))
+        last.end = Math.max(last.end, end);
+      else phrases.push({ start, end, isPlace });
+    }
+    return [...new Set(phrases.map((stretch) => this.typed(stretch)))];
+  }
+
+  private lineBefore(at: number): string {
+    const end = this.offsets[at] ?? this.line.length;
+    return this.line.slice(Math.max(end - LEAD_IN_CHARACTERS, 0), end);
   }
 
   private layOut(): void {

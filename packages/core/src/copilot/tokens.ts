@@ -22,15 +22,18 @@ const TOKEN = new RegExp(
     "\\d+(?:(?:[./:'’]|,(?!\\d{4}))\\d+)*",
     // "w/" and "w/o"
     `w/(?:o(?:ut)?(?!${LETTER}))?`,
+    // "r/t" and "o/w"
+    `(?:r/t|o/w)(?!${LETTER})`,
     // "L.A." and "D.C."
     `[a-z](?:\\.[a-z])+(?!${LETTER})\\.?`,
     `${LETTER}+(?:['’]${LETTER}+)*`,
     '\\+/?-',
     ARROW,
     DASH,
-    '[€£$¥₹₩₺฿₽₪₱₫<≤±/&,;!?]',
-
-    '\\.(?= )',
+    '[€£$¥₹₩₺฿₽₪₱₫<≤±/&+%,;!?]',
+    // Any other currency's sign, so that its amount is not taken for the account's currency.
+    '[¢\\u20a0-\\u20c0]',
+    '\\.(?![\\d.]|$)',
   ].join('|'),
   'gi',
 );
@@ -39,9 +42,14 @@ const IS_DASH = new RegExp(`^${DASH}$`);
 const HAS_LETTER = new RegExp(LETTER, 'i');
 /** The full stop of "St. Louis" or "Sept. 3" ends nothing. */
 const ABBREVIATION =
-  /^(?:ste?|ft|mt|rs|kr|max|approx|jan|feb|mar|apr|ju[nl]|aug|sept?|oct|nov|dec|fri|sat|[a-z])$/;
+  /^(?:ste?|ft|mt|rs|kr|max|approx|jan|feb|mar|apr|ju[nl]|aug|sept?|oct|nov|dec|mon|tues?|wed|thu|thurs?|fri|sat|incl|[a-z])$/;
 const SHORTHAND = new Map([
   ['&', 'and'],
+  ['+', 'plus'],
+  ['wk', 'week'],
+  ['wks', 'weeks'],
+  ['bk', 'back'],
+  ['w', 'with'],
   ['w/', 'with'],
   ['w/o', 'without'],
   ['w/out', 'without'],

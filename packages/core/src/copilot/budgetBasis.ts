@@ -1,0 +1,68 @@
+import { perPerson, type Currency } from '../money';
+import type { Budget } from './budget';
+import { currencyOf } from './currencyNames';
+import type { CopilotDraft } from './draft';
+import { phrase, type Sentence } from './sentence';
+
+/** What an amount pays for. */
+export interface Basis {
+  isEachWay: boolean;
+  isEach: boolean;
+  isInAll: boolean;
+}
+
+interface Context {
+  /** The account's. */
+  currency?: Currency;
+  origin?: string[];
+  passengers?: number;
+  isBothWays?: boolean;
+}
+
+const EACH_WAY = phrase('(?:each|per) (?:way|leg|direction)|ew');
+const EACH = phrase(
+  'pp|p / p|p / person|(?:per|/) (?:person|head|ticket|seat|passenger|travell?er|adult|pax)|a head|apiece|(?:for )?each of us',
+);
+const IN_ALL = phrase(
+  '(?:in )?total|in all|altogether|(?:all )?together|combined|between us|(?:for )?the pair|for (?:all(?: of us)?|both|everyone|everybody|the lot)',
+);
+/** These speak of the amount only straight after it. */
+const EACH_AFTER = phrase('(?:(?:max|tops|or less) )?(?:each|a (?:ticket|person|seat))');
+const FOR_THE_PARTY = /^(?:(?:max|tops) )?(?:for|between)(?: the| all| me and| myself and)?$/;
+
+export function readBasis(sentence: Sentence): Basis {
+  const amount = sentence.claimsOf('budget').pop();
+  if (!amount) return { isEachWay: false, isEach: false, isInAll: false };
+  const says = (pattern: RegExp) => sentence.takeAll('budget', pattern).length > 0;
+  const isEachWay = says(EACH_WAY);
+  const eachAfter = sentence.match(amount.end, EACH_AFTER);
+  if (eachAfter) sentence.take('budget', eachAfter);
+  const isEach = says(EACH) || eachAfter !== undefined;
+  // "£300 for 2 people"
+  const isForParty = sentence.claimsOf('party').some(({ start }) => {
+    const ownFor = sentence.tokens[start]?.word === 'for' ? ['for'] : [];
+    return (
+      start >= amount.end &&
+      FOR_THE_PARTY.test([...sentence.wordsOf({ start: amount.end, end: start }), ...ownFor].join(' '))
+    );
+  });
+  return { isEachWay, isEach, isInAll: (says(IN_ALL) || isForParty) && !isEach };
+}
+
+/** The budget as an alert holds it: per person, for the whole trip, in a currency that the app has. */
+export function budgetFields(
+  sentence: Sentence,
+  { value, mark }: Budget,
+  { isEachWay, isEach, isInAll }: Basis,
+  { currency: own, origin, passengers = 1, isBothWays }: Context,
+): Pick<CopilotDraft, 'budget' | 'currency' | 'party_amount'> {
+  const currency = mark && currencyOf(mark, own, origin?.[0]);
+  const needsParty = value !== undefined && !isEach && sentence.unsettled.has('party');
+  if ((mark && !currency) || needsParty) sentence.doubtAll('budget');
+  if (value === undefined || sentence.unsettled.has('budget')) return { currency };
+
+  const amount = isEachWay && isBothWays ? value * 2 : value;
+  if (passengers === 1 || isEach) return { currency, budget: amount };
+  if (!isInAll) return { currency, party_amount: amount };
+  return { currency, budget: perPerson(amount, passengers, currency ?? own ?? 'EUR') };
+}

@@ -1,0 +1,61 @@
+import { namesDays, type DateMention } from './dateRanges';
+import { leadIn, phrase, type Sentence } from './sentence';
+
+/** Which journey a date is for. */
+export type Direction = 'out' | 'back' | 'excluded' | 'unclear';
+
+const LIGHT_WORDS =
+  '(?: (?:home|on|in|between|from|around|by|before|after|or|sometime|anytime|no later than|the|date|day|of|is|be|should|will|would|for))*';
+const COMING_BACK = leadIn(
+  `(?:back|returning|returns|inbound|(?:to|will|ill|well|and|i|we|that|should|must|then|can) return|(?:my|the) return(?: flight| trip| journey| leg)?|with (?:a )?return(?: flight)?|return (?:date|day|by|before))${LIGHT_WORDS}`,
+);
+/** "Return 14 March" is the day back to some, and a return ticket for that day to others. */
+const RETURN_OF_EITHER_KIND = leadIn('return(?: (?:flights?|tickets?|trip))?(?: on| for)?');
+/** "With a March 14th return" */
+const WITH_A = leadIn('(?:with|and) an?');
+const RETURN_DATE = phrase('return');
+const SPEAKS_OF_COMING_BACK =
+  /\b(?:returning|returns|ends|ending|(?:to|will) return|(?:be|come|coming) back)\b/;
+const LEAVING = leadIn(`(?:leave|leaves|leaving|depart|departs|departing|out)${LIGHT_WORDS}`);
+const EXCLUDED = leadIn(
+  '(?:not|except|excluding|avoid|avoiding|no|(?:anything|anytime|any time|any day) but|cant (?:do|fly|travel|go))(?: (?:in|on|a|for|during))*',
+);
+const CUE =
+  /\b(?:(back|return|returning|returns|ret|rtn|home|inbound|until|till|ends?|ending)|leave|leaves|leaving|depart\w*|out|outbound|start\w*)\b/g;
+
+function directionOf(sentence: Sentence, mention: DateMention, previous: DateMention | undefined): Direction {
+  const { start } = mention;
+  if (sentence.follows(start, EXCLUDED)) return 'excluded';
+  const isNamedAfter = sentence.match(mention.end, RETURN_DATE) && sentence.follows(start, WITH_A);
+  if (sentence.follows(start, COMING_BACK) || isNamedAfter) return 'back';
+  const gap = sentence.wordsOf({ start: previous?.end ?? 0, end: start }).join(' ');
+  const backCue = [...gap.matchAll(CUE)].pop()?.[1];
+  if (previous) return backCue ? 'back' : 'out';
+  const isOneDay = mention.terms.length === 1 && namesDays(mention);
+  const isUnclear =
+    SPEAKS_OF_COMING_BACK.test(gap) || (isOneDay && sentence.follows(start, RETURN_OF_EITHER_KIND));
+  return isUnclear && !sentence.follows(start, LEAVING) ? 'unclear' : 'out';
+}
+
+export function directionsOf(sentence: Sentence, mentions: DateMention[]): Direction[] {
+  const directions = mentions.map((mention, index) => directionOf(sentence, mention, mentions[index - 1]));
+  // The other date settles it: "return 20 July, leaving on the 3rd".
+  if (directions[0] === 'unclear' && directions.includes('back')) directions[0] = 'out';
+  if (
+    directions[0] === 'unclear' &&
+    directions.includes('out') &&
+    /leav|depart|out/.test(gapAfterFirst(sentence, mentions))
+  ) {
+    directions[0] = 'back';
+  }
+  return directions;
+}
+
+const gapAfterFirst = (sentence: Sentence, [first, second]: DateMention[]) =>
+  sentence.wordsOf({ start: first!.end, end: second!.start }).join(' ');
+
+/** The mention with the words that made it excluded, or the way back. */
+export const withDirectionWords = (sentence: Sentence, mention: Pick<DateMention, 'start' | 'end'>) =>
+  sentence.withLead(sentence.withLead(mention, EXCLUDED), BACK_WORD);
+
+const BACK_WORD = leadIn(`(?:back|end|ends)${LIGHT_WORDS}`);

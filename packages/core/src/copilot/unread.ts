@@ -1,0 +1,129 @@
+import { COUNT, NUMERAL } from './counts';
+import type { Topic } from './draft';
+import { phrase, wordSet, type Sentence, type Subject } from './sentence';
+import { isPlainWord } from './vocabulary';
+
+/** Wishes that an alert cannot hold. They are reported, and say nothing about the field beside them. */
+const UNSUPPORTED = phrase(
+  '(?:[a-z]+ )?(?:airlines|airways)|ryanair|easyjet|wizz(?: ?air)?|jet 2|ba|klm|lufthansa|delta|united|southwest|jetblue|qantas|' +
+    '(?:\\d (?:- )?star )?(?:hotels?|resorts?)|accommodation|(?:non (?:- )?)?refundable|(?:window|aisle) seats?|legroom|red (?:- )?eyes?|redeyes?|' +
+    'nearby|(?:(?:hand|cabin) )?(?:bags?|luggage|baggage)|carry (?:- )?on|pets?|dogs?|wheelchair|points|miles|multi (?:- )?city|overnight|daytime',
+);
+const ANY_AIRLINE = phrase('any (?:airlines?|carrier)');
+/** Says nothing that an empty field or a default does not already say. */
+const REMARK = phrase(
+  'or (?:so|thereabouts|something)|no (?:budget|limit|preference|rush)|not (?:sure|fussed|fussy|picky|too (?:expensive|pricey))|' +
+    'as (?:cheap|low) as possible|last minute|first time|all in|all adults|thank you|2 (?:go|get|fly|bring|take|book|see|visit|travel|leave|be)',
+);
+
+/** Words that only one reader could have had a use for. Its whole topic is then in doubt. */
+const TELLTALES: [Topic | undefined, RegExp][] = [
+  [
+    'departure',
+    phrase(
+      `(?:first|second|third|last|next|following) (?:\\S+ )?(?:weeks?|weekends?|half|months?|days)|in (?:${COUNT}) months?`,
+    ),
+  ],
+  ['departure', phrase('yesterday')],
+  [undefined, phrase('except|excluding|unless|apart from|other than')],
+  ['cabin', phrase('class|cabin')],
+  ['stops', phrase('layovers?|stopovers?|stops|connections?|connecting')],
+  ['budget', phrase('[€£$¥₹₩₺฿₽₪₱₫]')],
+  ['party', phrase('adults?|passengers|travell?ers|pax|plus (?:one|1)')],
+  [
+    'return',
+    phrase(
+      '(?:week|fortnight) (?:in|away|holiday|vacation|trip|long|break|stay)|nights|back (?:after|before|by|around|when)',
+    ),
+  ],
+];
+
+const ABOUT_DAYS = `one before after until till til by since within next last following previous past ago early mid late end start
+  beginning middle half first second third day days night nights week weeks weekend weekends month months year years eve
+  every other earliest latest earlier later longer shorter more least plus minus back through`;
+/** Everyday words that change the meaning of the field that they touch: "the week before 5 May", "£50 a night". */
+const MODIFIERS: Partial<Record<Subject, ReadonlySet<string>>> = {
+  departure: wordSet(ABOUT_DAYS),
+  return: wordSet(ABOUT_DAYS),
+  budget: wordSet(
+    'one over above more least minimum min plus extra each per way half off day night week month less cheaper including',
+  ),
+  party: wordSet('one more least other extra'),
+  origin: wordSet('new north south east west'),
+  destination: wordSet('new north south east west'),
+};
+const NUMBER = phrase(NUMERAL);
+const SMALL_NUMBER = phrase('[2-9]|two|three|four|five|six|seven|eight|nine');
+const NIGHT = phrase('night');
+const HOLDS_DAYS = wordSet('departure return');
+const HOLDS_NUMBERS = wordSet('departure return budget party');
+const NEGATIONS = wordSet('not no never without avoid avoiding cant cannot');
+/** What may stand between a modifier and its field. */
+const SMALL_WORDS = wordSet('of the a an in on - /');
+/** What may stand between an unknown word and the field that it is part of. */
+const TIGHT_LINKS = wordSet('of or /');
+
+const RANGE_LINKS = wordSet('and to');
+const PARTY_LINKS = wordSet('and plus my our');
+
+const topicOf = (subject: Subject): Topic =>
+  subject === 'times' ? 'dealBreakers' : subject === 'ticket' ? 'return' : subject;
+
+/** The subject of the nearest taken word in one direction, if no more than two `links` lie between. */
+function subjectBeside(sentence: Sentence, from: number, step: 1 | -1, links: ReadonlySet<string>) {
+  const isHyphen = (at: number) => sentence.word(at) === '-' && sentence.tokens[at]!.attached;
+  let at = from + step;
+  while (Math.abs(at - from) <= 2 && (links.has(sentence.word(at)) || isHyphen(at))) at += step;
+  return sentence.subjectAt(at);
+}
+
+/** The subjects that the word at `at` casts doubt on, or nothing if it is of no account. */
+function subjectsDoubtedBy(sentence: Sentence, at: number): Subject[] | undefined {
+  const word = sentence.word(at);
+  const beside = (links: ReadonlySet<string>, ...steps: (1 | -1)[]) =>
+    steps.flatMap((step) => subjectBeside(sentence, at, step, links) ?? []);
+  if (/^\d/.test(word) || (word !== 'one' && sentence.match(at, NUMBER)))
+    return beside(TIGHT_LINKS, -1, 1).filter((subject) => HOLDS_NUMBERS.has(subject));
+  if (!isPlainWord(word)) {
+    // "My wife and our munchkins"
+    const party = beside(PARTY_LINKS, -1).filter((subject) => subject === 'party');
+    // "Between blorp and 5 May"
+    const rangeStart = beside(RANGE_LINKS, 1).filter(
+      (subject) => subject === 'departure' && sentence.word(at - 1) === 'between',
+    );
+    return [...party, ...rangeStart, ...beside(TIGHT_LINKS, -1, 1).filter((subject) => subject !== 'ticket')];
+  }
+
+  let touched: Subject[];
+  if (NEGATIONS.has(word)) touched = beside(SMALL_WORDS, 1);
+  else if (word === 'or') touched = beside(SMALL_WORDS, -1, 1);
+  else touched = beside(SMALL_WORDS, -1, 1).filter((subject) => MODIFIERS[subject]?.has(word));
+  return touched.length > 0 ? touched : undefined;
+}
+
+/**
+ * Accounts for the words that no reader took. One that is not plain English about travel is unread, and so is
+ * a plain one that bends the field beside it. Either empties the fields that it touches.
+ */
+export function doubtLeftovers(sentence: Sentence): void {
+  sentence.takeAll(undefined, ANY_AIRLINE);
+  sentence.takeAll(undefined, REMARK);
+  for (const match of sentence.findAll(UNSUPPORTED)) sentence.doubt(match);
+
+  // "Friday night" is that Friday, at a time that an alert cannot hold for one direction.
+  for (const match of sentence.findAll(NIGHT))
+    if (HOLDS_DAYS.has(sentence.subjectAt(match.start - 1) ?? '')) sentence.doubt(match);
+  for (const [topic, pattern] of TELLTALES) {
+    for (const match of sentence.findAll(pattern)) sentence.doubt(match, ...(topic ? [topic] : []));
+  }
+
+  // "My wife and I, and our 3 little ones": a party that was counted may be short of them.
+  const counted = sentence.claimsOf('party').length > 0 ? sentence.findAll(SMALL_NUMBER) : [];
+  for (const match of counted) sentence.doubt(match, 'party');
+
+  // Judged before any is marked, since a marked word would shield its neighbour.
+  const doubted = sentence.tokens.map((_, at) => subjectsDoubtedBy(sentence, at));
+  doubted.forEach(
+    (subjects, at) => subjects && sentence.doubt({ start: at, end: at + 1 }, ...subjects.map(topicOf)),
+  );
+}
