@@ -289,7 +289,7 @@ describe('a link to Create', () => {
     await page.reload();
     await card(page, 'Lisbon').waitFor();
     await openWithDraft(page, '/alert/new', LONDON_BARCELONA);
-    await sees(page, 'The free plan has room for 2 alerts');
+    await sees(page, 'No room on the free plan');
     await budgetField(page).fill('77');
     await button(page, 'Save').click();
     await page.getByRole('heading', { name: 'Premium', exact: true }).waitFor();

@@ -1,12 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { failedWith } from '@/lib/api/failure';
-import { paywallHref } from '@/lib/links';
-import { useIsPremium } from '@/lib/stores/account';
+import type { PaywallReason } from '@/lib/links';
+import { useAccount } from '@/lib/stores/account';
+import { useOpenPaywall } from './useOpenPaywall';
 
-/** Runs a save of an alert. When the free limit refuses it, the Paywall opens in place of an error. */
-export function useAlertSave<Input>(save: (input: Input) => Promise<unknown>) {
-  const [router, isPremium] = [useRouter(), useIsPremium()];
+/** Runs a save of an alert. When the free limit refuses it, the Paywall opens, and premium finishes the save. */
+export function useAlertSave<Input>(
+  save: (input: Input) => Promise<unknown>,
+  reason: PaywallReason = 'alerts',
+) {
+  const openPaywall = useOpenPaywall();
   const { mutate, reset, isPending, error } = useMutation({ mutationFn: save });
 
   // Callbacks given to `mutate` are dropped once the screen has closed, so a late answer moves nobody.
@@ -14,9 +17,9 @@ export function useAlertSave<Input>(save: (input: Input) => Promise<unknown>) {
     mutate(input, {
       onSuccess,
       onError(refusal) {
-        if (isPremium || !failedWith(refusal, 'alert_limit')) return;
+        if (useAccount.getState().user?.is_premium || !failedWith(refusal, 'alert_limit')) return;
         reset();
-        router.push(paywallHref('alerts'));
+        openPaywall(reason, () => run(input, onSuccess));
       },
     });
   }

@@ -1,12 +1,14 @@
 import type { Offer } from '@fpt/core/itineraries';
 import { useRouter } from 'expo-router';
-import { hasRoomForAlert } from '@/lib/alerts/room';
-import { flightHref, newAlertHref, paywallHref, type FlightOrigin } from '@/lib/links';
+import { lackOfRoom } from '@/lib/alerts/room';
+import { flightHref, newAlertHref, type FlightOrigin } from '@/lib/links';
 import { rememberFlight } from '@/lib/stores/flights';
+import { useOpenPaywall } from './useOpenPaywall';
 
 /** The moves that several screens share. */
 export function useNavigate() {
   const router = useRouter();
+  const openPaywall = useOpenPaywall();
   return {
     /** A reloaded address has nothing behind it. */
     back: () => (router.canGoBack() ? router.back() : router.replace('/')),
@@ -15,7 +17,10 @@ export function useNavigate() {
       rememberFlight(offer);
       router.push(flightHref(offer.id, origin));
     },
-    toNewAlert: (...draft: Parameters<typeof newAlertHref>) =>
-      router.push(hasRoomForAlert() ? newAlertHref(...draft) : paywallHref('alerts')),
+    toNewAlert(...draft: Parameters<typeof newAlertHref>) {
+      const open = () => router.push(newAlertHref(...draft));
+      if (lackOfRoom('toHold')) openPaywall('alerts', open);
+      else open();
+    },
   };
 }

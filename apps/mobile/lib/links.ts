@@ -31,10 +31,19 @@ export const alertHref = (id: string): string => `/alert/${encodeURIComponent(id
 
 export const editAlertHref = (id: string): string => `${alertHref(id)}/edit`;
 
-export type PaywallReason = 'alerts' | 'search' | 'calendar' | 'background' | 'settings';
+export type PaywallReason = 'alerts' | 'resume' | 'search' | 'calendar' | 'background' | 'settings';
 export const paywallHref = (reason: PaywallReason): string => withQuery('/paywall', { reason });
 
-const draftSchema = z.object(alertFieldsSchema.shape).partial();
+const { origin_codes, return_from } = alertFieldsSchema.shape;
+// A blank origin or return is one that is wanted and not known, so the form asks for it and assumes nothing.
+const draftSchema = z
+  .object({
+    ...alertFieldsSchema.shape,
+    origin_codes: origin_codes.or(z.array(z.string()).length(0)),
+    return_from: return_from.or(z.literal('')),
+    return_to: return_from.or(z.literal('')),
+  })
+  .partial();
 /** Whatever is known of an alert or a trip, to fill a form with. */
 export type Draft = z.output<typeof draftSchema>;
 

@@ -21,7 +21,7 @@ import { SimulateDrop } from './SimulateDrop';
 
 export function AlertDetail({ alert }: { alert: Alert }) {
   const { history, offers, isLoading, error, retry } = useAlertDetail(alert);
-  const pausing = useAlertSave((isPaused: boolean) => setPaused(alert.id, isPaused));
+  const pausing = useAlertSave((isPaused: boolean) => setPaused(alert.id, isPaused), 'resume');
   const { toAlerts } = useNavigate();
   const now = useNow();
   const isDemo = useIsDemo();

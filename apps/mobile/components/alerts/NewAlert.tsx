@@ -1,10 +1,12 @@
-import { FREE_ALERT_LIMIT, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
+import { type AlertFields, type CreatedVia } from '@fpt/core/alerts';
 import { useState } from 'react';
+import { UnreadNotice } from '@/components/copilot/UnreadNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useNavigate } from '@/hooks/useNavigate';
 import { createAlert } from '@/lib/alerts/actions';
-import { hasRoomForAlert } from '@/lib/alerts/room';
+import { lackOfRoom } from '@/lib/alerts/room';
 import { countEvent } from '@/lib/analytics';
+import { useCopilotEntry } from '@/lib/copilot/entry';
 import { newId } from '@/lib/device/newId';
 import type { Draft } from '@/lib/links';
 import { useIsPremium } from '@/lib/stores/account';
@@ -20,10 +22,11 @@ interface Props {
 
 export function NewAlert({ draft, via, replaces }: Props) {
   const { toAlerts } = useNavigate();
+  const [attempt] = useState(() => (via === 'copilot' ? useCopilotEntry.getState().attempt : undefined));
   // One id for every try, so that a retry after a lost answer makes no second alert.
-  const [id] = useState(newId);
+  const [id] = useState(() => attempt?.alertId ?? newId());
   // Only a link or a reload leads here with no room: the app's own buttons open the Paywall.
-  const [hadRoom] = useState(hasRoomForAlert);
+  const [remedy] = useState(() => lackOfRoom('toHold'));
   const isPremium = useIsPremium();
 
   async function save(fields: AlertFields) {
@@ -34,12 +37,8 @@ export function NewAlert({ draft, via, replaces }: Props) {
 
   return (
     <AlertFormScreen draft={draft} via={via} onSave={save} onSaved={toAlerts}>
-      {!hadRoom && !isPremium && (
-        <Notice
-          title={`The free plan has room for ${FREE_ALERT_LIMIT} alerts`}
-          text="To save this one, delete another or get premium."
-        />
-      )}
+      {attempt && <UnreadNotice attempt={attempt} />}
+      {remedy && !isPremium && <Notice title="No room on the free plan" text={remedy} />}
     </AlertFormScreen>
   );
 }

@@ -19,7 +19,7 @@ import { useIsOnline } from '@/lib/stores/device';
 /** The price that will notify next, and the way back to the budget once a fare has risen again. */
 export function NextAlertCard({ alert, now }: { alert: Alert; now: number }) {
   const isOnline = useIsOnline();
-  const rearm = useAlertSave((change: AlertChange) => changeAlert(alert.id, change));
+  const rearm = useAlertSave((change: AlertChange) => changeAlert(alert.id, change), 'resume');
   const reason = whyRearm(alert);
   return (
     <RowsCard>

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Palette from 'lucide-react-native/icons/palette';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -6,9 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useAppIcon } from '@/hooks/useAppIcon';
 import { useTheme } from '@/hooks/useTheme';
-import { paywallHref } from '@/lib/links';
 import { changePreferences } from '@/lib/preferences';
 import { useIsPremium, usePreferences } from '@/lib/stores/account';
 import { AppIconSheet } from './AppIconSheet';
@@ -39,7 +38,7 @@ export function AppearanceSection() {
 }
 
 function AnimatedBackgroundRow() {
-  const router = useRouter();
+  const openPaywall = useOpenPaywall();
   const [isPremium, isStill] = [useIsPremium(), useReducedMotion()];
   const title = 'Animated background';
   const toggle = (
@@ -48,7 +47,9 @@ function AnimatedBackgroundRow() {
       hidesLabel
       isOn={usePreferences().animated_bg}
       onChange={(animated_bg) =>
-        isPremium ? changePreferences({ animated_bg }) : router.push(paywallHref('background'))
+        isPremium
+          ? changePreferences({ animated_bg })
+          : openPaywall('background', () => changePreferences({ animated_bg }))
       }
     />
   );

@@ -3,13 +3,11 @@ import {
   alertProblems,
   decimalsProblems,
   editEffects,
-  FREE_ALERT_LIMIT,
-  hasRoomToHold,
-  hasRoomToRun,
   MAX_ALERTS_PER_USER,
+  whatMakesRoom,
   type AlertChange,
-  type AlertStatus,
   type newAlertSchema,
+  type Room,
 } from '@fpt/core/alerts';
 import { toMinor } from '@fpt/core/money';
 import { whenNew, type Problem, type Trip } from '@fpt/core/trips';
@@ -33,15 +31,10 @@ async function statusesOf(db: Database, userId: string, now: number) {
   return rows.map((row) => statusOf(row, now));
 }
 
-async function requireRoom(
-  db: Database,
-  userId: string,
-  now: number,
-  hasRoom: (statuses: AlertStatus[]) => boolean,
-) {
+async function requireRoom(db: Database, userId: string, now: number, room: Room) {
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
-  if (hasPremium(user, now) || hasRoom(await statusesOf(db, userId, now))) return;
-  throw new ApiError('alert_limit', `The free plan has room for ${FREE_ALERT_LIMIT} alerts.`);
+  const remedy = hasPremium(user, now) ? null : whatMakesRoom(room, await statusesOf(db, userId, now));
+  if (remedy) throw new ApiError('alert_limit', remedy);
 }
 
 export const newAlertRow = (userId: string, request: z.output<typeof newAlertSchema>, now: number) => ({
@@ -86,7 +79,7 @@ export function createAlert(
     ]);
     refuseProblems(sourceProblems(request));
     const row = newAlertRow(userId, request, now);
-    if (statusOf(row, now) !== 'expired') await requireRoom(trx, userId, now, hasRoomToHold);
+    if (statusOf(row, now) !== 'expired') await requireRoom(trx, userId, now, 'toHold');
     if ((await statusesOf(trx, userId, now)).length >= MAX_ALERTS_PER_USER) {
       throw new ApiError(
         'alert_limit',
@@ -118,8 +111,8 @@ export function editAlert(
       throw new ApiError('invalid', 'This alert has expired. Give it future dates to revive it.', 'status');
     }
     if (tripChanged) refuseProblems(sourceProblems(after));
-    if (revives) await requireRoom(trx, userId, now, hasRoomToHold);
-    if (resumes) await requireRoom(trx, userId, now, hasRoomToRun);
+    if (revives) await requireRoom(trx, userId, now, 'toHold');
+    if (resumes) await requireRoom(trx, userId, now, 'toRun');
 
     if (tripChanged) await trx.deleteFrom('price_points').where('alert_seq', '=', row.seq).execute();
     const alert = await trx

@@ -1,5 +1,5 @@
 import { DAY_MS, toInstant } from '@fpt/core/dates';
-import { endPremium, setPremium } from '../accounts/premium';
+import { endPremium, givePremium } from '../accounts/premium';
 import { OperatorError } from '../errors';
 import type { Services } from '../services';
 
@@ -13,7 +13,7 @@ export async function grantPremium({ db, now }: Services, userId: string, daysTe
   if (!(days > 0 && days <= MAX_DAYS))
     throw new OperatorError(`--days must be a number above 0, at most ${MAX_DAYS}.`);
   const until = now() + Math.round(days * DAY_MS);
-  if (!(await setPremium(db, cleaned(userId), until))) throw noSuchUser(userId);
+  if (!(await givePremium(db, cleaned(userId), until, now()))) throw noSuchUser(userId);
   console.log(`${userId} is premium until ${toInstant(until)}.`);
 }
 

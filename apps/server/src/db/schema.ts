@@ -4,6 +4,7 @@ import type { AlertTables } from './tables/alerts';
 import type { CheckTables } from './tables/checks';
 import type { DeliveryTables } from './tables/delivery';
 import type { OfferTables } from './tables/offers';
+import type { PurchaseTables } from './tables/purchases';
 import type { SourceTables } from './tables/source';
 
 export type * from './tables/accounts';
@@ -13,7 +14,7 @@ export type * from './tables/delivery';
 export type * from './tables/offers';
 
 export interface Tables
-  extends AccountTables, AlertTables, CheckTables, DeliveryTables, OfferTables, SourceTables {
+  extends AccountTables, AlertTables, CheckTables, DeliveryTables, OfferTables, PurchaseTables, SourceTables {
   event_counts: { day: string; name: string; screen: string; count: number };
   server_state: { name: string; value: string };
 }

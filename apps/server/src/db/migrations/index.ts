@@ -6,6 +6,7 @@ import { addTripChoices } from './004_trip_choices';
 import { addFareCalls } from './005_fare_calls';
 import { addStoredChecks } from './006_stored_checks';
 import { renameAirports } from './007_renamed_airports';
+import { addPurchases } from './008_purchases';
 
 /** A released migration never changes: add the next one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005_fare_calls': { up: addFareCalls },
   '006_stored_checks': { up: addStoredChecks },
   '007_renamed_airports': { up: renameAirports },
+  '008_purchases': { up: addPurchases },
 };
