@@ -175,6 +175,7 @@ export const NAMES: Record<string, string> = {
   COR: 'Córdoba',
   CRL: 'Brussels Charleroi',
   CVG: 'Cincinnati',
+  BVA: 'Paris Beauvais',
   DCA: 'Washington Reagan National',
   DFW: 'Dallas/Fort Worth',
   DJT: 'Palm Beach Donald J. Trump',

@@ -46,8 +46,29 @@ export function CopilotSheet({ confirmation: { confirm, isBusy, error }, onClose
     onClose();
   }
 
+  const footer = (
+    <Column>
+      <FailureNotice error={error} />
+      {outcome && (
+        <AppText variant="secondary">
+          {savesAtOnce ? 'Confirm saves this alert.' : 'Confirm opens the form, to check and finish it.'}
+        </AppText>
+      )}
+      <Row>
+        <Button kind="secondary" label="Discard" disabled={isBusy} onPress={discard} style={styles.fill} />
+        <Button
+          label="Confirm"
+          isBusy={isBusy}
+          disabled={!outcome || (savesAtOnce && !isOnline)}
+          onPress={() => outcome && confirm(outcome)}
+          style={styles.fill}
+        />
+      </Row>
+    </Column>
+  );
+
   return (
-    <Sheet title="Copilot" onClose={onClose}>
+    <Sheet title="Copilot" onClose={onClose} footer={footer}>
       <Row>
         <Icon glyph={Lock} small />
         <AppText variant="secondary" style={styles.fill}>
@@ -91,24 +112,6 @@ export function CopilotSheet({ confirmation: { confirm, isBusy, error }, onClose
       )}
       {view && <FieldChips view={view} />}
       <OfflineNotice text="Saving needs a connection. Your sentence is kept." />
-      <FailureNotice error={error} />
-      <Column>
-        {outcome && (
-          <AppText variant="secondary">
-            {savesAtOnce ? 'Confirm saves this alert.' : 'Confirm opens the form, to check and finish it.'}
-          </AppText>
-        )}
-        <Row>
-          <Button kind="secondary" label="Discard" disabled={isBusy} onPress={discard} style={styles.fill} />
-          <Button
-            label="Confirm"
-            isBusy={isBusy}
-            disabled={!outcome || (savesAtOnce && !isOnline)}
-            onPress={() => outcome && confirm(outcome)}
-            style={styles.fill}
-          />
-        </Row>
-      </Column>
     </Sheet>
   );
 }

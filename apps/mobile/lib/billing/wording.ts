@@ -16,7 +16,7 @@ export const FREE_LIMITS = {
 const PITCHES: Record<PaywallReason, { title: string; text: string; room?: Room }> = {
   alerts: {
     title: 'Watch more trips',
-    text: 'With premium, you can have as many alerts as you like.',
+    text: 'Premium lifts the limit on alerts.',
     room: 'toHold',
   },
   resume: {

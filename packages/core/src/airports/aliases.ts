@@ -103,6 +103,7 @@ export const CITY_ALIASES: Readonly<Record<string, string>> = {
   JFK: 'New York City, NY, Nueva York',
   IAD: 'Washington DC, DC',
   LAX: 'LA',
+  SAN: 'SD',
   SFO: 'SF, San Fran',
   LAS: 'Vegas',
   MSY: 'NOLA',

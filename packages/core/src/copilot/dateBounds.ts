@@ -53,7 +53,6 @@ const BY_TRAIL: [RegExp, Widening][] = [
   [phrase('onwards?|or (?:later|after)|at the earliest'), onwards],
   [phrase('or (?:earlier|before|sooner)|at the latest'), upTo],
 ];
-const PART_OF_MONTH = phrase('(?:the )?(?:end|middle|last)');
 
 /** A mention's days with the words around it: "after 5 May" has no last day, and "before 5 May" starts at once. */
 export function daysMeant(
@@ -68,8 +67,7 @@ export function daysMeant(
     const words = sentence.withLead(mention, lead);
     if (words.start === mention.start) continue;
     // "Before the end of May" takes in the end of May.
-    const isByEnd =
-      sentence.word(mention.start - 1) === 'before' && sentence.match(mention.start, PART_OF_MONTH);
+    const isByEnd = /^before (?:the )?(?:end|middle|last)\b/i.test(sentence.typed(words));
     return { days: (isByEnd ? upTo : widen)(span, notBefore), words };
   }
   for (const [trail, widen] of BY_TRAIL) {

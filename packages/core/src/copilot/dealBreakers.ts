@@ -79,7 +79,7 @@ const TIME_RULES: [RegExp, (groups: (string | undefined)[]) => Times][] = [
   ],
   [
     phrase(
-      `(?:${UNWANTED} (?:an? |in the )?|early |late )(?:morning|afternoon|evening)s?|(?:at |around )?${CLOCK}`,
+      `(?:${UNWANTED} (?:an? |in the )?|early |late )(?:morning|afternoon|evening)s?|(?:at|around|about|past|to) (?:${NUMERAL})(?: o ?clock)? in the (?:morning|afternoon|evening)|(?:at |around )?${CLOCK}(?: in the (?:morning|afternoon|evening))?`,
     ),
     () => ({}),
   ],

@@ -1,8 +1,8 @@
 import { namesDays, type DateMention } from './dateRanges';
 import { leadIn, phrase, type Sentence } from './sentence';
 
-/** Which journey a date is for. */
-export type Direction = 'out' | 'back' | 'excluded' | 'unclear';
+/** Which journey a date is for. That of an `event` is for neither. */
+export type Direction = 'out' | 'back' | 'excluded' | 'event' | 'unclear';
 
 const LIGHT_WORDS =
   '(?: (?:home|on|in|between|from|around|by|before|after|or|sometime|anytime|no later than|the|date|day|of|is|be|should|will|would|for))*';
@@ -14,8 +14,12 @@ const RETURN_OF_EITHER_KIND = leadIn('return(?: (?:flights?|tickets?|trip))?(?: 
 /** "With a March 14th return" */
 const WITH_A = leadIn('(?:with|and) an?');
 const RETURN_DATE = phrase('return');
+const OF_AN_EVENT = leadIn(
+  '(?:married|engaged|paid|graduate|graduating|(?:wedding|birthday|anniversary|conference|exams?|funeral|concert|event|reception)(?: is| are| starts))' +
+    '(?: (?:in [a-z]+|on|in|is|like|-))*',
+);
 const SPEAKS_OF_COMING_BACK =
-  /\b(?:returning|returns|ends|ending|(?:to|will) return|(?:be|come|coming) back)\b/;
+  /\b(?:returning|(?:that|which|it) returns|ends|ending|(?:to|will) return|(?:be|come|coming) back)\b/;
 const LEAVING = leadIn(`(?:leave|leaves|leaving|depart|departs|departing|out)${LIGHT_WORDS}`);
 const EXCLUDED = leadIn(
   '(?:not|except|excluding|avoid|avoiding|no|(?:anything|anytime|any time|any day) but|cant (?:do|fly|travel|go))(?: (?:in|on|a|for|during))*',
@@ -26,6 +30,7 @@ const CUE =
 function directionOf(sentence: Sentence, mention: DateMention, previous: DateMention | undefined): Direction {
   const { start } = mention;
   if (sentence.follows(start, EXCLUDED)) return 'excluded';
+  if (sentence.follows(start, OF_AN_EVENT)) return 'event';
   const isNamedAfter = sentence.match(mention.end, RETURN_DATE) && sentence.follows(start, WITH_A);
   if (sentence.follows(start, COMING_BACK) || isNamedAfter) return 'back';
   const gap = sentence.wordsOf({ start: previous?.end ?? 0, end: start }).join(' ');

@@ -73,6 +73,7 @@ const IN_FIRST = phrase(
 const LONE_FIRST = phrase('first(?= (?:$|#|,|seats?|tickets?|fares?|from|to|under|please))');
 /** "On business" and "a business trip" are about the journey's purpose. */
 const BEFORE_A_PURPOSE = leadIn('on|for|my|our|the|some|have|of|do|doing|important');
+const PURPOSE_GOES_ON = phrase('trips?|travel|meetings?|conference|partners?|event|deal|purposes|reasons');
 const CABIN_GOES_ON = phrase(
   '$|#|,|-|/|or|from|to|under|below|max|for|in|on|with|please|only|flights?|fares?|tickets?|seats?|return',
 );
@@ -118,6 +119,11 @@ export function readLoneCabin(sentence: Sentence, known: Cabin | undefined): Cab
   for (const match of sentence.findAll(LONE_FIRST)) {
     const opensClause = match.start === 0 || /^(?:but|and|at|so)$/.test(sentence.word(match.start - 1));
     if (!opensClause && !sentence.follows(match.start, BEFORE_A_PURPOSE)) sentence.doubt(match, 'cabin');
+  }
+  for (const match of sentence.findAll(LONE_BUSINESS)) {
+    const isPurpose =
+      sentence.follows(match.start, BEFORE_A_PURPOSE) || sentence.match(match.end, PURPOSE_GOES_ON);
+    if (!isPurpose) sentence.doubt(match, 'cabin');
   }
   if (!said && sentence.claimsOf('cabin').length > 0) sentence.doubtAll('cabin');
   return said;

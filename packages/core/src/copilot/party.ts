@@ -16,7 +16,7 @@ const DESCRIBED =
   '(?:(?:little|best|good|young|small|lovely|beautiful|darling|dear|close|new|old|big|whole|entire|work|teenage) ){0,2}';
 const ONE_COMPANION =
   'wife|husband|hubby|spouse|partner|lover|missus|bestie|roommate|girlfriend|boyfriend|gf|bf|fiancee?|friend|buddy|mate|colleague|coworker|assistant|boss|' +
-  'son|daughter|kid|child|toddler|teen|teenager|mum|mom|mother|dad|father|sister|brother|cousin|niece|nephew|grandma|grandpa|grandson|granddaughter|infant|baby';
+  'son|daughter|kid|child|toddler|teen|teenager|mum|mom|mother|dad|father|sister|sis|brother|bro|cousin|niece|nephew|grandma|grandpa|grandson|granddaughter|infant|baby';
 const COMPANIONS =
   'kids|kiddos|children|childs|sons|daughters|boys|girls|teens|teenagers|toddlers|tots|grandkids|grandchildren|friends|buddies|besties|lads|partners|mates|pals|' +
   'girlfriends|colleagues|coworkers|clients|employees|others|sisters|brothers|siblings|cousins|parents|infants|babies';
@@ -28,7 +28,7 @@ const IN_ALL = '(?: (?:(?:in )?total|in all|altogether)(?! budget| of| price| co
 const WHOLE = phrase(
   `(?:${GROUPS}|party) of (${NUMERAL})(?: (?:${PEOPLE}))?|(${NUMERAL}) (?:x )?(?:${PEOPLE})${IN_ALL}|` +
     `(?:we are|were|there are|therell be|there will be) (${NUMERAL})(?= (?:$|,|and |in total ))|` +
-    `(both of us|as a couple|for a couple(?= (?:$|,|#|from |to |in |under )))|(solo|alone|(?:just|only) (?:me|myself)(?! and| with| plus| ,? ?my)|by myself|on my own)`,
+    `(both of us|as a couple|(?:a )?couple (?:of )?adults|for a couple(?= (?:$|,|#|from |to |in |under )))|(solo|alone|(?:just|only) (?:me|myself)(?! and| with| plus| ,? ?my)|by myself|on my own)`,
 );
 const TICKETS = phrase(
   `(${NUMERAL}) (?:x )?(?:(?:#|flight|plane|airline|air|cheap|return|business|refundable|[a-z]+ airlines) ){0,6}(?:tickets?|seats?|tix|flights|returns|singles|fares)`,
@@ -41,7 +41,9 @@ const COMPANION = phrase(
 const LAP_CHILD = /^(?:infant|bab)/;
 const COMES_ALONG = leadIn('with|take|taking|bring|bringing|plus|(?:me|myself|i) (?:and|,)');
 const BESIDE_SPEAKER = leadIn('(?:me|myself|i) (?:and|plus|with)');
-const SPEAKER_FOLLOWS = phrase('(?:and|plus) (?:i(?! (?:am|was|live|have been) )|me|myself)');
+const SPEAKER_FOLLOWS = phrase(
+  '(?:and|plus) (?:i(?! (?:am|was|live|have been) )|me|myself)|(?:is|are|will be|will) (?:coming|come|joining|join|going|travell?ing|flying) (?:along|too|with me|me)',
+);
 const WITH_THE_SPEAKER = phrase('(?:[a-z]+ ){0,2}(?:with|besides|joining) me|(?:and|plus) (?:me|myself)');
 const IS_GROUP = new RegExp(`^(?:${GROUPS})$`);
 const IS_LISTED = leadIn('and|with|plus|for|# ,');
@@ -157,14 +159,14 @@ export function countParty(sentence: Sentence, named: Member[]): number | undefi
   const sizes = new Set(addsUp ? [sumOf(companions) + 1] : counted.map(({ size }) => size));
   const [size] = sizes;
 
-  // A stated number explains "my family" elsewhere, but not "3 kids" elsewhere. Someone who is only
-  // mentioned, as in "my wife wants sun", changes nothing.
+  // A stated number explains "my family" elsewhere, but not "3 kids" elsewhere.
   const isExplained = ({ kind, count = 1, noun = '' }: Member) =>
-    size !== undefined && kind === 'companion' && count === 1 && (isStated || IS_GROUP.test(noun));
-  const isStray = ({ list, size: own }: (typeof sized)[number]) => {
-    const isMentioned = own === undefined && sumOf(list) === 1;
-    return !own && !isMentioned && !(list.length === 1 && isExplained(list[0]!));
-  };
+    size !== undefined &&
+    kind === 'companion' &&
+    count === 1 &&
+    (isStated || IS_GROUP.test(noun) || companions.some((one) => one.noun === noun));
+  const isStray = ({ list, size: own }: (typeof sized)[number]) =>
+    !own && !(list.length === 1 && isExplained(list[0]!));
   const hasLapChild = members.some(({ noun }) => LAP_CHILD.test(noun ?? ''));
   if (sizes.size > 1 || hasLapChild || sized.some(isStray)) sentence.doubtAll('party');
   return size;

@@ -24,7 +24,7 @@ const LONGEST_NAME = 6;
 const LONGEST_QUALIFIER = 4;
 const LONGEST_UNKNOWN_NAME = 4;
 const AIRPORT_WORDS = wordSet('airport airports international intl');
-const INITIALS = wordSet('nyc ny sf dc kl');
+const INITIALS = wordSet('nyc ny sf sd dc kl');
 const COUNTRY_INITIALS = wordSet('usa uk uae nz');
 /** Everyday words that do tell a city's airports apart. */
 const AIRPORT_QUALIFIERS = wordSet('city north south national');

@@ -17,6 +17,7 @@ export interface NamedPlace {
 
 /** "Tuscany" is its two airports, where "Spain" is a question. */
 const MOST_AIRPORTS_OF_A_REGION = 4;
+const GENERIC_ENDING = / (?:national|field|county|regional)$/;
 const MAX_SUGGESTIONS = 6;
 /** A small airport's town is often served by a large one this near. */
 const SERVED_FROM_KM = 80;
@@ -82,7 +83,7 @@ const paddedNames = lazy(() =>
  * "Beauvais" or "Salt Lake". Whole words only, where airport search would also
  * take their beginnings. It is loose enough to be kept for words that must be a place.
  */
-export function placeByPartOfName(words: string): NamedPlace | undefined {
+function placeWithWords(words: string): NamedPlace | undefined {
   // A town with an airfield is that town, whatever airport has the word in its name.
   if (airfieldOf(words)) return undefined;
   const padded = ` ${words} `;
@@ -90,6 +91,13 @@ export function placeByPartOfName(words: string): NamedPlace | undefined {
     words.length > 3 ? paddedNames().find((name) => name.words.includes(padded))?.airport : undefined;
   if (!airport) return undefined;
   return ` ${foldText(airport.city)} `.includes(padded) ? cityOf(airport) : airportPlace(airport);
+}
+
+/** The first word of an airport's own name is as often a first name or another town: "Santos", "George". */
+export function placeByPartOfName(words: string): NamedPlace | undefined {
+  const place = placeWithWords(words);
+  const name = place?.codes.length === 1 ? ownName(findAirport(place.codes[0]!)!) : '';
+  return name.startsWith(`${words} `) && !GENERIC_ENDING.test(name) ? undefined : place;
 }
 
 /** The place itself if it lies in that country or state, else its namesake there. */
@@ -130,7 +138,11 @@ const busyNear = (centre: Airport | undefined) =>
 
 /** What else the words may mean, as lists of airports: an area's cities, namesakes and likelier spellings. */
 export function suggestionsFor(words: string, place: NamedPlace | undefined): string[][] {
-  if (!place) return citiesOf([...spelledLike(words, RANK.large), ...busyNear(airfieldOf(words))]);
+  if (!place) {
+    const partly = placeWithWords(words)?.codes;
+    const guesses = citiesOf([...spelledLike(words, RANK.large), ...busyNear(airfieldOf(words))], partly);
+    return partly ? [partly, ...guesses] : guesses;
+  }
   if (place.area) return place.codes.length === 0 ? citiesOf(place.area.airports) : [];
   const main = findAirport(place.codes[0]!)!;
   if (foldText(main.city) !== words) return [];

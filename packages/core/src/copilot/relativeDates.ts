@@ -27,6 +27,7 @@ export function daysIn(count: string | undefined, unit = ''): number {
 
 /** Weeks start on Monday, and "next" always means the week after this one. */
 const RULES: Rule[] = [
+  [phrase('tomorrow or the day after(?: tomorrow)?'), (today) => twoDays(addDays(today, 1))],
   [phrase('(?:the )?day after tomorrow'), (today) => oneDay(addDays(today, 2))],
   [phrase('(?:later )?(?:today|tonight)'), oneDay],
   [phrase('tomm?orr?ow|tmrw|tmr|tmoz|2 (?:moro|morrow)'), (today) => oneDay(addDays(today, 1))],
@@ -59,7 +60,7 @@ const RULES: Rule[] = [
   ],
 ];
 const WEEKDAY_ALONE = phrase(
-  `(?:(an?|any|every) |(?:the )?(?:following )?)(?:(${WEEKDAY})|((?:mon|tues|wednes|thurs|fri|satur|sun)days))`,
+  `(?:(an?|any|every) |(?:the )?(?:following )?)(?:(${WEEKDAY})|((?:mon|tues|wednes|thurs|fri|satur|sun)days))(?: after(?= (?:$|,|#|for |under )))?`,
 );
 const BEFORE_A_WEEKDAY = leadIn('on|leaving|out|back|returning|return');
 

@@ -18,8 +18,8 @@ interface Candidate extends PlaceMention {
 
 const FILLER = '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around|central|(?:city|town) of))*';
 const FROM = leadIn(
-  `(?:from|frm|form|out of|outta|ex|leaving|departing|leaves?|departs?|flee|escape|(?:origin|departure)(?: city| airport| point)?(?: is| will be| would be)?|` +
-    `(?:live|living|based|located|stuck|here|(?:im|am|were|we are)(?: currently| here| now)?|live and work|i work|from (?:my )?home|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
+  `(?:from|frm|form|out of|outta|ex|leaving|departing|leaves?|departs?|flee|escape|(?:origin|departure|starting)(?: city| airport| point)?(?: is| will be| would be)?|` +
+    `(?:live|living|based|located|stuck|here|(?:im|am|were|we are)(?: currently| here| now| out)?|live and work|i work|from (?:my )?home|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
 );
 const TO = leadIn(
   `(?:to|into|2|towards|destination(?: is| will be| would be)?|visit|visiting|check out|explore|(?:arriving|landing) (?:in|at))${FILLER}`,
@@ -33,6 +33,10 @@ const OFF_ROUTE = leadIn(
 );
 const IS_HOME = phrase(
   '(?:is|being|as) (?:where i (?:live|am|call home)|(?:my )?home|(?:the|my) (?:origin|(?:point of )?departure|starting point))',
+);
+const WANTED_IN = leadIn(
+  '(?:#|be|trip|holiday|vacation|honeymoon|getaway|break|week|weekend|stay|hotel|package|packages|place|something|anything|available|' +
+    'have|to \\S+|spend \\S+|meeting|conference|business|interview|a wedding|do|party|festival|concert|reunion|internship|ski|skiing) in',
 );
 const WHEREABOUTS = leadIn('(?:be|being|staying|currently) in');
 const FARTHER_ON = /^(?:,|and|, and|(?:, )?(?:and )?then(?: on)?(?: to)?|or(?: maybe| to| from)?|to|-)$/;
@@ -156,8 +160,15 @@ function assignSides(sentence: Sentence, candidates: Candidate[]): Partial<Recor
     first && (sentence.word(first.start - 1) !== 'in' || sentence.follows(first.start, WHEREABOUTS));
   if (!origin && destination && isStart && !first.place?.area && first.start < destination.start)
     origin = loose.shift();
-  destination ??=
-    loose[0] ?? candidates.find((candidate) => !candidate.side && standsAlone(sentence, candidate));
+  // With no origin, "I got married in Kobe" may name either end.
+  const isEitherEnd =
+    !origin &&
+    loose[0] &&
+    sentence.word(loose[0].start - 1) === 'in' &&
+    !sentence.follows(loose[0].start, WANTED_IN);
+  if (!isEitherEnd)
+    destination ??=
+      loose[0] ?? candidates.find((candidate) => !candidate.side && standsAlone(sentence, candidate));
   return { origin, destination };
 }
 

@@ -15,7 +15,7 @@ const STAY = phrase(
     '(?! (?:from (?:now|today|tomorrow)|ago|before|after|early|earlier|notice|ahead|in advance|time|either) )',
 );
 /** These make a length of time a date instead: "in 2 weeks", "the first two weeks of May". */
-const NOT_A_STAY = leadIn('(?:in|within|next|first|last)(?: about| a)?');
+const NOT_A_STAY = leadIn('(?:in|within|next|first|1st|second|2nd|middle|last)(?: about| a)?');
 const BACK_IN = leadIn('(?:back|returning|return|home) (?:in|within|after)');
 const AT_MOST = leadIn('up to|max|maximum(?: of)?|at most|no (?:more|longer) than');
 /** An open end, or the leave that someone has, is not yet a stay. */
@@ -32,6 +32,7 @@ const DAYS_AND_NIGHTS = phrase(
   '(?:\\d\\d? (?:d|days) (?:/ |and |, )?(?=\\d\\d? n(?:ights)? )|(?=\\d\\d? n ))(\\d\\d?) n(?:ights)?',
 );
 const FORTNIGHT = phrase('fortnight');
+const A_CERTAIN_ONE = leadIn(`the|this|upcoming|${MONTH}`);
 const NEXT_DAY = phrase('(?:back|return|returning|home) (?:on )?(?:the )?(?:next|following) day');
 /** "£50 a night" and "one day I will". */
 const MERE_DAY = phrase('an? (?:day|night)|one day');
@@ -72,7 +73,9 @@ export function readStay(sentence: Sentence): Stay | undefined {
     stays.push({ nights_min: Number(groups[0]), nights_max: Number(groups[0]) });
   }
   for (const match of sentence.findAll(NO_LENGTH)) {
-    sentence.doubt(match, sentence.follows(match.start, NOT_A_STAY) ? 'departure' : 'return');
+    // "In a few days" and "the May long weekend" are dates too.
+    const isDate = sentence.follows(match.start, NOT_A_STAY) || sentence.follows(match.start, A_CERTAIN_ONE);
+    sentence.doubt(match, 'return', ...(isDate ? (['departure'] as const) : []));
   }
   for (const match of sentence.findAll(STAY)) {
     if (sentence.follows(match.start, NOT_A_STAY) && !sentence.follows(match.start, BACK_IN)) continue;

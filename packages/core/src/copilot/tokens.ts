@@ -30,7 +30,7 @@ const TOKEN = new RegExp(
     '\\+/?-',
     ARROW,
     DASH,
-    '[€£$¥₹₩₺฿₽₪₱₫<≤±/&+%,;!?]',
+    '[€£$¥₹₩₺฿₽₪₱₫<≤±/&+%,:;!?]',
     // Any other currency's sign, so that its amount is not taken for the account's currency.
     '[¢\\u20a0-\\u20c0]',
     '\\.(?![\\d.]|$)',
@@ -43,11 +43,17 @@ const HAS_LETTER = new RegExp(LETTER, 'i');
 /** The full stop of "St. Louis" or "Sept. 3" ends nothing. */
 const ABBREVIATION =
   /^(?:ste?|ft|mt|rs|kr|max|approx|jan|feb|mar|apr|ju[nl]|aug|sept?|oct|nov|dec|mon|tues?|wed|thu|thurs?|fri|sat|incl|[a-z])$/;
+/** Nor does the colon of "From: Paris". */
+const LABEL =
+  /^(?:from|to|origin|destination|out|depart|departing|leaving|return|returning|back|budget|max|price|under)$/;
 const SHORTHAND = new Map([
   ['&', 'and'],
   ['+', 'plus'],
   ['wk', 'week'],
   ['wks', 'weeks'],
+  ['hols', 'holidays'],
+  ['flt', 'flight'],
+  ['flts', 'flights'],
   ['bk', 'back'],
   ['w', 'with'],
   ['w/', 'with'],
@@ -56,7 +62,7 @@ const SHORTHAND = new Map([
   ['≤', '<'],
   ['+-', '±'],
   ['+/-', '±'],
-  ...[...'.;!?'].map((mark) => [mark, ','] as const),
+  ...[...'.:;!?'].map((mark) => [mark, ','] as const),
 ]);
 
 function wordOf(typed: string): string {
@@ -72,7 +78,9 @@ export function tokenise(text: string): Token[] {
   let lastEnd = -1;
   for (const { 0: typed, index } of text.normalize('NFKC').matchAll(TOKEN)) {
     const word = wordOf(typed);
-    if (!word || (typed === '.' && ABBREVIATION.test(tokens[tokens.length - 1]?.word ?? ''))) continue;
+    const before = tokens[tokens.length - 1]?.word ?? '';
+    if (!word || (typed === '.' && ABBREVIATION.test(before)) || (typed === ':' && LABEL.test(before)))
+      continue;
     tokens.push({ word, typed, attached: index === lastEnd });
     lastEnd = index + typed.length;
   }

@@ -142,12 +142,15 @@ export function readTravelDates(sentence: Sentence, today: string, ticket: boole
   sentence.take('departure', ...going('out'));
   sentence.take('return', ...going('back'));
   for (const mention of going('unclear')) sentence.doubt(mention, 'departure', 'return');
+  for (const mention of going('event')) sentence.doubt(mention);
 
   // In "a Friday in May" the month is the range, and the weekday picks from it.
   const outbound = merged(sentence, going('out'), today);
   const isRecurring = ({ terms: [first] }: DateMention) => !isCalendar(first) && first.isRecurring;
   const weekly = outbound.find((one) => weekdaysOf(one) && (outbound.length > 1 || isRecurring(one)));
-  const [out, ...otherOuts] = outbound.filter((one) => one !== weekly);
+  const daysOf = (mention: DateMention) => JSON.stringify(spanOfMention(mention, today));
+  const [out, ...rest] = outbound.filter((one) => one !== weekly);
+  const otherOuts = rest.filter((other) => daysOf(other) !== daysOf(out!));
   const [named, ...otherBacks] = going('back');
   const isTwoDates =
     isReturn && !named && !stay && out && otherOuts.length === 1 && [out, ...otherOuts].every(namesDays);

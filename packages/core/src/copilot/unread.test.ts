@@ -28,6 +28,11 @@ describe('a date is read whole or not at all', () => {
     I can't leave until 12 September | 09-12..
     between yesterday and the 24th | ~yesterday and the 24th | !departure
     this Friday night | 01-08 | ~night
+    before the end of March | 01-06..03-31
+    1st two wks of May | 05-01..05-14
+    school hols in July | ~school hols in July | !departure
+    the May long weekend | ~May long weekend | !departure !return
+    I'm getting married next week | ~next week
     9th to 17th | 01-09..01-17
     Feb half term | ~Feb half term | !departure
     half term, 13-21 Feb | 02-13..02-21
@@ -86,6 +91,8 @@ describe('a party', () => {
     2 adults 2 kids | x4
     with my wife and son | x3
     me + 3 mates | x4
+    my assistant will be coming along | x2
+    for my wife | ~my wife | !party
     my husband and I want to take our 3 kids | x5
     2 returns, €500 the pair | x2 | 250 EUR | !return
     for my family: just me, my wife and my son | x3
@@ -145,6 +152,7 @@ describe('a cabin', () => {
     economy or business | ~economy or business | !cabin
     bussiness class | business
     bizznis class | ~bizznis class | !cabin
+    if business goes below 900 | 900 | ~business | !cabin
     not business class | ~not business class | !cabin
   `);
 });
@@ -152,6 +160,9 @@ describe('a cabin', () => {
 describe('a place', () => {
   reads(`
     La Guardia to Tacoma | LGA > SEA
+    I was in Kingston | ~Kingston
+    a week in Kingston | > KIN | 7n
+    to Santos | ?Santos | !destination
     to Tuscany | > PSA FLR
     to Rome, Milan or Venice | > FCO+ MXP+ VCE+
     to Spain, ideally Seville | > SVQ
