@@ -19,10 +19,12 @@ interface Props {
   onClose: () => void;
   /** As high as the screen, with no scrolling of its own: for a list or a map that fills it. */
   isTall?: boolean;
+  /** Stays in sight under content that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-function OpenSheet({ title, onClose, isTall, children }: Props) {
+function OpenSheet({ title, onClose, isTall, footer, children }: Props) {
   useGuardOnAppearing(true);
   const counts = useTapGuard();
   const insets = useSafeAreaInsets();
@@ -64,10 +66,14 @@ function OpenSheet({ title, onClose, isTall, children }: Props) {
             {isTall ? (
               <View style={[content, styles.fill]}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={footer ? styles.content : content}
+              >
                 {children}
               </ScrollView>
             )}
+            {footer && <View style={[content, styles.footer]}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
         <TapGuard />
@@ -104,6 +110,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.thumb,
   },
+  footer: { paddingTop: space.md },
   header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.lg },
 });
