@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { FailureNotice } from '@/components/ui/ProblemNotices';
 import { changeAlert } from '@/lib/alerts/actions';
 import { feelSuccess } from '@/lib/device/haptics';
-import { describeRearmed, describeSilence, isSilenced, tellAgainLabel } from '@/lib/handoff/silence';
+import { describeOtherwise, describeRearmed, isSilenced, tellAgainLabel } from '@/lib/handoff/silence';
 
 /** `price` is what the fare that the alert told of costs now, per person, or null when it is gone. */
 export function TellMeAgain({ alert, price }: { alert: Alert; price: number | null }) {
@@ -23,7 +23,7 @@ export function TellMeAgain({ alert, price }: { alert: Alert; price: number | nu
         kind="secondary"
         glyph={BellRing}
         label={tellAgainLabel(alert)}
-        caption={describeSilence(alert)}
+        caption={describeOtherwise(alert)}
         isBusy={rearm.isPending}
         onPress={() => rearm.mutate()}
       />

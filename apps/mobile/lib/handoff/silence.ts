@@ -25,6 +25,9 @@ export const describeSilence = (alert: Alert): string =>
 export const tellAgainLabel = (alert: Alert): string =>
   `Tell me again under ${perPerson(alert.max_price, alert)}`;
 
+export const describeOtherwise = (alert: Alert): string =>
+  `otherwise only under ${perPerson(alert.last_notified_price!, alert)}`;
+
 export const describeRearmed = (alert: Alert): string =>
   `You'll hear of any fare at ${perPerson(alert.max_price, alert)} or less`;
 
