@@ -1,7 +1,7 @@
 import { findAirport } from '@fpt/core/airports';
 import { dayFromNumber } from '@fpt/core/dates';
 import { belongsTo } from '@fpt/core/itineraries';
-import { TRIP_DEFAULTS, tripProblems, type Trip } from '@fpt/core/trips';
+import { TRIP_DEFAULTS, tripProblems, whenNew, type Trip } from '@fpt/core/trips';
 import { findOwnAlert } from '../alerts/queries';
 import { tripOf } from '../alerts/rows';
 import type { AlertRow, Database } from '../db/schema';
@@ -67,7 +67,7 @@ export async function readQuestion(
   const fare = await requireFare(db, offerId);
   const { passengers = fare.facts.passengers, search } = request;
   // The first day of a search may have passed since it was made. Its other rules still hold.
-  if (search) refuseProblems(tripProblems(search, now(), { ...search, depart_to: '', return_to: null }));
+  if (search) refuseProblems(tripProblems(search, whenNew(search, now())));
   // A notification outlives its alert, so one that was deleted, or edited into another trip, is no error.
   const alert = request.alert_id ? await findOwnAlert(db, userId, request.alert_id) : undefined;
   const trip = alert ? tripOf(alert) : search;
