@@ -23,6 +23,8 @@ test('a backup taken during cycles restores whole, and goes on where it was', as
 
   expect(statSync(file).mode & 0o077).toBe(0);
   expect(damageIn(file)).toEqual([]);
+  // The backup may hold a cycle under way, which is resumed.
+  await world.check({ DATABASE_URL: file });
   const { url } = await world.serve({ DATABASE_URL: file });
   for (const { token, alertIds } of world.users) {
     for (const id of alertIds) {

@@ -72,11 +72,10 @@ test('a wrong setting in .env gives one line', async () => {
   expect(await refusal(site.run(['serve']))).toContain('FARE_PROVIDER_TIMEOUT_MS must be a whole number');
 });
 
-test('a misspelt setting in .env is named', async () => {
+test('a misspelt setting in .env does not lead to demo mode', async () => {
   const site = install();
   writeFileSync(join(site.folder, '.env'), 'FARE_PROVIDER_URI=http://127.0.0.1:1\n');
-  expect(await site.run(['check'])).toMatchObject({
-    code: 0,
-    stderr: '.env line 1: FARE_PROVIDER_URI is not a setting, and is ignored.\n',
-  });
+  expect(await refusal(site.run(['check']))).toBe(
+    '.env line 1: FARE_PROVIDER_URI is not a setting. Did you mean FARE_PROVIDER_URL?',
+  );
 });

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
+import Sqlite from 'better-sqlite3';
 import { OperatorError, StorageError } from '../errors';
 import { openServices, type Services } from '../services';
 import { loadSettings } from '../settings';
@@ -23,7 +24,7 @@ export async function withServices(
   try {
     await run(services);
   } catch (error) {
-    if (!(error instanceof StorageError)) throw error;
+    if (!(error instanceof StorageError || error instanceof Sqlite.SqliteError)) throw error;
     throw new OperatorError(`The database at ${settings.DATABASE_URL} failed: ${error.message}`);
   } finally {
     await services.close();

@@ -6,7 +6,7 @@ import type { TestServer, TestUser } from '../testing/server';
 import { grantPremium, refusal, startWithPeers } from '../testing/watch';
 
 const ONE_DATE = { FARE_PROVIDER_MAX_PAIRS: '1', FARE_PROVIDER_MAX_DAYS: '1' };
-const { max_price: _budget, ...FIFTEEN_DAYS } = LONDON_BARCELONA;
+const FIFTEEN_DAYS = { ...LONDON_BARCELONA, max_price: undefined };
 const SIXTY_DAYS = { ...FIFTEEN_DAYS, depart_to: '2027-08-29' };
 const ONE_DAY = { ...FIFTEEN_DAYS, depart_from: '2027-07-09', depart_to: '2027-07-09' };
 
