@@ -15,14 +15,14 @@ import { readSeen, type Seen } from './seen';
 import type { CheckServices } from './services';
 import { ALERTS_PER_WRITE, createWrites } from './writes';
 
-type Services = Pick<CheckServices, 'db' | 'fares' | 'settings' | 'now' | 'stopping'>;
+type Services = Pick<CheckServices, 'db' | 'fares' | 'settings' | 'now' | 'log' | 'stopping'>;
 
 /**
  * Gives the step of a planned cycle: claim a job, make its calls, price its alerts. The step resolves with its
  * counts, or with null when no job is free. Any number may run at once, in any number of processes.
  */
 export function createStep(services: Services, holder: Holder): () => Promise<CheckCounts | null> {
-  const { db, fares, settings, now } = services;
+  const { db, fares, settings, now, log } = services;
   // After one failed write no more calls are paid for, since their answers would be lost too.
   const fault = new AbortController();
   const halted = AbortSignal.any([services.stopping, fault.signal]);
@@ -55,7 +55,10 @@ export function createStep(services: Services, holder: Holder): () => Promise<Ch
       if (answer.outcome !== 'answered') halted.throwIfAborted();
       if (answer.outcome !== 'unsent') counts.provider_calls += 1;
       counts.malformed_offers += answer.malformed.length;
+      const wasOutage = outage.isOutage();
       outage.record(stored.job_id, answer);
+      if (!wasOutage && outage.isOutage())
+        log.warn('The fare source fails every call, so the rest wait for the next cycle');
       return read(answer);
     });
   }
