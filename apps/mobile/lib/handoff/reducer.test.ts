@@ -62,6 +62,14 @@ describe('a tap before the answer', () => {
     expect(screen.answer(onSale(fare(price))).links).toEqual([`https://seller.example/${price}/1`]);
   });
 
+  it('opens a fare that now states a bag', () => {
+    expect(
+      openScreen()
+        .tap()
+        .answer(onSale(fare(74, 1, { bags: { checked: 1 } }))).links,
+    ).toHaveLength(1);
+  });
+
   it.each<[string, Answer]>([
     ['gone', GONE],
     ['a cent dearer', onSale(fare(74.01))],

@@ -1,6 +1,6 @@
 /** Every change of state on Flight detail. It is pure: the screen runs the checks and opens the pages it names. */
 import type { Confirmation } from '@fpt/core/api';
-import { isSameFare, movedFlights, priceChange, type Offer } from '@fpt/core/itineraries';
+import { includesNoLess, isSameSeller, movedFlights, priceChange, type Offer } from '@fpt/core/itineraries';
 import {
   canBook,
   hasDeparted,
@@ -85,7 +85,10 @@ const withTrouble = (handOff: HandOff, trouble: Trouble, now: number): HandOff =
 
 /** Whether the traveller should look at `after` before it can be booked. */
 const isSurprising = (before: Offer, after: Offer) =>
-  priceChange(before, after) > 0 || !isSameFare(before, after) || movedFlights(before, after).length > 0;
+  priceChange(before, after) > 0 ||
+  !isSameSeller(before, after) ||
+  !includesNoLess(after, before) ||
+  movedFlights(before, after).length > 0;
 
 function withAnswer(asking: HandOff, answer: Answer, now: number): HandOff {
   const { passengers, goneFor, offer: before } = asking;
