@@ -23,9 +23,9 @@ export interface Claim extends Telling {
   device: DeviceRow;
 }
 
-/** A time further off than any retry was written by a clock that has since been put right, and is due too. */
+/** Longest due first. A time further off than any retry was written by a clock that has since been put right, and is due too. */
 const dueSeqs = (now: number, limit: number) => sql<number>`(
-  select seq from deliveries where due_at <= ${now}
+  select seq from (select seq from deliveries where due_at <= ${now} order by due_at limit ${limit})
   union all
   select seq from deliveries where due_at > ${now + LONGEST_RETRY_MS + MINUTE_MS}
   limit ${limit})`;

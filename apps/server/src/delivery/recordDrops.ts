@@ -4,6 +4,9 @@ import { sql } from 'kysely';
 import type { Database } from '../db/schema';
 import { ALERT_COLUMNS, endDrops, seqsOf, stateOf, wordBestFares, type DropAlert } from './drops';
 
+/** Due before anything else, so that a new drop never queues behind pushes that keep timing out. */
+const AHEAD_OF_RETRIES = 0;
+
 /** Of these alerts, the few that can have a drop: those within their budget, and those with one still untold. */
 const candidates = (trx: Database, alertSeqs: readonly number[]) =>
   trx
@@ -81,7 +84,7 @@ export async function recordDrops(trx: Database, alertSeqs: readonly number[], n
   const written = await trx.insertInto('drops').values(drops).returning('seq').execute();
   await sql`
     insert into deliveries (drop_seq, device_id, state, attempts, due_at)
-    select drops.seq, devices.id, 'waiting', 0, ${now}
+    select drops.seq, devices.id, 'waiting', 0, ${AHEAD_OF_RETRIES}
     from drops join devices on devices.user_id = drops.user_id
     where drops.seq in (${sql.join(seqsOf(written))})`.execute(trx);
   return drops.length;

@@ -3,10 +3,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { dropsOf, raiseDrops } from '../testing/devices';
 import { offer, otherOffer } from '../testing/offers';
-import { status, type Responder } from '../testing/peer';
+import { selling, status, type Responder } from '../testing/peer';
 import { clientOf } from '../testing/server';
 import { saveAlert, startWatching } from '../testing/watch';
-import { retryDelay } from './deliveries';
+import { claimDue, retryDelay } from './deliveries';
+import { seqsOf } from './drops';
+import { recordDrops } from './recordDrops';
 
 /** A drop to 60 on a budget of 80, whose first push has failed. The relay then answers with `later`. */
 async function startAfterFailure(failure = status(503), later = status(200)) {
@@ -67,6 +69,20 @@ describe('a push that failed', () => {
     await server.close();
     expect(await (await startAnother()).check()).toMatchObject({ failed: 1, pushes_sent: 1 });
     expect(pushes()).toEqual([pushes()[0], pushes()[0]]);
+  });
+
+  it('waits for a new drop to go first', async () => {
+    const { server, user, gateway } = await startAfterFailure();
+    const { db, now } = server.services;
+    server.advanceClock(MINUTE_MS);
+    gateway.respond = selling(offer(70));
+    const later = await saveAlert(server, user);
+    const claims = await db.transaction().execute(async (trx) => {
+      const alerts = await trx.selectFrom('alerts').select('seq').execute();
+      await recordDrops(trx, seqsOf(alerts), now());
+      return claimDue(trx, now(), 1);
+    });
+    expect(claims).toMatchObject([{ message: { alert_id: later.id } }]);
   });
 
   it('shows on /health until it is sent', async () => {

@@ -1,5 +1,7 @@
 import dns from 'node:dns';
+import { HOUR_MS } from '@fpt/core/dates';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { generateVAPIDKeys } from 'web-push';
 import { parseSettings } from '../../settings';
 import { dropsOf } from '../../testing/devices';
 import { offer } from '../../testing/offers';
@@ -7,6 +9,7 @@ import { startPushService } from '../../testing/pushService';
 import { clientOf, startServer } from '../../testing/server';
 import { refusal, startWatching } from '../../testing/watch';
 import { isPublicAddress, judgeEndpoint } from './endpoints';
+import { createSigner } from './keys';
 
 async function startSubscribed(env = {}) {
   const service = await startPushService();
@@ -87,6 +90,17 @@ it('keeps its key across restarts, and makes another for another database', asyn
   expect(Buffer.from(key, 'base64url')).toHaveLength(65);
   expect(await keyOf(await startAnother())).toBe(key);
   expect(await keyOf(await startServer({ env: service.env }))).not.toBe(key);
+});
+
+it('signs for each push service apart, and anew every hour', () => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const signFor = createSigner('mailto:operator@fares.example', generateVAPIDKeys());
+  const first = signFor('https://push.example/1');
+  expect(signFor('https://push.example/2')).toEqual(first);
+  expect(signFor('https://other.example/1')).not.toEqual(first);
+  vi.setSystemTime(Date.now() + HOUR_MS + 1);
+  expect(signFor('https://push.example/1')).not.toEqual(first);
 });
 
 it('sends a test by the same way, and says when it failed', async () => {

@@ -8,7 +8,7 @@ import type { DeviceRow } from '../../db/schema';
 import { messageOf } from '../../errors';
 import { resultOf, SEND_TIMEOUT_MS, type PushSender } from '../sender';
 import { judgeEndpoint, lookupPublic } from './endpoints';
-import type { WebPushKeys } from './keys';
+import { createSigner, type WebPushKeys } from './keys';
 
 /** Marks the declarative format, which Safari can show even when it has thrown the worker away. */
 const DECLARATIVE = 8030;
@@ -41,12 +41,14 @@ export function createWebPushSender(
     public: new Agent({ connect: { timeout: CONNECT_TIMEOUT_MS, lookup: lookupPublic } }),
   };
 
+  const signFor = createSigner(contact, keys);
+
   async function post(device: DeviceRow, message: Message) {
     const subscription = subscriptionOf(device)!;
     const verdict = judgeEndpoint(subscription.endpoint, trustedHosts);
     if (verdict === 'refused') throw new Error('its endpoint is not a public https address');
     const { headers, body } = generateRequestDetails(subscription, payloadOf(device, message), {
-      vapidDetails: { subject: contact, ...keys },
+      headers: signFor(subscription.endpoint),
       TTL: DAY_MS / 1000,
       urgency: 'high',
       // While the device is offline, an alert's later drop takes the place of its earlier one.
