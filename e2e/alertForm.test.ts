@@ -217,6 +217,20 @@ describe('the budget', () => {
     expect((await user.get('/alerts')).alerts).toMatchObject([{ max_price: 81, passengers: 2 }]);
   });
 
+  it('is not rewritten by a currency, and when untouched follows a search that is still queued', async () => {
+    const { page, gateway } = await appWithFares();
+    await openWithDraft(page, '/results', { ...LONDON_BARCELONA, max_price: undefined });
+    await sees(page, /^Results in/);
+    await button(page, 'Watch this trip').click();
+    await expect.poll(() => budgetField(page).inputValue()).toBe('81');
+    expect(gateway.calls.filter(({ path }) => path === '/search')).toHaveLength(1);
+
+    await budgetField(page).fill('1500');
+    await button(page, /^Currency:/).click();
+    await button(page, /SEK/).click();
+    await sees(page, 'Budget SEK 1,500');
+  });
+
   it('follows the slider from 10 to 5,000', async () => {
     const { page } = await appWithFares();
     await button(page, 'Create alert').click();

@@ -1,6 +1,7 @@
 import { isSameTrip, type AlertFields, type CreatedVia } from '@fpt/core/alerts';
 import type { Alert } from '@fpt/core/api';
 import type { ReactNode } from 'react';
+import { BudgetSummary } from '@/components/trip/BudgetSummary';
 import { CurrencyField } from '@/components/trip/CurrencyField';
 import { DealBreakersSection } from '@/components/trip/DealBreakersSection';
 import { GuidedBudget } from '@/components/trip/GuidedBudget';
@@ -10,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
 import { Screen } from '@/components/ui/Screen';
+import { SampleFaresTag } from '@/components/ui/Tag';
 import { useAlertForm } from '@/hooks/useAlertForm';
 import { useAlertSave } from '@/hooks/useAlertSave';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -17,7 +19,6 @@ import { feelSuccess } from '@/lib/device/haptics';
 import type { Draft } from '@/lib/links';
 import { useIsOnline } from '@/lib/stores/device';
 import { whatToCheck } from '@/lib/trips/form';
-import { summariseBudget } from '@/lib/trips/guide';
 
 interface Props {
   draft: Draft;
@@ -40,7 +41,6 @@ export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }
   const toCheck = whatToCheck(errors);
   const losesHistory = saved !== undefined && saved.last_checked_at !== null && !isSameTrip(saved, form);
   const hint = toCheck ?? (losesHistory ? 'A changed trip starts a new price history.' : null);
-  const summary = toCheck ? null : summariseBudget(form, guide);
 
   const submit = handleSubmit((fields) =>
     save.run(fields, () => {
@@ -53,11 +53,7 @@ export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }
     <>
       <OfflineNotice text="You can save once you are back online." />
       {isOnline && <FailureNotice error={save.error} />}
-      {summary && (
-        <AppText variant="secondary" tone={summary.tone} centered>
-          {summary.text}
-        </AppText>
-      )}
+      {toCheck === null && <BudgetSummary form={form} guide={guide} onChange={changeBudget} />}
       {hint && (
         <AppText variant="secondary" centered>
           {hint}
@@ -76,6 +72,7 @@ export function AlertFormScreen({ draft, saved, via, onSave, onSaved, children }
       name={saved ? 'edit_alert' : 'create_alert'}
       kind="page"
       title={saved ? 'Edit alert' : 'New alert'}
+      accessory={guide.status === 'ready' && <SampleFaresTag />}
       footer={footer}
     >
       {children}

@@ -7,7 +7,7 @@ import {
   positionOfAmount,
 } from '@fpt/core/money';
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
@@ -30,6 +30,9 @@ interface Props {
   /** Under the slider. */
   children?: ReactNode;
 }
+
+/** Room for ten figures. It grows with the text size, so that two amounts stack before either is cut short. */
+const AMOUNT_WIDTH = 112;
 
 function AmountInput({ onFocus, style, ...props }: TextInputProps) {
   const { accent } = useTheme();
@@ -55,6 +58,8 @@ function AmountInput({ onFocus, style, ...props }: TextInputProps) {
 export function BudgetField({ form, note, error, onChange, onFocus, children }: Props) {
   const { currency, passengers } = form;
   const { symbol } = CURRENCIES[currency];
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = Platform.OS === 'web' ? `${AMOUNT_WIDTH / 16}rem` : AMOUNT_WIDTH * fontScale;
   const amounts = readBudget(form);
   const each = 'each' in amounts ? amounts.each : 0;
   const amountAt = (position: number) => amountAtPosition(position, currency);
@@ -77,7 +82,7 @@ export function BudgetField({ form, note, error, onChange, onFocus, children }: 
       {passengers > 1 ? (
         <Row wrap style={styles.pair}>
           {(['each', 'all'] as const).map((whom) => (
-            <Column key={whom} gap="xs" style={styles.half}>
+            <Column key={whom} gap="xs" style={[styles.half, { flexBasis }]}>
               <AmountInput {...inputFor(whom)} style={styles.boxed} />
               <AppText variant="secondary" centered>
                 {whom === 'each' ? 'each' : `in all, for ${passengers}`}
@@ -102,11 +107,9 @@ export function BudgetField({ form, note, error, onChange, onFocus, children }: 
         max={LAST_SLIDER_POSITION}
         onChange={(position) => onChange(budgetOfEach(amountAt(position), currency))}
       />
-      <Row>
+      <Row spread wrap>
         <AppText variant="secondary">{formatMoney(amountAt(0), currency)}</AppText>
-        <AppText variant="secondary" centered style={styles.hint}>
-          Slide, or tap to type
-        </AppText>
+        <AppText variant="secondary">Slide, or tap to type</AppText>
         <AppText variant="secondary">{formatMoney(amountAt(LAST_SLIDER_POSITION), currency)}</AppText>
       </Row>
       {children}
@@ -116,10 +119,9 @@ export function BudgetField({ form, note, error, onChange, onFocus, children }: 
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
-  hint: { flex: 1 },
   invalid: { borderColor: colors.danger },
-  pair: { marginTop: space.xs },
-  half: { flexGrow: 1, flexBasis: '40%' },
+  pair: { marginTop: space.xs, alignItems: 'flex-start' },
+  half: { flexGrow: 1 },
   amount: {
     ...typography.headlinePrice,
     color: colors.text,

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
-import { SampleFaresTag } from '@/components/ui/Tag';
 import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/spacing';
 import { useNow } from '@/hooks/useNow';
@@ -30,7 +29,6 @@ export function GuideLine({ state, trip }: { state: GuideState; trip: Trip }) {
       >
         {state.status === 'ready' ? describeGuide(state.guide, trip, now) : WITHOUT_GUIDE[state.status]}
       </AppText>
-      {state.status === 'ready' && <SampleFaresTag />}
       {state.status === 'failed' && <Button kind="quiet" label="Try again" onPress={state.retry} />}
     </Column>
   );

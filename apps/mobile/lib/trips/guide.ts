@@ -44,7 +44,7 @@ export function describeGuide(
 
 const VERDICT_TONES = { met: 'accent', plausible: 'muted', farUnder: 'warning' } as const;
 
-/** "Budget €150 · cheapest €964". It stands beside Save, since the budget may be scrolled out of sight. */
+/** "Budget €150 · cheapest €964" */
 export function summariseBudget(form: BudgetForm, state: GuideState): { text: string; tone: Tone } | null {
   const amounts = readBudget(form);
   if ('problem' in amounts || state.status === 'idle') return null;

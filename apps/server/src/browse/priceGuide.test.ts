@@ -80,6 +80,18 @@ it('under a quota looks at ten dates, and says that it is partial', async () => 
   expect(searches()).toHaveLength(10);
 });
 
+it('samples a wide trip with deal-breakers, whose replies are large', async () => {
+  const { user, searches } = await startWithPeers();
+  const wide = { ...ONE_DAY, depart_to: '2027-08-31', origin_nearby_km: 300, nights_min: 3, nights_max: 14 };
+  expect(await user.post('/price-guide', { ...wide, checked_bag: true })).toMatchObject({ complete: false });
+  const pairDates = searches().reduce(
+    (sum, { origins, dests }) => sum + origins.length * dests.length * 12,
+    0,
+  );
+  expect(pairDates).toBeGreaterThan(0);
+  expect(pairDates).toBeLessThanOrEqual(600);
+});
+
 it('under a quota costs no call when checks know the trip, and shows their age', async () => {
   const { server, user, searches } = await startWithPeers(marketBeforeDrops, ONE_DATE_SOURCE);
   await saveAlert(server, user, FIVE_TRIPS.unknownPrice.alert);

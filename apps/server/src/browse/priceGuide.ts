@@ -8,15 +8,22 @@ import { ruledOutOf } from '../alerts/ruledOut';
 import type { Database } from '../db/schema';
 import { ApiError, pricesUnavailable, refuseProblems } from '../errors';
 import { offerOf, storeFares } from '../offers/store';
+import { lengthOf } from '../source/callDates';
 import type { Caller } from '../source/callQueue';
 import { offerIdOf, type Fare } from '../source/fare';
 import { searchTrip, type TripSearch } from '../source/searchTrip';
 import type { FareSource } from '../source/source';
-import { daysLeft } from '../source/tripCalls';
+import type { Purpose } from '../source/terms';
+import { callsFor, daysLeft } from '../source/tripCalls';
 import { CHEAPEST_KEPT, type RecentSearches } from './recentSearches';
 
 /** Where calls are limited, a guide looks at no more dates than this. */
 const CALLS_UNDER_QUOTA = 10;
+/**
+ * The form asks again after each edit, so a wide trip is only sampled. These count an airport pair on a date:
+ * `watch` brings one offer for each, and `browse` all that there are.
+ */
+const MOST_PAIR_DATES: Record<Purpose, number> = { watch: 2000, browse: 600 };
 
 interface Needs {
   db: Database;
@@ -50,10 +57,24 @@ function knowsEnough(known: KnownPrice[], trip: Trip, now: number): boolean {
   return known.filter(({ seenAt }) => now - seenAt < DAY_MS).length >= Math.min(days, CALLS_UNDER_QUOTA);
 }
 
+/** How many of a trip's calls stay within `MOST_PAIR_DATES`. */
+function callsWorthReading({ fares, now }: Needs, trip: Trip, purpose: Purpose): number {
+  const [call] = callsFor(trip, fares.shape, now(), purpose).spread(1);
+  if (!call) return 0;
+  const returns = call.terms.purpose === 'browse' ? lengthOf(call.returnDays) : 1;
+  const pairDates = call.origins.length * call.dests.length * lengthOf(call.days) * returns;
+  return Math.floor(MOST_PAIR_DATES[call.terms.purpose] / pairDates);
+}
+
 /** Takes at most half of the calls that the account has left, so that the alert's first price can follow. */
-function lookAt(needs: Needs, trip: Trip, caller: Caller, purpose: 'watch' | 'browse', day?: number) {
-  const half = Math.max(Math.floor(needs.fares.shares.left(caller) / 2), 1);
-  const maxCalls = needs.fares.quota ? Math.min(half, CALLS_UNDER_QUOTA) : half;
+function lookAt(needs: Needs, trip: Trip, caller: Caller, purpose: Purpose, day?: number) {
+  const { shares, quota } = needs.fares;
+  const limits = [
+    Math.floor(shares.left(caller) / 2),
+    callsWorthReading(needs, trip, purpose),
+    quota ? CALLS_UNDER_QUOTA : Infinity,
+  ];
+  const maxCalls = Math.max(Math.min(...limits), 1);
   return searchTrip(needs, trip, { purpose, caller, limit: CHEAPEST_KEPT, partly: { maxCalls, day } });
 }
 
