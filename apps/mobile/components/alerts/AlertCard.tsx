@@ -1,5 +1,4 @@
 import type { Alert } from '@fpt/core/api';
-import { formatAge } from '@fpt/core/dates';
 import { formatMoney } from '@fpt/core/money';
 import { describeTripOptions, routeName } from '@fpt/core/trips';
 import { useRouter } from 'expo-router';
@@ -19,6 +18,7 @@ import { size, space } from '@/constants/spacing';
 import { useAlertWarning } from '@/hooks/useAlertWarning';
 import { deleteAlert } from '@/lib/alerts/actions';
 import {
+  dropHeading,
   gapToBudget,
   lastChecked,
   priceTone,
@@ -105,9 +105,7 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
         <Facts facts={[...whereAndWhen(alert, now), ...describeTripOptions(alert)]} />
       </Column>
       <LastPrice alert={alert} now={now} />
-      {drop && (
-        <Footnote glyph={TrendingDown} tone="accent" text={`New drop, ${formatAge(drop.created_at, now)}`} />
-      )}
+      {drop && <Footnote glyph={TrendingDown} tone="accent" text={dropHeading(alert, drop, now)} />}
       {isSilenced(alert) && <Footnote glyph={BellOff} tone="warning" text={describeSilence(alert)} />}
       {warning && <Footnote glyph={Clock} tone="warning" text={warning} />}
     </SwipeableCard>

@@ -1,11 +1,11 @@
 import type { Alert } from '@fpt/core/api';
-import { formatAge } from '@fpt/core/dates';
 import { useRouter } from 'expo-router';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { RuledOutNotice } from '@/components/trip/RuledOutNotice';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/ProblemNotices';
 import { useAlertWarning } from '@/hooks/useAlertWarning';
+import { dropHeading } from '@/lib/alerts/wording';
 import { editAlertHref, flightHref } from '@/lib/links';
 import { useUnseenDrop } from '@/lib/stores/drops';
 
@@ -26,7 +26,7 @@ export function AlertDetailNotices({ alert, now }: { alert: Alert; now: number }
         <Notice
           tone="accent"
           glyph={TrendingDown}
-          title={`New drop, ${formatAge(drop.created_at, now)}`}
+          title={dropHeading(alert, drop, now)}
           text={drop.body}
           actions={[
             {

@@ -1,6 +1,6 @@
 import { placeTag } from '@fpt/core/airports';
 import { isRunning, notifyThreshold } from '@fpt/core/alerts';
-import type { Alert } from '@fpt/core/api';
+import type { Alert, DropNotification } from '@fpt/core/api';
 import { formatAge, MINUTE_MS } from '@fpt/core/dates';
 import { formatMoney, subtractAmounts, toMajor, toMinor, type Currency } from '@fpt/core/money';
 import { describeTripDates, todayAt, type Trip } from '@fpt/core/trips';
@@ -93,4 +93,10 @@ export function alertWarning(
   if (alert.last_checked_at === null) return 'Not checked yet: prices have been unavailable.';
   const what = alert.last_price === null ? 'the last check was' : 'this price is from';
   return `Not checked lately: ${what} ${formatAge(alert.last_checked_at, now)}.`;
+}
+
+/** A budget that was met from the start is no fall in the fare, so it is not called one. */
+export function dropHeading({ trend }: Alert, drop: DropNotification, now: number): string {
+  const neverFell = trend.length > 0 && drop.price !== null && Math.max(...trend) <= drop.price;
+  return `${neverFell ? 'Within your budget' : 'New drop'}, ${formatAge(drop.created_at, now)}`;
 }
