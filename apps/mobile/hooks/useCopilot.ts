@@ -35,11 +35,11 @@ export function useCopilot(parser: LoadedParser | undefined) {
       const today = first.origin_codes ? todayAt(first.origin_codes[0], now) : homeToday;
       return today === homeToday ? first : parser!.parse(text, { today, currency });
     }
-    const readBefore = fieldsOfSentence(editedOver ? parse(editedOver) : undefined, currency);
+    const saidBefore = parse(editedOver);
     function readingOf(text: string): Reading {
       const said = parse(text);
       const read = fieldsOfSentence(said, currency);
-      const held = editsThatHold(edits, readBefore, read);
+      const held = editsThatHold(edits, saidBefore, said, currency);
       return { said, read, edits: held, form: { ...emptyForm(currency), ...read, ...held } };
     }
     const whole = readingOf(sentence);

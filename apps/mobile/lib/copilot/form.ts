@@ -26,8 +26,7 @@ export const setsChip = (values: Partial<AlertForm>, name: ChipName): boolean =>
   CHIPS[name].fields.some((field) => values[field] !== undefined);
 
 /** The form's fields that the sentence gave, and no others. */
-export function fieldsOfSentence(said: CopilotDraft | undefined, ownCurrency: Currency): Partial<AlertForm> {
-  if (!said) return {};
+export function fieldsOfSentence(said: CopilotDraft, ownCurrency: Currency): Partial<AlertForm> {
   const { budget, currency = ownCurrency, date_from, date_to, is_return, return_from, return_to } = said;
   const lacksReturnDay = said.unsettled.includes('return') || return_from !== undefined;
   const fields = {
@@ -54,19 +53,31 @@ export const emptyForm = (currency: Currency): AlertForm => ({
   currency,
 });
 
+/** What the sentence asks about a chip that it could not fill. */
+function questionOf(said: CopilotDraft, name: ChipName): unknown {
+  const unknown = said.unsettled.some((topic) => topic === CHIPS[name].topic) && said.unknown_places;
+  if (name === 'From') return said.origin_suggestions ?? unknown;
+  if (name === 'To') return said.dest_suggestions ?? unknown;
+  return name === 'Budget' && said.party_amount;
+}
+
 /** An edited chip holds until the sentence says something new about it. */
 export function editsThatHold(
   edits: Partial<AlertForm>,
-  before: Partial<AlertForm>,
-  now: Partial<AlertForm>,
+  before: CopilotDraft,
+  now: CopilotDraft,
+  ownCurrency: Currency,
 ) {
+  const readBefore = fieldsOfSentence(before, ownCurrency);
+  const readNow = fieldsOfSentence(now, ownCurrency);
+  const isNew = (value: unknown, earlier: unknown) =>
+    value !== undefined && value !== false && value !== '' && String(value) !== String(earlier);
   const held = { ...edits };
   for (const name of CHIP_NAMES) {
     const { fields } = CHIPS[name];
-    const isRetold = fields.some(
-      (field) =>
-        now[field] !== undefined && now[field] !== '' && String(now[field]) !== String(before[field]),
-    );
+    const isRetold =
+      fields.some((field) => isNew(readNow[field], readBefore[field])) ||
+      isNew(questionOf(now, name), questionOf(before, name));
     if (isRetold) for (const field of fields) delete held[field];
   }
   return held;

@@ -51,7 +51,7 @@ const LIMIT_WORDS = leadIn(
 const OR_LESS = '(?:or|and) (?:less|under|below|cheaper|lower)|at (?:the )?most';
 const CLOSING = phrase(`${OR_LESS}|ish`);
 const TRAILING_CEILING = phrase(
-  `${OR_LESS}|max|maximum|tops|budget|pp|per [a-z]+|a head|each|(?:in )?total|in all|to spend`,
+  `${OR_LESS}|max|maximum|tops|budget|pp|per [a-z]+|a (?:head|person|ticket|seat)|each|(?:in )?total|in all|to spend`,
 );
 const ROUGHLY = leadIn('for|around|about|approx|roughly|have|got|with|saved(?: up)?|total(?: of)?');
 const FLOOR = leadIn('over|above|more than|at least|min|minimum|from|paid|usually|normally|currently');

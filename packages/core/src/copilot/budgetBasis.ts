@@ -24,7 +24,7 @@ const EACH = phrase(
   'pp|p / p|p / person|(?:per|/) (?:person|head|ticket|seat|passenger|travell?er|adult|pax)|a head|apiece|(?:for )?each of us',
 );
 const IN_ALL = phrase(
-  '(?:in )?total|in all|altogether|(?:all )?together|combined|between us|(?:for )?the pair|for (?:all(?: of us)?|both|everyone|everybody|the lot)',
+  '(?:in )?total|in all|altogether|(?:all )?together|combined|between us|(?:for )?the (?:pair|lot)|for (?:all(?: of us)?|both|everyone|everybody)',
 );
 /** These speak of the amount only straight after it. */
 const EACH_AFTER = phrase('(?:(?:max|tops|or less) )?(?:each|a (?:ticket|person|seat))');

@@ -23,7 +23,7 @@ const onwards: Widening = ({ from }) => ({ from });
 /** "The week before 5 May" and "2 days after" are left for the doubt that their first words cast. */
 const BY_LEAD: [RegExp, Widening][] = [
   [
-    leadIn('week (?:of|commencing|beginning|starting)'),
+    leadIn('week (?:of|commencing|beginning|starting)|wc'),
     ({ from, to }) => ({ from, to: from === to ? addDays(from, 6) : to }),
   ],
   [

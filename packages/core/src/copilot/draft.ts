@@ -42,6 +42,8 @@ export const TOPIC_FIELDS = {
 
 export type Topic = keyof typeof TOPIC_FIELDS;
 
+export type TravelDates = Pick<DraftFields, (typeof TOPIC_FIELDS)['departure' | 'return'][number]>;
+
 export interface CopilotDraft extends DraftFields {
   raw_text: string;
   /** Set when the sentence was too long to be read. */

@@ -18,7 +18,7 @@ const ONE_COMPANION =
   'wife|husband|hubby|spouse|partner|lover|missus|bestie|roommate|girlfriend|boyfriend|gf|bf|fiancee?|friend|buddy|mate|colleague|coworker|assistant|boss|' +
   'son|daughter|kid|child|toddler|teen|teenager|mum|mom|mother|dad|father|sister|sis|brother|bro|cousin|niece|nephew|grandma|grandpa|grandson|granddaughter|infant|baby';
 const COMPANIONS =
-  'kids|kiddos|children|childs|sons|daughters|boys|girls|teens|teenagers|toddlers|tots|grandkids|grandchildren|friends|buddies|besties|lads|partners|mates|pals|' +
+  'kids|kiddos|children|childs|sons|daughters|boys|girls|teens|teenagers|toddlers|tots|grandkids|grandchildren|friends|buddies|besties|bros|lads|partners|mates|pals|' +
   'girlfriends|colleagues|coworkers|clients|employees|others|sisters|brothers|siblings|cousins|parents|infants|babies';
 const GROUPS = 'family|fam|team|crew|group|squad|gang';
 const ADULTS = 'adults?|grown (?:- )?ups|grownups|seniors?';
@@ -36,7 +36,7 @@ const TICKETS = phrase(
 const COUNTED_ADULTS = phrase(`(${NUMERAL}|an) (other |more )?(?:${ADULTS})${IN_ALL}`);
 const COMPANION = phrase(
   `(?:(?:my|our|the|his|her|some) )?(?:(${NUMERAL}) (?:of (?:my|our) )?)?${DESCRIBED}(${COMPANIONS}|${GROUPS})${IN_ALL}|` +
-    `(?:my|our|his|her|an?|1|one) ${DESCRIBED}(${ONE_COMPANION})|(${ONE_COMPANION})`,
+    `(?:my|our|his|her|the|an?|1|one) ${DESCRIBED}(${ONE_COMPANION})|(${ONE_COMPANION})`,
 );
 const LAP_CHILD = /^(?:infant|bab)/;
 const COMES_ALONG = leadIn('with|take|taking|bring|bringing|plus|(?:me|myself|i) (?:and|,)');

@@ -81,6 +81,8 @@ export function relativeTermAt(sentence: Sentence, at: number, today: string): R
     weekday: weekdayNumber(name),
     isRecurring: Boolean(any ?? plural),
     needsPartner:
-      (name === 'sun' || name === 'sat' || name === 'wed') && !sentence.follows(at, BEFORE_A_WEEKDAY),
+      (name === 'sun' || name === 'sat' || name === 'wed') &&
+      any !== 'any' &&
+      !sentence.follows(at, BEFORE_A_WEEKDAY),
   };
 }

@@ -31,7 +31,7 @@ const DAY_TRIP = phrase(
 const DAYS_AND_NIGHTS = phrase(
   '(?:\\d\\d? (?:d|days) (?:/ |and |, )?(?=\\d\\d? n(?:ights)? )|(?=\\d\\d? n ))(\\d\\d?) n(?:ights)?',
 );
-const FORTNIGHT = phrase('fortnight');
+const UNCOUNTED = phrase('(fortnight)|(week) (?:- )?long');
 const A_CERTAIN_ONE = leadIn(`the|this|upcoming|${MONTH}`);
 const NEXT_DAY = phrase('(?:back|return|returning|home) (?:on )?(?:the )?(?:next|following) day');
 /** "£50 a night" and "one day I will". */
@@ -102,9 +102,12 @@ export function readStay(sentence: Sentence): Stay | undefined {
       stays.push(stay);
     }
   }
-  const fortnights = sentence.findAll(FORTNIGHT).filter(({ start }) => !sentence.follows(start, NOT_A_STAY));
-  sentence.take('return', ...fortnights);
-  if (fortnights.length > 0) stays.push({ nights_min: 14, nights_max: 14 });
+  for (const match of sentence.findAll(UNCOUNTED)) {
+    if (sentence.follows(match.start, NOT_A_STAY)) continue;
+    const nights = daysIn('1', match.groups.find(Boolean));
+    sentence.take('return', match);
+    stays.push({ nights_min: nights, nights_max: nights });
+  }
   if (new Set(stays.map((stay) => `${stay.nights_min} ${stay.nights_max}`)).size > 1)
     sentence.doubtAll('return');
   return stays[0];

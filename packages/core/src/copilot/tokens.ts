@@ -20,10 +20,9 @@ const TOKEN = new RegExp(
     '\\d\\d?\\.(?:0?[1-9]|1[0-2])\\.(?!\\d)',
     `\\d\\d?(?:st|nd|rd|th)(?!${LETTER})`,
     "\\d+(?:(?:[./:'’]|,(?!\\d{4}))\\d+)*",
+    `(?:r/t|o/w|w/c)(?!${LETTER})`,
     // "w/" and "w/o"
     `w/(?:o(?:ut)?(?!${LETTER}))?`,
-    // "r/t" and "o/w"
-    `(?:r/t|o/w)(?!${LETTER})`,
     // "L.A." and "D.C."
     `[a-z](?:\\.[a-z])+(?!${LETTER})\\.?`,
     `${LETTER}+(?:['’]${LETTER}+)*`,
@@ -54,6 +53,7 @@ const SHORTHAND = new Map([
   ['hols', 'holidays'],
   ['flt', 'flight'],
   ['flts', 'flights'],
+  ['nxt', 'next'],
   ['bk', 'back'],
   ['w', 'with'],
   ['w/', 'with'],

@@ -72,6 +72,8 @@ describe('stays and weekdays', () => {
     a week or two | 7-14n
     a 5 day trip | 5n
     5D4N | 4n
+    week long trips w/c 10 May | 05-10..05-16 | 7n
+    any Sat in Feb, back Tues | 02-01..02-28 | on 6 | 3n
     cheapest week in Crete | > HER CHQ | ~week in | !return
     up to 10 nights | 1-10n
     any weekend in May | 05-01..05-31 | on 5 | 2n
@@ -91,6 +93,8 @@ describe('a party', () => {
     2 adults 2 kids | x4
     with my wife and son | x3
     me + 3 mates | x4
+    me and the missus, 350 quid the lot | x2 | 175 GBP
+    me and my 7 amigos, 900 | ~7 amigos, 900 | !party !budget
     my assistant will be coming along | x2
     for my wife | ~my wife | !party
     my husband and I want to take our 3 kids | x5
@@ -163,6 +167,7 @@ describe('a place', () => {
     I was in Kingston | ~Kingston
     a week in Kingston | > KIN | 7n
     to Santos | ?Santos | !destination
+    my departure location is LA | LAX >
     to Tuscany | > PSA FLR
     to Rome, Milan or Venice | > FCO+ MXP+ VCE+
     to Spain, ideally Seville | > SVQ

@@ -1,6 +1,6 @@
 import { COUNT, NUMERAL } from './counts';
 import type { Topic } from './draft';
-import { phrase, wordSet, type Sentence, type Subject } from './sentence';
+import { leadIn, phrase, wordSet, type Sentence, type Subject } from './sentence';
 import { isPlainWord } from './vocabulary';
 
 /** Wishes that an alert cannot hold. They are reported, and say nothing about the field beside them. */
@@ -33,7 +33,7 @@ const TELLTALES: [Topic | undefined, RegExp][] = [
   [
     'return',
     phrase(
-      '(?:week|fortnight) (?:in|away|holiday|vacation|trip|long|break|stay)|nights|back (?:after|before|by|around|when)',
+      '(?:week|fortnight) (?:in|away|holiday|vacation|trip|break|stay)|nights|back (?:after|before|by|around|when)',
     ),
   ],
 ];
@@ -54,6 +54,7 @@ const MODIFIERS: Partial<Record<Subject, ReadonlySet<string>>> = {
 };
 const NUMBER = phrase(NUMERAL);
 const SMALL_NUMBER = phrase('[2-9]|two|three|four|five|six|seven|eight|nine');
+const BEFORE_COMPANIONS = leadIn('my|our|(?:me|myself) (?:and|plus)');
 const NIGHT = phrase('night');
 const HOLDS_DAYS = wordSet('departure return');
 const HOLDS_NUMBERS = wordSet('departure return budget party');
@@ -117,9 +118,11 @@ export function doubtLeftovers(sentence: Sentence): void {
     for (const match of sentence.findAll(pattern)) sentence.doubt(match, ...(topic ? [topic] : []));
   }
 
-  // "My wife and I, and our 3 little ones": a party that was counted may be short of them.
-  const counted = sentence.claimsOf('party').length > 0 ? sentence.findAll(SMALL_NUMBER) : [];
-  for (const match of counted) sentence.doubt(match, 'party');
+  // "My wife and I, and our 3 little ones": a number of people may hide behind any noun.
+  const hasParty = sentence.claimsOf('party').length > 0;
+  for (const match of sentence.findAll(SMALL_NUMBER)) {
+    if (hasParty || sentence.follows(match.start, BEFORE_COMPANIONS)) sentence.doubt(match, 'party');
+  }
 
   // Judged before any is marked, since a marked word would shield its neighbour.
   const doubted = sentence.tokens.map((_, at) => subjectsDoubtedBy(sentence, at));

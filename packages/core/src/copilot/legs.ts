@@ -1,0 +1,96 @@
+import { yearOf } from './calendar';
+import {
+  isCalendar,
+  isWholeMonth,
+  lacksMonth,
+  namesDays,
+  spanOfMention,
+  weekdaysOf,
+  type DateMention,
+} from './dateRanges';
+import { directionsOf, type Direction } from './directions';
+import { phrase, type Sentence } from './sentence';
+
+/** The part that each date of a sentence plays. */
+export interface Legs {
+  out?: DateMention;
+  back?: DateMention;
+  /** In "a Friday in May" the month is the way out, and this picks from it. */
+  weekly?: DateMention;
+  excluded: DateMention[];
+}
+
+interface Context {
+  today: string;
+  isReturn: boolean | undefined;
+  /** A stay or a leeway, with which two days can only be a range to leave in. */
+  isRange: boolean;
+}
+
+const LONE_YEAR = phrase('(next|this) year|in (20[2-4]\\d)');
+
+/** "In March, on the 8th" and "next year in March" are one date, said in two places. */
+function merged(sentence: Sentence, mentions: DateMention[], today: string): DateMention[] {
+  let dates = mentions;
+  const month = dates.find(({ terms }) => terms.length === 1 && isWholeMonth(terms[0]));
+  const days = dates.find(({ terms }) => terms.every(lacksMonth));
+  const withFirst = (mention: DateMention, parts: object): DateMention => {
+    const [first, ...rest] = mention.terms;
+    return { ...mention, terms: [{ ...first, ...parts }, ...rest] };
+  };
+  if (month && days && dates.length === 2 && isCalendar(month.terms[0])) {
+    dates = [withFirst(days, { month: month.terms[0].month, year: month.terms[0].year })];
+  }
+  for (const match of sentence.findAll(LONE_YEAR)) {
+    const [which, stated] = match.groups;
+    const first = dates[0]?.terms[0];
+    if (which === 'this') sentence.take(undefined, match);
+    else if (first && isCalendar(first) && first.month !== undefined && first.year === undefined) {
+      sentence.take('departure', match);
+      dates = [withFirst(dates[0]!, { year: Number(stated ?? yearOf(today) + 1) }), ...dates.slice(1)];
+    } else sentence.doubt(match, 'departure');
+  }
+  return dates;
+}
+
+/** "Round trip 10-17 July" and "Friday to Sunday" name the day out and the day back. */
+function outAndBack(sentence: Sentence, dates: DateMention, isReturn: boolean | undefined) {
+  const [first, second, third] = dates.terms;
+  const isPair = second && !third && !/^(?:or|and|,)$/.test(sentence.tokens[first.end]!.word);
+  if (!isPair || !(weekdaysOf(dates) ? isReturn !== false : isReturn && namesDays(dates))) return undefined;
+  const out: DateMention = { ...dates, terms: [first] };
+  const back: DateMention = { ...dates, start: first.end + 1, terms: [second] };
+  return { out, back };
+}
+
+const isRecurring = ({ terms: [first] }: DateMention) => !isCalendar(first) && first.isRecurring;
+
+/** Takes the dates. One that is left without a part puts its direction in doubt. */
+export function readLegs(
+  sentence: Sentence,
+  mentions: DateMention[],
+  { today, isReturn, isRange }: Context,
+): Legs {
+  const directions = directionsOf(sentence, mentions);
+  const going = (direction: Direction) => mentions.filter((_, index) => directions[index] === direction);
+  sentence.take('departure', ...going('out'));
+  sentence.take('return', ...going('back'));
+  for (const mention of going('unclear')) sentence.doubt(mention, 'departure', 'return');
+  for (const mention of going('event')) sentence.doubt(mention);
+
+  const outbound = merged(sentence, going('out'), today);
+  const weekly = outbound.find((one) => weekdaysOf(one) && (outbound.length > 1 || isRecurring(one)));
+  const [out, ...rest] = outbound.filter((one) => one !== weekly);
+  const daysOf = (mention: DateMention) => JSON.stringify(spanOfMention(mention, today));
+  const otherOuts = rest.filter((other) => daysOf(other) !== daysOf(out!));
+  const [back, ...otherBacks] = going('back');
+  const legs = { out, back, weekly, excluded: going('excluded') };
+
+  const mayHoldBoth = out && !back && !isRange && !weekly;
+  if (mayHoldBoth && isReturn && otherOuts.length === 1 && [out, ...otherOuts].every(namesDays)) {
+    return { ...legs, back: otherOuts[0] };
+  }
+  if (otherOuts.length > 0) sentence.doubtAll('departure');
+  if (otherBacks.length > 0) sentence.doubtAll('return');
+  return { ...legs, ...(mayHoldBoth && outAndBack(sentence, out, isReturn)) };
+}

@@ -1,0 +1,164 @@
+/** Works out which of a sentence's places is the origin and which the destination. */
+import type { PlaceMention } from './placeMentions';
+import { isWellKnown, type NamedPlace } from './placeNames';
+import { leadIn, phrase, type Sentence } from './sentence';
+import { AMBIGUOUS_NAMES, isJoiningWord } from './vocabulary';
+
+export type Side = 'origin' | 'destination';
+
+/** One place, or several joined by "or". */
+export interface Candidate extends PlaceMention {
+  choices: PlaceMention[];
+  side?: Side;
+}
+
+const FILLER = '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around|central|(?:city|town) of))*';
+const FROM = leadIn(
+  `(?:from|frm|form|out of|get out|outta|ex|leaving|departing|leaves?|departs?|flee|escape|(?:origin|departure|starting)(?: city| airport| point| location)?(?: is| will be| would be)?|` +
+    `(?:live|living|based|located|stuck|here|(?:im|am|were|we are)(?: currently| here| now| out)?|live and work|i work|from (?:my )?home|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
+);
+const TO = leadIn(
+  `(?:to|into|2|towards|destination(?: is| will be| would be)?|visit|visiting|check out|explore|(?:arriving|landing) (?:in|at))${FILLER}`,
+);
+/** Here "to" leads a verb, so an unknown word after it is no place. */
+const INFINITIVE = leadIn(
+  '(?:want|wants|like|love|need|hope|hoping|plan|planning|looking|trying|have|able|happy|willing|nice|how) to',
+);
+const IS_HOME = phrase(
+  '(?:is|being|as) (?:where i (?:live|am|call home)|(?:my )?home|(?:the|my) (?:origin|(?:point of )?departure|starting point))',
+);
+const WANTED_IN = leadIn(
+  '(?:#|be|trip|holiday|vacation|honeymoon|getaway|break|week|weekend|stay|hotel|package|packages|place|something|anything|available|' +
+    'have|flights?|(?:to|visit|visiting|see|meet|meeting)(?: \\S+){1,3}|spend \\S+|meeting|conference|business|interview|a wedding|do|party|festival|concert|reunion|internship|ski|skiing) in',
+);
+const WHEREABOUTS = leadIn('(?:be|being|staying|currently) in');
+const OPEN_ENDED = phrase('to (?:anywhere|somewhere|wherever|the|a|#|$)');
+/** Stricter than a joining word: "nice flights" and "nice and cheap" go on. */
+const PHRASE_END = phrase('#|,|-|$|in|on|for|from|under|below|max|between');
+const NOT_A_PLACE_BEFORE = leadIn('a|an|the|be|is|its|very|really|so|somewhere|something|anywhere|my|our');
+
+export const gap = (sentence: Sentence, left: PlaceMention, right: PlaceMention) =>
+  sentence.wordsOf({ start: left.end, end: right.start }).join(' ');
+
+export function joinChoices(sentence: Sentence, mentions: PlaceMention[]): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const mention of mentions) {
+    const last = candidates[candidates.length - 1];
+    const isName = mention.place || /^[A-Z]/.test(sentence.typed(mention));
+    const link = last?.place && isName ? gap(sentence, last, mention).replace(/^, or$/, 'or') : '';
+    const isListed =
+      link === ',' && sentence.word(mention.end + Number(sentence.word(mention.end) === ',')) === 'or';
+    // With only two places, "LHR/BCN" is the route.
+    if (last && (link === 'or' || isListed || (link === '/' && mentions.length > 2))) {
+      last.choices.push(mention);
+      last.end = mention.end;
+    } else candidates.push({ ...mention, choices: [mention] });
+  }
+  return candidates;
+}
+
+/** A doubtful name has to end its phrase: "to Split in May", but not "to split the cost". */
+function couldBePlace(sentence: Sentence, { isSure, place, start, end }: Candidate): boolean {
+  const word = sentence.word(start);
+  return (
+    isSure || !place || (word.length > 3 && !AMBIGUOUS_NAMES.has(word)) || isJoiningWord(sentence.word(end))
+  );
+}
+
+function sideByLeadIn(sentence: Sentence, candidate: Candidate): Side | undefined {
+  if (!couldBePlace(sentence, candidate)) return undefined;
+  if (sentence.follows(candidate.start, FROM) || sentence.match(candidate.end, IS_HOME)) return 'origin';
+  const isVerb = !candidate.isSure && sentence.follows(candidate.start, INFINITIVE);
+  return sentence.follows(candidate.start, TO) && !isVerb ? 'destination' : undefined;
+}
+
+/** Whether the two read as a route: "X to Y", "X-Y", "between X and Y" or just "X Y". */
+function isPair(sentence: Sentence, left: Candidate, right: Candidate): boolean {
+  if (left.side === 'destination' || right.side === 'origin' || !couldBePlace(sentence, right)) return false;
+  if (!left.isSure && !left.side && sentence.follows(left.start, NOT_A_PLACE_BEFORE)) return false;
+  const link = gap(sentence, left, right);
+  if (link === 'and') return sentence.word(left.start - 1) === 'between';
+  const isAnchored = left.isSure || right.isSure;
+  const areKnown = !!left.place && !!right.place;
+  if (link === '-') return areKnown || (isAnchored && !!sentence.tokens[right.start]?.attached);
+  if (link === '' || link === '/') {
+    // "Flights fro Philly" names no FRO.
+    const isLikely = ({ place, start }: Candidate) =>
+      place && (isWellKnown(place) || (isAnchored && sentence.word(start).length > 3));
+    const areLikely = [left, right].every(
+      (one) => one.isSure || isLikely(one) || sentence.standsOut(one.start),
+    );
+    return areKnown && areLikely && (left.isSure || !!sentence.match(right.end, PHRASE_END));
+  }
+  return /^(?:to|2|til|till)(?: the| sunny)?$/.test(link);
+}
+
+/** "Nice in July": a doubtful name that is the whole subject of a request. */
+function standsAlone(sentence: Sentence, { place, start, end }: Candidate): boolean {
+  const isSetApart =
+    isJoiningWord(sentence.word(start - 1)) &&
+    !sentence.follows(start, NOT_A_PLACE_BEFORE) &&
+    !!sentence.match(end, PHRASE_END);
+  return !!place && isWellKnown(place) && sentence.hasTakenWords && isSetApart;
+}
+
+const isIn = (place: NamedPlace | undefined, area: NamedPlace | undefined) =>
+  area?.area?.airports.some(({ code }) => place?.codes.includes(code)) === true;
+
+/** Whether it names a place of `chosen` again, or the country around it. */
+export const repeats = ({ place }: Candidate, chosen: Candidate | undefined) =>
+  chosen?.choices.some(
+    (one) => isIn(one.place, place) || one.place?.codes.some((code) => place?.codes.includes(code)),
+  ) === true;
+
+export function assignSides(sentence: Sentence, candidates: Candidate[]): Partial<Record<Side, Candidate>> {
+  for (const candidate of candidates) candidate.side = sideByLeadIn(sentence, candidate);
+  candidates.forEach((left, index) => {
+    const right = candidates[index + 1];
+    if (right && isPair(sentence, left, right)) [left.side, right.side] = ['origin', 'destination'];
+    else if (left.isSure && sentence.match(left.end, OPEN_ENDED)) left.side ??= 'origin';
+  });
+
+  const best = (side: Side) => {
+    const onSide = candidates.filter((candidate) => candidate.side === side);
+    const exact = onSide.filter(({ place }) => !place?.area);
+    return exact.find(({ isSure }) => isSure) ?? onSide.find(({ place }) => place) ?? onSide[0];
+  };
+  let origin = best('origin');
+  let destination = best('destination');
+  // "To Spain, ideally Seville"
+  const within = candidates.find(
+    ({ side, place }) => !side && place && !place.area && isIn(place, destination?.place),
+  );
+  if (within) destination = within;
+  const loose = candidates.filter(
+    (one) =>
+      !one.side &&
+      one.isSure &&
+      sentence.word(one.start - 1) !== 'of' &&
+      one !== within &&
+      !repeats(one, origin) &&
+      !repeats(one, destination),
+  );
+  const [first, second] = loose;
+  if (!origin && !destination && first && second) {
+    // "Dublin, Faro" is a route. With other words between two places, nothing says which is which.
+    if (!/^[,#/ -]*$/.test(gap(sentence, first, second))) return {};
+    origin = loose.shift();
+  }
+  // "To Rome for Paris fashion week", "a wedding in Siena, flying to Pisa": the trip starts at neither.
+  const isStart =
+    first && (sentence.word(first.start - 1) !== 'in' || sentence.follows(first.start, WHEREABOUTS));
+  if (!origin && destination && isStart && !first.place?.area && first.start < destination.start)
+    origin = loose.shift();
+  // With no origin, "I got married in Kobe" may name either end.
+  const isEitherEnd =
+    !origin &&
+    loose[0] &&
+    sentence.word(loose[0].start - 1) === 'in' &&
+    !sentence.follows(loose[0].start, WANTED_IN);
+  if (!isEitherEnd)
+    destination ??=
+      loose[0] ?? candidates.find((candidate) => !candidate.side && standsAlone(sentence, candidate));
+  return { origin, destination };
+}
