@@ -35,6 +35,10 @@ export async function tourEveryScreen(page: Page, visit: (screen: ScreenName) =>
   await press('Back');
   await press('Back');
 
+  await press(/^Drops/);
+  await arrive('drops', 'No drops yet');
+  await press('Back');
+
   await press(/^Copilot/);
   await page.getByLabel('Your trip, in one sentence').fill(TYPED_SENTENCE);
   await arrive('copilot', 'To: Lisbon (LIS)');

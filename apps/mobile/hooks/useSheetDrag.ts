@@ -30,7 +30,8 @@ export function useSheetDrag(onClose: () => void) {
     onDeactivate: ({ translationY, velocityY, canceled }) => {
       'worklet';
       const isShut = !canceled && translationY + velocityY * FLICK_SECONDS > size.drag;
-      if (isShut) lowered.set(withTiming(height, timing.quick, () => scheduleOnRN(close)));
+      if (isShut)
+        lowered.set(withTiming(height, timing.quick, (isFinished) => isFinished && scheduleOnRN(close)));
       else lowered.set(withTiming(0, timing.settle));
     },
   });
