@@ -63,7 +63,7 @@ test('Alerts and Alert detail have no serious axe finding, and fit a small phone
   await fareBecomes(74);
   await fareBecomes(95);
   await bringToFront(page);
-  await sees(card(page), 'New drop');
+  await sees(card(page), 'Fare rose');
   await expectAccessible(page, 'Alerts');
   await card(page).click();
   await sees(page, 'Best offer');

@@ -31,7 +31,8 @@ async function swipe(page: Page, by: number) {
   const start = x + width / 2 - by / 2;
   await page.mouse.move(start, y + 150);
   await page.mouse.down();
-  await page.mouse.move(start + by, y + 150, { steps: 10 });
+  // One at a time, or a busy page merges them, and the drag starts only where it ends.
+  for (let step = 1; step <= 10; step++) await page.mouse.move(start + (by * step) / 10, y + 150);
   await page.mouse.up();
 }
 
@@ -143,7 +144,9 @@ describe('Explore', () => {
   });
 
   it('asks for a home airport when there is none', async () => {
-    const { page, gateway } = await appOnGateway(THREE_PLACES);
+    const { page, user, gateway } = await appOnGateway(THREE_PLACES);
+    await page.goto('/health');
+    await user.patch('/me', { home_airport_code: null });
     await restartWithPreferences(page, { home_airport_code: null });
     await openTab(page, 'Explore');
     await sees(page, 'Where do you fly from?');
