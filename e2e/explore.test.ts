@@ -24,15 +24,17 @@ const THREE_PLACES: Responder = () => ({
 /** Only the card in front is offered to screen readers. */
 const card = (page: Page) => page.getByRole('button', { name: 'See the price calendar' });
 
-/** Go well past half a card, so that the turn does not depend on the drag's speed. */
+/** Drags well past half a card and rests there, so that the turn depends on distance and not on speed. */
 async function swipe(page: Page, by: number) {
   await card(page).hover();
   const { x, y, width } = (await card(page).boundingBox())!;
   const start = x + width / 2 - by / 2;
   await page.mouse.move(start, y + 150);
   await page.mouse.down();
-  // One at a time, or a busy page merges them, and the drag starts only where it ends.
-  for (let step = 1; step <= 10; step++) await page.mouse.move(start + (by * step) / 10, y + 150);
+  for (const share of [0.1, 0.2, 0.5, 0.99, 1]) {
+    await page.mouse.move(start + by * share, y + 150);
+    await page.waitForTimeout(60);
+  }
   await page.mouse.up();
 }
 

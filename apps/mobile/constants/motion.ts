@@ -11,3 +11,6 @@ export const timing = {
 
 export const press = { opacity: 0.82, scale: 0.975 } as const;
 export const DISABLED_OPACITY = 0.45;
+
+/** A flick counts for as far as it would carry in this time. */
+export const FLICK_SECONDS = 0.15;

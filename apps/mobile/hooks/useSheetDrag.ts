@@ -3,11 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { timing } from '@/constants/motion';
+import { FLICK_SECONDS, timing } from '@/constants/motion';
 import { size, space } from '@/constants/spacing';
-
-/** A flick counts for as far as it would carry the sheet in this time. */
-const FLICK_SECONDS = 0.1;
 
 /** A sheet rises as it opens, follows a drag down, and closes after a long or a quick one. */
 export function useSheetDrag(onClose: () => void) {

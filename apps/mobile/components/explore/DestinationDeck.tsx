@@ -8,7 +8,7 @@ import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-nativ
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
-import { timing } from '@/constants/motion';
+import { FLICK_SECONDS, timing } from '@/constants/motion';
 import { size, space } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLivePrice } from '@/hooks/useExplore';
@@ -95,6 +95,10 @@ export function DestinationDeck({ origin, cards, fetchedAt }: DestinationDeckPro
           loop={false}
           layout={PEEKING}
           animation={SLIDE}
+          // Paging would send a card back unless it is still moving when let go, however far it was dragged.
+          snapMode="nearest"
+          snapMomentum={FLICK_SECONDS}
+          overscrollEnabled={false}
           // Measuring would give 0 while another screen is in front.
           itemSize={Math.min(width, size.column)}
           renderWindowSize={CARDS_RENDERED}
