@@ -117,7 +117,7 @@ it('cancels the calls of a client that hangs up, and gives it back those never s
   expect(gateway.calls).toHaveLength(2 + 4 * 60);
 });
 
-it('believes a 404 from an optional call for an hour', async () => {
+it('believes a 404 from an optional call for an hour, unless that call has been answered', async () => {
   const { server, gateway } = await startSearching({});
   gateway.respond = status(404);
   const explore = () =>
@@ -126,6 +126,8 @@ it('believes a 404 from an optional call for an hour', async () => {
   server.advanceClock(61 * MINUTE_MS);
   gateway.respond = () => ({ destinations: [] });
   expect(await explore()).toEqual([]);
+  gateway.respond = status(404);
+  expect([await explore(), await explore(), gateway.calls.length]).toEqual([null, null, 4]);
 });
 
 it('reads large replies one at a time', async () => {

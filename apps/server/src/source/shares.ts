@@ -13,7 +13,12 @@ function createAllowance(size: number, refillMs: number) {
   const msPerCall = refillMs / size;
   /** When each key has earned everything back, least recently used first. */
   const fullAt = new Map<string, number>();
-  const debtMs = (key: string, now: number) => Math.max((fullAt.get(key) ?? 0) - now, 0);
+
+  function debtMs(key: string, now: number): number {
+    const debt = (fullAt.get(key) ?? 0) - now;
+    // Nobody can owe this much, so the clock was set back.
+    return debt > 2 * refillMs ? 0 : Math.max(debt, 0);
+  }
 
   return {
     waitMs: (key: string, calls: number, now: number) => debtMs(key, now) - (size - calls) * msPerCall,
@@ -30,9 +35,9 @@ function createAllowance(size: number, refillMs: number) {
 /** Each account's and each address's share of the fare calls that travellers cause, in this process. */
 export function createShares(perMinute: number, callsPerDay: number | null, now: () => number) {
   const burst = Math.max(perMinute, CALLS_OF_WIDEST_TRIP);
-  const shares = [
-    { of: 'account' as 'account' | 'address', allowance: createAllowance(burst, 5 * MINUTE_MS) },
-    { of: 'address' as const, allowance: createAllowance(2 * burst, 2 * MINUTE_MS) },
+  const shares: { of: 'account' | 'address'; allowance: ReturnType<typeof createAllowance> }[] = [
+    { of: 'account', allowance: createAllowance(burst, 5 * MINUTE_MS) },
+    { of: 'address', allowance: createAllowance(2 * burst, 2 * MINUTE_MS) },
   ];
   let widestSearch = burst;
   if (callsPerDay !== null) {

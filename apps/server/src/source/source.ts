@@ -85,6 +85,7 @@ export function createFareSource(provider: FareProvider, { settings, db, now, lo
     read: (reply: unknown, query: Query) => Promise<List>,
   ) {
     let askAgainAt = 0;
+    let hasAnswered = false;
     return async (query: Query, caller: Caller): Promise<List | null> => {
       if (now() < askAgainAt) return null;
       shares.charge(caller, 1);
@@ -95,10 +96,12 @@ export function createFareSource(provider: FareProvider, { settings, db, now, lo
           if (sent.outcome === 'unsent') shares.refund(caller, 1);
           try {
             if (sent.outcome !== 'answered') throw sent.error;
+            hasAnswered = true;
             return await read(sent.reply, query);
           } catch (error) {
             if (error instanceof NotOfferedError) {
-              askAgainAt = now() + NOT_OFFERED_MS;
+              // From a source that has this call, a 404 speaks only of the route asked for.
+              if (!hasAnswered) askAgainAt = now() + NOT_OFFERED_MS;
               return null;
             }
             warn(name, error, caller);
