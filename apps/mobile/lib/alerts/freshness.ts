@@ -1,5 +1,4 @@
-import type { Alert, Freshness } from '@fpt/core/api';
-import { formatAge } from '@fpt/core/dates';
+import type { Freshness } from '@fpt/core/api';
 import { countOf } from '@fpt/core/trips';
 
 const HOUR = 60;
@@ -11,11 +10,6 @@ function passLength(minutes: number): string {
   if (minutes < HOUR) return `${Math.ceil(minutes)} min`;
   if (minutes < 2 * DAY) return countOf(Math.round(minutes / HOUR), 'hour');
   return countOf(Math.round(minutes / DAY), 'day');
-}
-
-export function priceAge({ last_checked_at, last_price }: Alert, now: number): string {
-  if (last_checked_at === null) return 'Waiting for its first check';
-  return `${last_price === null ? 'Checked' : 'Price seen'} ${formatAge(last_checked_at, now)}`;
 }
 
 export function describePass({ dates, dates_seen, pass_minutes }: Freshness): string {

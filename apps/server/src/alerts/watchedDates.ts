@@ -3,10 +3,11 @@ import { hash } from 'node:crypto';
 import { DAY_MS } from '@fpt/core/dates';
 import { allowedDepartures, DEAL_BREAKER_FIELDS, type DaySpan, type Route, type Trip } from '@fpt/core/trips';
 import { sql } from 'kysely';
-import { pages, selectRows } from '../db/bulk';
+import { listOf, pages, selectRows } from '../db/bulk';
 import type { Database, WatchedDateRow } from '../db/schema';
 import { returnSpansFor } from '../source/callDates';
 import { offerIdOf, type Fare } from '../source/fare';
+import type { PlannedCall } from '../source/planCalls';
 import type { SourceShape } from '../source/shape';
 
 const TERM_FIELDS = ['cabin', 'stops', 'currency', 'passengers', ...DEAL_BREAKER_FIELDS] as const;
@@ -69,6 +70,26 @@ export async function storeDates(db: Database, dates: readonly WatchedDateRow[],
       seen_at = coalesce(excluded.seen_at, seen_at),
       asked_at = excluded.asked_at
     where excluded.asked_at >= asked_at or asked_at > ${now}`.execute(db);
+}
+
+export interface AskedDates {
+  call: PlannedCall;
+  terms: string;
+  askedAt: number;
+}
+
+/** Deletes what was known of a call's dates before it was made. */
+export async function clearDates(
+  db: Database,
+  { call, terms, askedAt }: AskedDates,
+  now: number,
+): Promise<void> {
+  const { return_from, return_to } = returnColumnsOf(call.returnDays);
+  await sql`
+    delete from watched_dates
+    where origin in ${listOf(call.origins)} and dest in ${listOf(call.dests)} and terms = ${terms}
+      and return_from = ${return_from} and return_to = ${return_to} and day between ${call.days.from} and ${call.days.to}
+      and (asked_at <= ${askedAt} or asked_at > ${now})`.execute(db);
 }
 
 /** Forgets the dates that list these fares, so that no alert takes them up again and they are soon asked for. */

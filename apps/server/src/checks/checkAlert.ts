@@ -1,12 +1,17 @@
 /** Checks one alert outside the cycle, on calls that its traveller pays for. */
+import { OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
 import { dayFromNumber } from '@fpt/core/dates';
 import { storeResults, type AlertRef } from '../alerts/storeResults';
 import { recordDrops } from '../delivery/recordDrops';
 import { ApiError } from '../errors';
+import type { Answer } from '../source/answer';
+import { pairsOf } from '../source/callAirports';
 import type { Caller } from '../source/callQueue';
 import type { Fare } from '../source/fare';
+import type { PlannedCall } from '../source/planCalls';
 import { searchTrip } from '../source/searchTrip';
-import { loadGroups } from './groups';
+import type { TripResult } from '../source/tripResult';
+import { loadGroups, spanOf, type Group } from './groups';
 import { priceAlerts, type MadeCall } from './pricing';
 import { readSeen, storeSeen } from './seen';
 import type { CheckServices } from './services';
@@ -22,42 +27,47 @@ interface Options {
   maxCalls?: number;
 }
 
-export async function checkAlert(
+/** Searches for the alert of a group of one. Null when that tells nothing of its price. */
+async function search(
   { db, fares, now }: Services,
-  { seq, trip_version }: AlertRef,
-  { caller, notifies, maxCalls }: Options,
-): Promise<void> {
-  const freshSince = now();
-  const [group] = await loadGroups(db, [seq], freshSince);
-  if (group?.alerts[0]?.trip_version !== trip_version) return;
-  const { alerts } = group;
-  const { days } = alerts[0]!;
+  group: Group,
+  { caller, maxCalls }: Options,
+): Promise<TripResult | null> {
+  const { alerts, route } = group;
+  const days = spanOf(alerts);
+  const trip = { ...group.trip, depart_from: dayFromNumber(days.from), depart_to: dayFromNumber(days.to) };
+  const options = { purpose: 'watch', caller, limit: OFFERS_KEPT_PER_ALERT, partly: { maxCalls } } as const;
   const isUnderQuota = fares.quota !== null;
+  // With no quota the next cycle sees every date anyway, and a wide trip has too many to store for each edit.
+  if (!isUnderQuota && pairsOf(route).length > 1) return searchTrip({ fares, now }, trip, options);
+
   const made: MadeCall[] = [];
   const atHand: Fare[] = [];
-
-  const trip = { ...group.trip, depart_from: dayFromNumber(days.from), depart_to: dayFromNumber(days.to) };
-  const search = await searchTrip({ fares, now }, trip, {
-    purpose: 'watch',
-    caller,
-    limit: 1,
-    partly: { maxCalls },
-    async onAnswer(call, answer) {
-      const seen = await readSeen({ call, alerts }, answer, { keepsEachDay: true, now: now() });
-      await db.transaction().execute((trx) => storeSeen(trx, [seen], { isUnderQuota, now: now() }));
-      made.push({ call, alerts, outcome: seen.outcome });
-      atHand.push(...seen.fares);
-    },
-  });
-
-  for await (const { alert, result } of priceAlerts({ db, shape: fares.shape, now }, made, atHand)) {
-    // No fare on a few of its dates is not yet "no fares".
-    if (!result || (result.offers.length === 0 && search.calls.made < search.calls.needed)) return;
-    await db.transaction().execute(async (trx) => {
-      const priced = await storeResults(trx, [{ alert, result, freshSince }], now());
-      if (notifies) await recordDrops(trx, priced, now());
-    });
+  async function onAnswer(call: PlannedCall, answer: Answer) {
+    const seen = await readSeen({ call, alerts }, answer, { isRemembered: true, now: now() });
+    await db.transaction().execute((trx) => storeSeen(trx, [seen], { isUnderQuota, now: now() }));
+    made.push({ call, alerts, outcome: seen.outcome });
+    atHand.push(...seen.fares);
   }
+  const { calls } = await searchTrip({ fares, now }, trip, { ...options, onAnswer });
+  for await (const { result } of priceAlerts({ db, shape: fares.shape, now }, made, atHand)) {
+    // No fare on a few of its dates is not yet "no fares".
+    if (result?.offers.length || calls.made === calls.needed) return result;
+  }
+  return null;
+}
+
+export async function checkAlert(services: Services, alert: AlertRef, options: Options): Promise<void> {
+  const { db, now } = services;
+  const freshSince = now();
+  const [group] = await loadGroups(db, [alert.seq], freshSince);
+  if (group?.alerts[0]?.trip_version !== alert.trip_version) return;
+  const result = await search(services, group, options);
+  if (!result) return;
+  await db.transaction().execute(async (trx) => {
+    const priced = await storeResults(trx, [{ alert, result, freshSince }], now());
+    if (options.notifies) await recordDrops(trx, priced, now());
+  });
 }
 
 /** Fetches new trips' prices in the background, so that their cards need not wait for a cycle. They never notify. */

@@ -2,11 +2,12 @@
 import { isFailure, OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
 import { DAY_MS } from '@fpt/core/dates';
 import { journeyFits, mayBeOnRoute, weekdayOf, type Journey, type Route } from '@fpt/core/trips';
-import { returnColumnsOf, storeDates } from '../alerts/watchedDates';
+import { clearDates, returnColumnsOf, storeDates, type AskedDates } from '../alerts/watchedDates';
 import { chunksOf, giveWay, listOf } from '../db/bulk';
 import type { Database, WatchedDateRow } from '../db/schema';
 import { storeFares } from '../offers/store';
 import type { Answer } from '../source/answer';
+import { pairsOf } from '../source/callAirports';
 import { offerIdOf, type Fare } from '../source/fare';
 import type { PlannedCall } from '../source/planCalls';
 import { resultFor } from '../source/tripResult';
@@ -27,6 +28,8 @@ export interface Seen {
   outcome: CallOutcome;
   dates: WatchedDateRow[];
   fares: Fare[];
+  /** Set when `dates` lists only some of the call's dates, so that what was known of the others must go. */
+  replaced: AskedDates[];
 }
 
 type PairDay = Pick<Journey, 'origin' | 'dest' | 'day'>;
@@ -54,60 +57,77 @@ const routeOfCall = ({ origins, dests, returnDays }: PlannedCall, { route }: Gro
 const firstOfEach = <Key>(fares: readonly Fare[], keyOfFare: (fare: Fare) => Key) =>
   new Map(fares.toReversed().map((fare) => [keyOfFare(fare), fare]));
 
-/** `keepsEachDay`: also the cheapest offer of each departure day, for alerts that this call was not made for. */
-export async function readSeen(
-  { call, alerts }: CallForAlerts,
-  answer: Answer,
-  { keepsEachDay, now }: { keepsEachDay: boolean; now: number },
-): Promise<Seen> {
-  const { askedAt } = answer;
-  const outcome: CallOutcome = { askedAt, failed: [], partial: [] };
+/** What an answer means for each of its alerts. */
+async function judgeAlerts(alerts: RunningAlert[], answer: Answer, now: number) {
+  const outcome: CallOutcome = { askedAt: answer.askedAt, failed: [], partial: [] };
   const shown = new Set<Fare>();
   const nearMisses = new Set<Fare>();
-  const sure: RunningAlert[] = [];
+  const fullyAnswered: RunningAlert[] = [];
   for (const alert of alerts) {
     await giveWay();
     const result = resultFor([answer], alert.group.route, alert.days, now, OFFERS_KEPT_PER_ALERT);
-    if (result.complete) sure.push(alert);
+    if (result.complete) fullyAnswered.push(alert);
     else outcome[isFailure(result) ? 'failed' : 'partial'].push(alert.seq);
     for (const fare of result.offers) shown.add(fare);
     if (result.nearMiss) nearMisses.add(result.nearMiss.fare);
   }
-  if (answer.outcome === 'unsent') return { outcome, dates: [], fares: [] };
+  return { outcome, shown, nearMisses, fullyAnswered };
+}
+
+interface Options {
+  /**
+   * Whether alerts may have to rely on this answer beyond this cycle. Then every date is stored, and each day's
+   * cheapest offer. Otherwise a call for thousands of dates leaves only each day's low and the offers shown.
+   */
+  isRemembered: boolean;
+  now: number;
+}
+
+export async function readSeen(
+  { call, alerts }: CallForAlerts,
+  answer: Answer,
+  { isRemembered, now }: Options,
+): Promise<Seen> {
+  const { askedAt } = answer;
+  const { outcome, shown, nearMisses, fullyAnswered } = await judgeAlerts(alerts, answer, now);
+  const seen: Seen = { outcome, dates: [], fares: [], replaced: [] };
+  if (answer.outcome === 'unsent') return seen;
+  const isWhole = fullyAnswered.length === alerts.length;
+  const isThinned = isWhole && !isRemembered && pairsOf(call).length > 1;
 
   /** Whether a date with no fare in the answer has none on sale. */
   const isSurelyEmpty = (date: PairDay) =>
     (call.terms.hints.depart_weekdays?.includes(weekdayOf(date.day)) ?? true) &&
-    (sure.length === alerts.length || sure.some(({ group, days }) => mayBeOnRoute(date, group.route, days)));
+    (isWhole || fullyAnswered.some(({ group, days }) => mayBeOnRoute(date, group.route, days)));
 
-  const dates: WatchedDateRow[] = [];
-  const stored = new Map<Fare, Fare>();
-  const returns = returnColumnsOf(call.returnDays);
   for (const [terms, group] of new Map(alerts.map(({ group }) => [group.terms, group]))) {
     const route = routeOfCall(call, group);
     const fitting = answer.fares.filter((fare) => journeyFits(fare, route, call.days, now));
-    if (keepsEachDay) for (const fare of firstOfEach(fitting, ({ day }) => day).values()) shown.add(fare);
-    const kept = [
-      ...fitting.filter((fare) => shown.has(fare)),
+    const cheapestOfDate = firstOfEach(fitting, keyOf);
+    const lows = new Set(firstOfEach(fitting, ({ day }) => day).values());
+    const kept = new Set([
+      ...fitting.filter((fare) => shown.has(fare) || (isRemembered && lows.has(fare))),
       ...[...nearMisses].filter((fare) => mayBeOnRoute(fare, route, call.days)),
-    ];
+    ]);
     const idsOfDate = new Map<string, string[]>();
-    for (const fare of new Set(kept)) {
-      if (!stored.has(fare)) stored.set(fare, { ...fare, id: offerIdOf(fare) });
-      idsOfDate.set(keyOf(fare), [...(idsOfDate.get(keyOf(fare)) ?? []), stored.get(fare)!.id!]);
+    for (const fare of kept) {
+      const id = offerIdOf(fare);
+      seen.fares.push({ ...fare, id });
+      idsOfDate.set(keyOf(fare), [...(idsOfDate.get(keyOf(fare)) ?? []), id]);
     }
 
-    const cheapest = firstOfEach(fitting, keyOf);
-    for (const date of datesOf(call)) {
-      const key = keyOf(date);
-      const price = cheapest.get(key)?.price ?? null;
-      const offer_ids = idsOfDate.get(key)?.join() ?? '';
-      const seen_at = price !== null || offer_ids !== '' || isSurelyEmpty(date) ? askedAt : null;
+    if (isThinned) seen.replaced.push({ call, terms, askedAt });
+    const returns = returnColumnsOf(call.returnDays);
+    for (const date of isThinned ? firstOfEach([...lows, ...kept], keyOf).values() : datesOf(call)) {
       const { origin, dest, day } = date;
-      dates.push({ origin, dest, day, terms, ...returns, price, offer_ids, asked_at: askedAt, seen_at });
+      const price = cheapestOfDate.get(keyOf(date))?.price ?? null;
+      const offer_ids = idsOfDate.get(keyOf(date))?.join() ?? '';
+      const seen_at = price !== null || offer_ids !== '' || isSurelyEmpty(date) ? askedAt : null;
+      if (seen_at === null && !isRemembered) continue;
+      seen.dates.push({ origin, dest, day, terms, ...returns, price, offer_ids, asked_at: askedAt, seen_at });
     }
   }
-  return { outcome, dates, fares: [...stored.values()] };
+  return seen;
 }
 
 export async function storeSeen(
@@ -115,15 +135,11 @@ export async function storeSeen(
   seen: readonly Seen[],
   { isUnderQuota, now }: { isUnderQuota: boolean; now: number },
 ): Promise<void> {
-  await storeDates(
-    trx,
-    seen.flatMap(({ dates }) => dates),
-    now,
-  );
-  for (const fares of chunksOf(
-    seen.flatMap((one) => one.fares),
-    OFFERS_PER_WRITE,
-  )) {
+  for (const replaced of seen.flatMap((one) => one.replaced)) await clearDates(trx, replaced, now);
+  const dates = seen.flatMap((one) => one.dates);
+  await storeDates(trx, dates, now);
+  const allFares = seen.flatMap((one) => one.fares);
+  for (const fares of chunksOf(allFares, OFFERS_PER_WRITE)) {
     await storeFares(trx, fares);
     if (!isUnderQuota) continue;
     await trx

@@ -11,7 +11,9 @@ const LEAST_WEIGHT = 0.02;
 const WEIGHT_AFTER_A_DROP = 0.25;
 /** A remembered price that would notify goes first, since only a fresh one may. */
 const WEIGHT_OF_AN_UNTOLD_DROP = 1000;
+/** A date never asked for starts well ahead, but gains slowly, or a very wide alert would never look at one twice. */
 const AGE_OF_A_NEW_DATE_MS = DAY_MS;
+const WEIGHT_OF_A_NEW_DATE = 0.25;
 
 export type KnownDate = Pick<WatchedDateRow, 'price' | 'asked_at' | 'seen_at'>;
 type Watching = Pick<RunningAlert, 'notifiesAt' | 'hasNotified' | 'watchingSince'>;
@@ -27,6 +29,7 @@ function weightOf({ price, asked_at, seen_at }: KnownDate, { notifiesAt, hasNoti
 
 /** The date's age times its weight for one alert. A date asked for in the future, by a wrong clock, is as new. */
 export function worthOf(date: KnownDate | undefined, alert: Watching, now: number): number {
-  if (!date || date.asked_at > now) return Math.max(now - alert.watchingSince, 0) + AGE_OF_A_NEW_DATE_MS;
+  if (!date || date.asked_at > now)
+    return AGE_OF_A_NEW_DATE_MS + Math.max(now - alert.watchingSince, 0) * WEIGHT_OF_A_NEW_DATE;
   return (now - date.asked_at + 1) * weightOf(date, alert);
 }
