@@ -109,10 +109,10 @@ it.each(Object.entries(SHAPES))(
     }
     const trips = fc.array(trip, { minLength: 2, maxLength: 5 });
     await fc.assert(fc.asyncProperty(trips, fc.tuple(market, market), fc.boolean(), holds), {
-      seed: Number(process.env.S ?? 1),
-      numRuns: Number(process.env.N ?? 12),
+      seed: 1,
+      numRuns: 15,
       endOnFailure: true,
     });
   },
-  600_000,
+  120_000,
 );

@@ -2,7 +2,6 @@ import { isFailure } from '@fpt/core/alerts';
 import pLimit from 'p-limit';
 import type { Outcome } from '../alerts/storeResults';
 import type { CheckCounts } from '../db/schema';
-import { emptyAnswer, type Answer } from '../source/answer';
 import type { Fare } from '../source/fare';
 import { queryFor } from '../source/planCalls';
 import { noCounts } from './cycleRow';
@@ -15,14 +14,14 @@ import { readSeen, type Seen } from './seen';
 import type { CheckServices } from './services';
 import { ALERTS_PER_WRITE, createWrites } from './writes';
 
-type Services = Pick<CheckServices, 'db' | 'fares' | 'settings' | 'now' | 'log' | 'stopping'>;
+type Services = Pick<CheckServices, 'db' | 'fares' | 'settings' | 'log' | 'now' | 'stopping'>;
 
 /**
  * Gives the step of a planned cycle: claim a job, make its calls, price its alerts. The step resolves with its
  * counts, or with null when no job is free. Any number may run at once, in any number of processes.
  */
 export function createStep(services: Services, holder: Holder): () => Promise<CheckCounts | null> {
-  const { db, fares, settings, now, log } = services;
+  const { db, fares, settings, log, now } = services;
   // After one failed write no more calls are paid for, since their answers would be lost too.
   const fault = new AbortController();
   const halted = AbortSignal.any([services.stopping, fault.signal]);
@@ -31,7 +30,8 @@ export function createStep(services: Services, holder: Holder): () => Promise<Ch
     throw halted.reason;
   }
   const writes = createWrites(services, holder);
-  const outage = createOutageWatch(settings.FARE_PROVIDER_TIMEOUT_MS, now);
+  const outage = createOutageWatch(settings.FARE_PROVIDER_TIMEOUT_MS, log, now);
+  const cancelsCalls = AbortSignal.any([halted, outage.signal]);
 
   /** A job's calls, each with those of its alerts that still run and still have the trip that it was planned for. */
   async function callsOf(job: Job) {
@@ -46,20 +46,14 @@ export function createStep(services: Services, holder: Holder): () => Promise<Ch
   }
 
   async function ask(stored: StoredCall, planned: CallForAlerts, counts: CheckCounts): Promise<Seen> {
-    const read = (answer: Answer) =>
-      readSeen(planned, answer, { keepsEachDay: fares.quota !== null, now: now() });
-    if (outage.isOutage()) return read(emptyAnswer(now(), 'unsent'));
-    const caller = { urgency: 'check', account: planned.alerts[0]!.userId, signal: halted } as const;
+    const caller = { urgency: 'check', account: planned.alerts[0]!.userId, signal: cancelsCalls } as const;
     return fares.search(queryFor(planned.call), caller, (answer) => {
       // A call that our own stop cut off is left for whoever goes on with the cycle.
       if (answer.outcome !== 'answered') halted.throwIfAborted();
       if (answer.outcome !== 'unsent') counts.provider_calls += 1;
       counts.malformed_offers += answer.malformed.length;
-      const wasOutage = outage.isOutage();
       outage.record(stored.job_id, answer);
-      if (!wasOutage && outage.isOutage())
-        log.warn('The fare source fails every call, so the rest wait for the next cycle');
-      return read(answer);
+      return readSeen(planned, answer, { isRemembered: fares.quota !== null, now: now() });
     });
   }
 

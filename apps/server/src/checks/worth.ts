@@ -3,12 +3,14 @@ import { DAY_MS } from '@fpt/core/dates';
 import type { WatchedDateRow } from '../db/schema';
 import type { RunningAlert } from './groups';
 
-/** A fare 20% over the price that notifies is asked for half as often as one just over it. */
-const STEEPNESS = 4;
+/** Fares fall by about a fifth when they fall, so one that needs a fall of 15% or less is as likely a drop as any. */
+const WITHIN_ONE_FALL = 0.85;
+/** Past that the weight sinks with this power of the price: a fare of twice the budget has a 14th of it. */
+const STEEPNESS = 5;
 /** The least weight of any date. Its age grows until it is asked for, so none is starved. */
-const LEAST_WEIGHT = 0.02;
+const LEAST_WEIGHT = 0.025;
 /** A traveller who has been told of a drop can wait longer to hear of a further 1%. */
-const WEIGHT_AFTER_A_DROP = 0.25;
+const WEIGHT_AFTER_A_DROP = 0.15;
 /** A remembered price that would notify goes first, since only a fresh one may. */
 const WEIGHT_OF_AN_UNTOLD_DROP = 1000;
 /** A date never asked for starts well ahead, but gains slowly, or a very wide alert would never look at one twice. */
@@ -23,7 +25,7 @@ function weightOf({ price, asked_at, seen_at }: KnownDate, { notifiesAt, hasNoti
   if (price === null) return LEAST_WEIGHT;
   // Not after a failed call, or a date that always fails would be asked for in every cycle.
   if (price <= notifiesAt && seen_at === asked_at) return WEIGHT_OF_AN_UNTOLD_DROP;
-  const nearness = Math.min(notifiesAt / price, 1) ** STEEPNESS;
+  const nearness = Math.min(notifiesAt / (price * WITHIN_ONE_FALL), 1) ** STEEPNESS;
   return Math.max(nearness * (hasNotified ? WEIGHT_AFTER_A_DROP : 1), LEAST_WEIGHT);
 }
 
