@@ -13,6 +13,7 @@ function freshServer() {
     push: 'local',
     web_push_key: null,
     check_interval_minutes: 120,
+    has_quota: false,
   };
   return {
     user,

@@ -12,9 +12,10 @@ import { FailureNotice } from '@/components/ui/ProblemNotices';
 import { space } from '@/constants/spacing';
 import { useAlertSave } from '@/hooks/useAlertSave';
 import { changeAlert } from '@/lib/alerts/actions';
-import { lastChecked, whatComesNext } from '@/lib/alerts/wording';
+import { whatComesNext } from '@/lib/alerts/wording';
 import { tellAgainLabel, whyRearm } from '@/lib/handoff/silence';
 import { useIsOnline } from '@/lib/stores/device';
+import { FreshnessRow } from './FreshnessRow';
 
 /** The price that will notify next, and the way back to the budget once a fare has risen again. */
 export function NextAlertCard({ alert, now }: { alert: Alert; now: number }) {
@@ -23,11 +24,7 @@ export function NextAlertCard({ alert, now }: { alert: Alert; now: number }) {
   const reason = whyRearm(alert);
   return (
     <RowsCard>
-      <ListRow
-        glyph={isRunning(alert.status) ? Bell : BellOff}
-        title={whatComesNext(alert)}
-        detail={lastChecked(alert, now)}
-      />
+      <ListRow glyph={isRunning(alert.status) ? Bell : BellOff} title={whatComesNext(alert)} />
       {reason && (
         <Column gap="md" style={styles.rearm}>
           <AppText variant="row" tone="warning">
@@ -43,6 +40,7 @@ export function NextAlertCard({ alert, now }: { alert: Alert; now: number }) {
           />
         </Column>
       )}
+      <FreshnessRow alert={alert} now={now} />
     </RowsCard>
   );
 }

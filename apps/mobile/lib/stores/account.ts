@@ -38,7 +38,7 @@ export const useAccount = persistedStore<AccountState>(
   (stored) => ({
     ...stored,
     unsaved: stored.isOnboarded ? stored.preferences : {},
-    server: stored.server && { ...stored.server, web_push_key: null },
+    server: stored.server && { ...stored.server, web_push_key: null, has_quota: false },
   }),
 );
 

@@ -22,6 +22,8 @@ export const serverFactsSchema = z.object({
   /** The key that a browser subscribes with. Null when Web Push is off. */
   web_push_key: z.string().nullable(),
   check_interval_minutes: z.number(),
+  /** Whether fare calls have a daily limit, so that an alert may wait longer than the interval. */
+  has_quota: z.boolean(),
 });
 export type ServerFacts = z.output<typeof serverFactsSchema>;
 

@@ -5,11 +5,12 @@ import { waitingPushes } from '../../delivery/deliveries';
 import type { Services } from '../../services';
 import type { Routes } from '../routeTypes';
 
-export const serverFactsOf = ({ standIn, senders, settings }: Services): ServerFacts => ({
+export const serverFactsOf = ({ standIn, fares, senders, settings }: Services): ServerFacts => ({
   demo: standIn !== undefined,
   push: senders.phones.kind === 'webhook' ? 'webhook' : 'local',
   web_push_key: senders.webPushKey,
   check_interval_minutes: settings.CHECK_INTERVAL_MINUTES,
+  has_quota: fares.quota !== null,
 });
 
 export const healthRoutes: Routes = (app, services) => {

@@ -38,7 +38,13 @@ it('gives in one reply what the separate routes give', async () => {
   await checkSelling(offer(74));
   expect(await user.get('/sync')).toEqual({
     user: await user.get('/me'),
-    server: { demo: false, push: 'webhook', web_push_key: null, check_interval_minutes: 120 },
+    server: {
+      demo: false,
+      push: 'webhook',
+      web_push_key: null,
+      check_interval_minutes: 120,
+      has_quota: false,
+    },
     alerts: (await user.get('/alerts')).alerts,
     drops: await dropsOf(user),
   });
