@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { MUTED_ALERTS } from '../apps/mobile/worker/messages';
 import { offer } from '../apps/server/src/testing/offers';
 import { selling, startPeer } from '../apps/server/src/testing/peer';
 import { startPushService } from '../apps/server/src/testing/pushService';
@@ -13,7 +14,7 @@ test('with no page of the app open, the fare falls, one notification appears, an
   const { page, user } = await subscribedApp(server, service);
   const { web_push_key } = await clientOf(server.url).get('/health');
   expect(await page.evaluate(() => localStorage.getItem('subscribed with'))).toBe(web_push_key);
-  await saveAlert(server, user);
+  const alert = await saveAlert(server, user);
   const browser = await browserOf(page.context(), server);
   await page.close();
   async function faresBecome(...prices: number[]) {
@@ -49,9 +50,25 @@ test('with no page of the app open, the fare falls, one notification appears, an
   expect(await browser.tap()).toBeUndefined();
   await button(flight, /^Book for €60/).waitFor();
 
+  // As the page lists an alert whose deletion has not reached the server.
+  await faresBecome(50);
+  const mute = (ids: string[]) =>
+    flight.evaluate(async ({ cache, url, ids }) => (await caches.open(cache)).put(url, Response.json(ids)), {
+      ...MUTED_ALERTS,
+      ids,
+    });
+  await mute([alert.id]);
+  const heard = await flight.evaluateHandle(() => ({
+    push: new Promise((resolve) => navigator.serviceWorker.addEventListener('message', resolve)),
+  }));
+  await browser.deliver(service.received[2]!.text);
+  await heard.evaluate(async ({ push }) => void (await push));
+  await expect.poll(browser.shown).toEqual([]);
+  await mute([]);
+
   // The push service held this one while the device was offline.
   await flight.close();
   await faresBecome(40, 95);
-  await browser.deliver(service.received[2]!.text);
+  await browser.deliver(service.received[3]!.text);
   await expect.poll(browser.shown).toMatchObject([{ title: 'A price drop has passed', silent: true }]);
 });

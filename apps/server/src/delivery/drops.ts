@@ -24,26 +24,37 @@ export const ALERT_COLUMNS = [
 ] as const;
 export type DropAlert = Pick<AlertRow, (typeof ALERT_COLUMNS)[number]>;
 
-export const bySeq = <Row extends { seq: number }>(rows: readonly Row[]): Map<number | null, Row> =>
-  new Map(rows.map((row) => [row.seq, row]));
+const bestOfferId = (alert: DropAlert) => splitList(alert.offer_ids).slice(0, 1);
+
+export const seqsOf = (rows: readonly { seq: number }[]): number[] => rows.map(({ seq }) => seq);
 
 export async function loadAlertsOf(db: Database, drops: readonly Pick<DropRow, 'alert_seq'>[]) {
   const seqs = drops.flatMap(({ alert_seq }) => alert_seq ?? []);
-  return bySeq(await db.selectFrom('alerts').select(ALERT_COLUMNS).where('seq', 'in', seqs).execute());
+  const alerts = await db.selectFrom('alerts').select(ALERT_COLUMNS).where('seq', 'in', seqs).execute();
+  return new Map<number | null, DropAlert>(alerts.map((alert) => [alert.seq, alert]));
 }
 
-/** Derived, so that whatever pauses, edits, expires or deletes an alert also silences its drop. */
+/**
+ * Derived, so that whatever pauses, edits, expires or deletes an alert also silences its drop. It does not look at
+ * what was delivered, since a push can arrive, and ask, at the very moment when that is being recorded.
+ */
 export function stateOf(
-  drop: Pick<DropRow, 'ended' | 'delivered' | 'drop_serial'>,
+  drop: Pick<DropRow, 'ended' | 'drop_serial'>,
   alert: DropAlert | undefined,
   now: number,
 ): DropState {
   if (drop.ended) return drop.ended;
   if (alert?.drop_serial !== drop.drop_serial || !isRunning(statusOf(alert, now))) return 'over';
-  // Once one device has been told, the others are owed it for as long as the fare is within the budget.
-  const rule = drop.delivered ? { ...alert, last_notified_price: null } : alert;
-  return notifiesAt(rule, alert.last_price) ? 'current' : 'over';
+  return alert.last_price !== null && alert.last_price <= alert.max_price ? 'current' : 'over';
 }
+
+/** An untold drop must still be one that notifies. Once one device is told, the others are owed it while it is current. */
+export const isWorthTelling = (
+  drop: Pick<DropRow, 'ended' | 'drop_serial' | 'delivered'>,
+  alert: DropAlert,
+  now: number,
+): boolean =>
+  stateOf(drop, alert, now) === 'current' && (drop.delivered === 1 || notifiesAt(alert, alert.last_price));
 
 /** A message about each alert's best fare as it is now, by the alert's seq. That offer is then kept for the tap. */
 export async function wordBestFares(
@@ -70,8 +81,6 @@ export async function wordBestFares(
   return messages;
 }
 
-const bestOfferId = (alert: DropAlert) => splitList(alert.offer_ids).slice(0, 1);
-
 /** A drop, with what to say of it now and the price, in minor units, that this names. */
 export interface Telling {
   drop: DropRow;
@@ -79,7 +88,7 @@ export interface Telling {
   price: number;
 }
 
-/** What to say now of each drop that is current, by the drop's seq. A retry never names a price that has moved. */
+/** What to say now of each drop that is worth telling, by the drop's seq. A retry never names a price that has moved. */
 export async function tellingsOf(
   trx: Database,
   drops: readonly DropRow[],
@@ -88,8 +97,8 @@ export async function tellingsOf(
 ): Promise<Map<number, Telling>> {
   const alerts = await loadAlertsOf(trx, drops);
   const current = drops.flatMap((drop) => {
-    const alert = alerts.get(drop.alert_seq)!;
-    const holds = stateOf(drop, alert, now) === 'current' && alert.last_checked_at! >= oldestPriceAt;
+    const alert = alerts.get(drop.alert_seq);
+    const holds = alert && isWorthTelling(drop, alert, now) && alert.last_checked_at! >= oldestPriceAt;
     return holds ? { drop, alert, hasMoved: bestOfferId(alert)[0] !== drop.offer_id } : [];
   });
   const reworded = await wordBestFares(
@@ -99,7 +108,8 @@ export async function tellingsOf(
   const tellings = new Map<number, Telling>();
   for (const { drop, alert, hasMoved } of current) {
     const { id, title, body, alert_id, offer_id } = drop;
-    const [price, currency] = [alert.last_price!, alert.currency];
+    const { currency } = alert;
+    const price = alert.last_price!;
     const asFound = { title, body, alert_id, offer_id, price: toMajor(price, currency), currency };
     const words = hasMoved ? reworded.get(alert.seq) : asFound;
     if (words) tellings.set(drop.seq, { drop, price, message: { id, ...words } });
@@ -139,5 +149,3 @@ export async function endDrops(
     .where('state', '=', 'waiting')
     .execute();
 }
-
-export const seqsOf = (rows: readonly { seq: number }[]): number[] => rows.map(({ seq }) => seq);

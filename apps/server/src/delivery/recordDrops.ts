@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { notifiesAt } from '@fpt/core/alerts';
 import { sql } from 'kysely';
 import type { Database } from '../db/schema';
-import { ALERT_COLUMNS, endDrops, seqsOf, stateOf, wordBestFares, type DropAlert } from './drops';
+import { ALERT_COLUMNS, endDrops, isWorthTelling, seqsOf, wordBestFares, type DropAlert } from './drops';
 
 /** Due before anything else, so that a new drop never queues behind pushes that keep timing out. */
 const AHEAD_OF_RETRIES = 0;
@@ -39,7 +39,7 @@ function judge(alert: Candidate, now: number): { isNew: boolean; endsAs?: 'repla
   if (alert.open_seq === null) return { isNew: notifies };
   const open = { ended: null, delivered: alert.delivered!, drop_serial: alert.open_serial! };
   if (open.delivered) return notifies ? { isNew: true, endsAs: 'replaced' } : { isNew: false };
-  if (stateOf(open, alert, now) !== 'current') return { isNew: notifies, endsAs: 'over' };
+  if (!isWorthTelling(open, alert, now)) return { isNew: notifies, endsAs: 'over' };
   // A push that seemed to fail may have arrived, so it keeps its id until the fare has fallen far enough for another.
   const fellFurther = notifiesAt({ ...alert, last_notified_price: alert.open_price }, alert.last_price);
   return fellFurther || !alert.is_pending ? { isNew: true, endsAs: 'replaced' } : { isNew: false };

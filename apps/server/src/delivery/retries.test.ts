@@ -137,6 +137,16 @@ describe('a push that failed', () => {
     expect(await dropsOf(user)).toHaveLength(1);
   });
 
+  it('is over once the fare is back at the price told before it', async () => {
+    const { webhook, user, checkSelling, pushes } = await startAfterFailure();
+    await checkSelling(offer(60));
+    webhook.respond = status(503);
+    await checkSelling(offer(50));
+    webhook.respond = status(200);
+    await checkSelling(offer(60));
+    expect([pushes().length, (await dropsOf(user))[0]]).toMatchObject([3, { price: 50, state: 'over' }]);
+  });
+
   it('gives way to a drop 1% lower', async () => {
     const { user, ids, sendAfter, checkSelling } = await startAfterFailure();
     await checkSelling(offer(59.4));

@@ -4,7 +4,7 @@ import { alertSchema } from './alerts';
 import { dropNotificationSchema } from './drops';
 import { serverFactsSchema } from './health';
 
-/** All that an open app polls for, as it stood at one moment. */
+/** All that an open app polls for. */
 export const syncSchema = z.object({
   user: userSchema,
   server: serverFactsSchema,
