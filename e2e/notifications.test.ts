@@ -1,6 +1,8 @@
 import type { Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
 import { offer } from '../apps/server/src/testing/offers';
+import { selling, startPeer } from '../apps/server/src/testing/peer';
+import { startPushService } from '../apps/server/src/testing/pushService';
 import { saveAlert } from '../apps/server/src/testing/watch';
 import { appWithAlert, card, refresh } from './support/alerts';
 import {
@@ -12,8 +14,10 @@ import {
   sees,
   startProduct,
   tapNotification,
+  userOf,
 } from './support/app';
 import { seriousAxeFindings } from './support/browse';
+import { browserOf, subscribedApp } from './support/webPush';
 
 const titles = async (page: Page) => (await raisedNotifications(page)).map(({ title }) => title);
 const AT_74 = 'London to Barcelona: €74';
@@ -79,6 +83,49 @@ describe('a drop', () => {
     await button(page, /^Book for €74/).click({ trial: true });
     expect(await page.getByRole('dialog').count()).toBe(0);
   });
+});
+
+it('with Web Push, a lost account repeats no push, and an alert deleted unknown to the server is silent', async () => {
+  const gateway = await startPeer(selling(offer(90)));
+  const service = await startPushService();
+  const server = await startProduct({ env: { FARE_PROVIDER_URL: gateway.url, ...service.env } });
+  const { page, user } = await subscribedApp(server, service);
+  const browser = await browserOf(page.context(), server);
+  function fareBecomes(price: number) {
+    gateway.respond = selling(offer(price));
+    return server.check();
+  }
+  await saveAlert(server, user);
+  await refresh(page);
+  await sees(page, 'Drops arrive at once');
+
+  await page.goto('about:blank');
+  await fareBecomes(74);
+  await browser.deliver(service.received[0]!.text);
+  await expect.poll(browser.shown).toMatchObject([{ title: AT_74 }]);
+  await server.services.db.deleteFrom('users').execute();
+  await page.goto('/');
+  await sees(card(page), 'Under budget');
+  await expect
+    .poll(async () => (await (await userOf(page, server)).get('/me')).push_subscription)
+    .not.toBeNull();
+  await fareBecomes(74);
+  expect(service.received).toHaveLength(1);
+
+  await page.route('**/alerts/*', (route) =>
+    route.request().method() === 'DELETE' ? route.abort() : route.fallback(),
+  );
+  await card(page).click();
+  await button(page, 'Delete').click();
+  await fareBecomes(60);
+  await page.evaluate(() => {
+    (window as any).pushed = new Promise((resolve) =>
+      navigator.serviceWorker.addEventListener('message', () => resolve(true)),
+    );
+  });
+  await browser.deliver(service.received[1]!.text);
+  await page.evaluate(() => (window as any).pushed);
+  await expect.poll(browser.shown).toMatchObject([{ title: AT_74 }]);
 });
 
 it('an idle app asks once for everything, and is told in a few hundred bytes that nothing changed', async () => {

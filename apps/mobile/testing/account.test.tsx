@@ -1,8 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { api } from '@/lib/api/endpoints';
+import { useAccount } from '@/lib/stores/account';
+import { useAlerts } from '@/lib/stores/alerts';
 import { launch, launchOnboarded, press, sees } from './app';
 import { KEY } from './fixtures';
 import { phone } from './phone';
+import { server } from './server';
 
 const token = () => JSON.parse(phone.secrets.get('fpt.session')!).token;
 
@@ -53,4 +57,24 @@ it('"Delete my data" ends the session, and leads back to onboarding', async () =
   await waitFor(() => expect(phone.secrets.size).toBe(0));
   await press('Start again');
   await sees('Where do you fly from?');
+});
+
+it('after a lost account, Alerts says that premium is gone and which alerts wait for room', async () => {
+  const former = { ...server.alert, user_id: 'lost' };
+  const alerts = ['FCO', 'MAD', 'LIS'].map((code) => ({ ...former, id: code, dest_codes: [code] }));
+  const held = [server.alert, { ...server.alert, id: 'second' }];
+  jest
+    .spyOn(api, 'sync')
+    .mockResolvedValue({ user: server.user, server: server.facts, alerts: held, drops: [] });
+  useAccount.setState({
+    isOnboarded: true,
+    user: { id: 'lost', is_premium: true, premium_expires_at: null },
+  });
+  useAlerts.setState({ alerts });
+  await launch();
+  for (const shown of ['Premium did not carry over', 'London to Rome is only on this device', /^1 more/])
+    await sees(shown);
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Remove' })[0]!);
+  await sees('London to Lisbon is only on this device');
+  jest.mocked(api.sync).mockRestore();
 });

@@ -24,10 +24,10 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 // Gesture Handler listens to shared values on the next frame, and Reanimated's own mock has no listeners.
-const reanimated = require('react-native-reanimated');
-const { useSharedValue } = reanimated;
+const reanimated = jest.requireMock('react-native-reanimated');
+const plainValue = reanimated.useSharedValue;
 reanimated.useSharedValue = (initial: unknown) =>
-  new Proxy(useSharedValue(initial), {
+  new Proxy(plainValue(initial), {
     get: (value, name) => (name === 'addListener' || name === 'removeListener' ? () => {} : value[name]),
   });
 

@@ -29,7 +29,7 @@ export function JoinEffects() {
       {isPremium && (
         <ListRow
           glyph={Crown}
-          title="This device’s premium does not"
+          title="This device’s premium does not come along"
           detail="To keep it, make the link on this device and use it on the other."
         />
       )}

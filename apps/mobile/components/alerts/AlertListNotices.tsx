@@ -3,13 +3,11 @@ import { ReachNotice } from '@/components/drops/ReachNotice';
 import { LastSellerVisit } from '@/components/flight/LastSellerVisit';
 import { LapseNotice } from '@/components/paywall/LapseNotice';
 import { FailureNotice, OfflineNotice } from '@/components/ui/ProblemNotices';
-import { useAlerts } from '@/lib/stores/alerts';
 import { useDevice } from '@/lib/stores/device';
 import { sync } from '@/lib/sync/sync';
 import { StrandedNotice } from './StrandedNotice';
 
 export function AlertListNotices() {
-  const stranded = useAlerts((state) => state.stranded);
   const { isOnline, syncFailure } = useDevice();
   return (
     <>
@@ -19,9 +17,7 @@ export function AlertListNotices() {
       <LastSellerVisit />
       <LostPremiumNotice />
       <LapseNotice />
-      {stranded.map((entry) => (
-        <StrandedNotice key={entry.alert.id} {...entry} />
-      ))}
+      <StrandedNotice />
     </>
   );
 }
