@@ -53,9 +53,8 @@ export const draftHref = (
   query: Record<string, string | undefined> = {},
 ): string => withQuery(path, { draft: draft && JSON.stringify(draft), ...query });
 
-/** `replaces` names an alert kept only on this device, which the new one stands in for. */
-export const newAlertHref = (draft?: Draft, via?: CreatedVia, replaces?: string): string =>
-  draftHref('/alert/new', draft, { via, replaces });
+export const newAlertHref = (draft?: Draft, via?: CreatedVia): string =>
+  draftHref('/alert/new', draft, { via });
 
 /** The fields of a draft that can be read. An address can be edited by anyone. */
 export function readDraft(param: string | undefined): Draft {

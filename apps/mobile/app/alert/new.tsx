@@ -4,14 +4,13 @@ import { AfterOnboarding } from '@/components/onboarding/AfterOnboarding';
 import { readDraft } from '@/lib/links';
 
 export default function NewAlertScreen() {
-  const { draft, via, replaces } = useLocalSearchParams<{
+  const { draft, via } = useLocalSearchParams<{
     draft?: string;
     via?: string;
-    replaces?: string;
   }>();
   return (
     <AfterOnboarding>
-      <NewAlert draft={readDraft(draft)} via={via === 'copilot' ? via : 'form'} replaces={replaces} />
+      <NewAlert draft={readDraft(draft)} via={via === 'copilot' ? via : 'form'} />
     </AfterOnboarding>
   );
 }

@@ -10,17 +10,14 @@ import { useCopilotEntry } from '@/lib/copilot/entry';
 import { newId } from '@/lib/device/newId';
 import type { Draft } from '@/lib/links';
 import { useIsPremium } from '@/lib/stores/account';
-import { forgetStranded } from '@/lib/stores/alerts';
 import { AlertFormScreen } from './AlertFormScreen';
 
 interface Props {
   draft: Draft;
   via: CreatedVia;
-  /** The id of an alert kept only on this device, which this one stands in for. */
-  replaces?: string;
 }
 
-export function NewAlert({ draft, via, replaces }: Props) {
+export function NewAlert({ draft, via }: Props) {
   const { toAlerts } = useNavigate();
   const [attempt] = useState(() => (via === 'copilot' ? useCopilotEntry.getState().attempt : undefined));
   // One id for every try, so that a retry after a lost answer makes no second alert.
@@ -31,7 +28,6 @@ export function NewAlert({ draft, via, replaces }: Props) {
 
   async function save(fields: AlertFields) {
     await createAlert(id, fields, via);
-    if (replaces) forgetStranded(replaces);
     countEvent('alert_saved');
   }
 
