@@ -1,5 +1,5 @@
 /** Run once for each release: keeps a database that it wrote, and what its API said about it. */
-import { createECDH, randomBytes } from 'node:crypto';
+import { createECDH, randomBytes, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -44,7 +44,8 @@ const save = (token: string, changes: object) =>
   call(token, 'POST', '/alerts', { ...LONDON_BARCELONA, max_price: 10, ...changes });
 
 const [premium, lapsed] = [await signUp(), await signUp()];
-for (const token of [premium, lapsed]) await call(token, 'POST', '/billing/purchase', { plan_id: 'year' });
+for (const token of [premium, lapsed])
+  await call(token, 'POST', '/billing/purchase', { plan_id: 'year', purchase_id: randomUUID() });
 await call(premium, 'PATCH', '/me', {
   home_airport_code: 'LHR',
   currency: 'GBP',
