@@ -73,10 +73,11 @@ export function returnSpansFor(
 /** A trip's departure days, grouped by the return days that they are asked with. */
 export function wantedDates(rules: DateRules, days: readonly DaySpan[], shape: SourceShape): WantedDates[] {
   if (!rules.weekdays && !rules.nights && !rules.returnDays) return [{ days, returnDays: null }];
-  const wanted = new Map<string, { days: DaySpan[]; returnDays: DaySpan | null }>();
+  const wanted = new Map<number, { days: DaySpan[]; returnDays: DaySpan | null }>();
   for (const oneDay of windowsOver(days, 1)) {
     for (const returnDays of returnSpansFor(rules, oneDay.from, shape)) {
-      const key = `${returnDays?.from} ${returnDays?.to}`;
+      // A number, since a wide return trip on a one-date source comes here 30,000 times.
+      const key = returnDays ? returnDays.from + returnDays.to / 1e7 : 0;
       if (!wanted.has(key)) wanted.set(key, { days: [], returnDays });
       wanted.get(key)!.days.push(oneDay);
     }

@@ -40,7 +40,8 @@ const quotaSpent = () =>
 async function admit(fares: FareSource, trip: Trip, now: number, { purpose, caller, partly }: SearchOptions) {
   const { shape, shares, quota } = fares;
   const plan = callsFor(trip, shape, now, purpose);
-  if (!partly) refuseProblems(widthProblems('search', trip, shape, now, shares.widestSearch));
+  if (!partly && plan.count > shares.widestSearch)
+    refuseProblems(widthProblems('search', trip, shape, now, shares.widestSearch));
   // A confirm with no call left is answered as unknown, so that the traveller can still book.
   const due = quota && caller.urgency === 'search' ? await quota.due('search') : Infinity;
   const affordable = Math.max(Math.min(shares.left(caller), due), 1);

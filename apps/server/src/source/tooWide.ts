@@ -1,24 +1,31 @@
 import { dayFromNumber } from '@fpt/core/dates';
-import { countOf, type Problem, type Trip } from '@fpt/core/trips';
+import { allowedDepartures, countOf, dateRulesOf, type Problem, type Trip } from '@fpt/core/trips';
 import type { SourceShape } from './shape';
 import { callsFor, daysLeft } from './tripCalls';
 
 const anyOf = new Intl.ListFormat('en-GB', { type: 'disjunction' });
 
 /** The changes that would save calls, each with the field to change. */
-function* waysToNarrow(trip: Trip, shape: SourceShape, now: number, limit: number): Generator<Problem> {
-  const countWith = (change: Partial<Trip>) => callsFor({ ...trip, ...change }, shape, now).count;
+function* waysToNarrow(
+  trip: Trip,
+  shape: SourceShape,
+  now: number,
+  { total, limit }: { total: number; limit: number },
+): Generator<Problem> {
+  const { from, to } = daysLeft(trip, now);
+  const firstDay = allowedDepartures(dateRulesOf(trip), { from, to })[0]!.day;
+  const countUpTo = (day: number, change?: Partial<Trip>) =>
+    callsFor({ ...trip, ...change, depart_to: dayFromNumber(day) }, shape, now).count;
+
+  let lastDay = firstDay - 1;
+  while (countUpTo(lastDay + 1) <= limit) lastDay += 1;
+  if (lastDay >= firstDay) {
+    yield { field: 'depart_to', message: `pick at most ${countOf(lastDay - from + 1, 'departure day')}` };
+  } else if (countUpTo(firstDay) < total) yield { field: 'depart_to', message: 'pick fewer departure days' };
+
+  // Tried on the first departure alone, since the whole trip may have tens of thousands of dates.
+  const countWith = (change: Partial<Trip>) => countUpTo(firstDay, change);
   const count = countWith({});
-
-  const { from } = daysLeft(trip, now);
-  const countOver = (days: number) => countWith({ depart_to: dayFromNumber(from + days - 1) });
-  let days = 0;
-  while (countOver(days + 1) <= limit) days += 1;
-  // The first days may fit only because the trip cannot leave on them.
-  if (days > 0 && countOver(days) > 0) {
-    yield { field: 'depart_to', message: `pick at most ${countOf(days, 'departure day')}` };
-  } else if (countOver(days + 1) < count) yield { field: 'depart_to', message: 'pick fewer departure days' };
-
   const noNearby = { origin_nearby_km: null, dest_nearby_km: null };
   if (countWith(noNearby) < count) {
     const field = trip.origin_nearby_km ? 'origin_nearby_km' : 'dest_nearby_km';
@@ -47,7 +54,7 @@ export function widthProblems(
 ): Problem[] {
   const { count } = callsFor(trip, shape, now);
   if (count <= limit) return [];
-  const ways = [...waysToNarrow(trip, shape, now, limit)];
+  const ways = [...waysToNarrow(trip, shape, now, { total: count, limit })];
   const message =
     `This ${what} is too wide: it takes ${count.toLocaleString('en')} fare look-ups, and one ${what} may take ${limit}. ` +
     `To narrow it, ${anyOf.format(ways.map((way) => way.message))}.`;
