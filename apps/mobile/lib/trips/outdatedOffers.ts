@@ -1,6 +1,6 @@
 import { MAX_OUTDATED_OFFERS } from '@fpt/core/api';
 import { DAY_MS } from '@fpt/core/dates';
-import { fitsTrip, journeyOf, type Offer } from '@fpt/core/itineraries';
+import { belongsTo, type Offer } from '@fpt/core/itineraries';
 import type { Trip } from '@fpt/core/trips';
 import type { CachedFlight } from '@/lib/stores/flights';
 
@@ -16,10 +16,9 @@ function outdatedOf({ offer, latest, goneAt }: CachedFlight, now: number): Offer
 
 /** The trip's offers that Flight detail has lately found gone, or at another price. */
 export function outdatedOfferIds(flights: CachedFlight[], trip: Trip, now: number): string[] {
-  const fits = fitsTrip(trip);
   return flights
     .flatMap((flight) => outdatedOf(flight, now))
-    .filter((offer) => offer.currency === trip.currency && fits(journeyOf(offer)))
+    .filter((offer) => belongsTo(offer, trip))
     .map(({ id }) => id)
     .slice(0, MAX_OUTDATED_OFFERS);
 }
