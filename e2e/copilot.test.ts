@@ -126,7 +126,8 @@ describe('Copilot', () => {
     await button(page, 'Confirm').click();
     await sees(page, 'Check Return and Budget');
     expect(await button(page, /^To:/).innerText()).toContain('SYD');
-    await expect.poll(() => button(page, /^Save/).isDisabled()).toBe(true);
+    await button(page, /^Save/).click();
+    await sees(page, 'Check the return.');
     expect((await user.get('/alerts')).alerts).toEqual([]);
   });
 

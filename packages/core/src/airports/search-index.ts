@@ -21,6 +21,8 @@ export interface Entry {
 
 /** A short query matches thousands of airports, and only the best known of them could be listed. */
 const MAX_CANDIDATES = 80;
+/** A quarter of all lines hold these, so a scan goes by another word of the query where it can. */
+const COMMONEST_WORDS = ' united states';
 
 function cityNames({ code, city }: Airport): string[] {
   const metro = metroOf(code);
@@ -71,7 +73,8 @@ function scan(needle: string, accepts: (line: string) => boolean): Airport[] {
 
 /** Airports with a word that starts with each word of the query. May hold an airport twice. */
 export function candidatesFor({ wordStarts }: Query): Airport[] {
-  const longest = wordStarts.reduce((a, b) => (b.length > a.length ? b : a));
+  const rare = wordStarts.filter((word) => word.length > 2 && !COMMONEST_WORDS.includes(word));
+  const longest = (rare.length > 0 ? rare : wordStarts).reduce((a, b) => (b.length > a.length ? b : a));
   const hasAllWords = (line: string) => wordStarts.every((word) => line.includes(word));
   const found = scan(longest, hasAllWords);
   // A small town with exactly this name must not be crowded out by larger ones that start with it.
