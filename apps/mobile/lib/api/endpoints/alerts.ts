@@ -6,7 +6,6 @@ import { FARE_TIMEOUT_MS, get, having, patch, post } from './requests';
 const alertUrl = (id: string) => `/alerts/${encodeURIComponent(id)}`;
 
 export const alertCalls = {
-  alerts: async () => (await having('alerts', get<{ alerts: Api.Alert[] }>('/alerts'))).alerts,
   alert: (id: string) => having('history', get<Api.AlertDetail>(alertUrl(id))),
   createAlert: (alert: NewAlert) => having('max_price', post<Api.Alert>('/alerts', alert)),
   changeAlert: (id: string, change: AlertChange) =>
