@@ -44,13 +44,13 @@ async function search(
   const made: MadeCall[] = [];
   const atHand: Fare[] = [];
   async function onAnswer(call: PlannedCall, answer: Answer) {
-    const seen = await readSeen({ call, alerts }, answer, { isRemembered: true, now: now() });
+    const seen = await readSeen(call, alerts, answer, { isRemembered: true, now: now() });
     await db.transaction().execute((trx) => storeSeen(trx, [seen], { isUnderQuota, now: now() }));
-    made.push({ call, alerts, outcome: seen.outcome });
+    made.push({ call, outcome: seen.outcome });
     atHand.push(...seen.fares);
   }
   const { calls } = await searchTrip({ fares, now }, trip, { ...options, onAnswer });
-  for await (const { result } of priceAlerts({ db, shape: fares.shape, now }, made, atHand)) {
+  for await (const { result } of priceAlerts({ db, shape: fares.shape, now }, [group], { made, atHand })) {
     // No fare on a few of its dates is not yet "no fares".
     if (result?.offers.length || calls.made === calls.needed) return result;
   }

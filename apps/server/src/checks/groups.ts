@@ -9,7 +9,6 @@ import { termsKey } from '../alerts/watchedDates';
 import { chunksOf, giveWay, listOf } from '../db/bulk';
 import type { AlertRow, Database } from '../db/schema';
 import type { TripColumns } from '../db/tables/alerts';
-import type { PlannedCall } from '../source/planCalls';
 import type { UndatedTrip } from '../source/terms';
 
 const ROWS_PER_PAGE = 1000;
@@ -35,11 +34,6 @@ export interface RunningAlert extends AlertRef {
   hasNotified: boolean;
   watchingSince: number;
   offerIds: string;
-}
-
-export interface CallForAlerts {
-  call: PlannedCall;
-  alerts: RunningAlert[];
 }
 
 /** Some columns as one JSON text, which is quick to read and serves as a key. */

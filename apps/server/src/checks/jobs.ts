@@ -1,10 +1,11 @@
 /** A job is some calls and the alerts that wait for them. No alert is in two jobs of a cycle. */
 import { MINUTE_MS } from '@fpt/core/dates';
 import { sql } from 'kysely';
+import type { AlertRef } from '../alerts/storeResults';
 import { chunksOf, listOf, selectRows } from '../db/bulk';
 import type { CheckCallRow, Database } from '../db/schema';
 import type { PlannedCall } from '../source/planCalls';
-import type { CallForAlerts } from './groups';
+import { loadGroups, type Group } from './groups';
 import { isFree, leaseFor, type Holder } from './leases';
 import type { CallOutcome } from './seen';
 
@@ -16,34 +17,51 @@ export interface StoredCall {
   job_id: number;
   position: number;
   call: PlannedCall;
-  alerts: [seq: number, tripVersion: number][];
   outcome: CallOutcome | null;
+}
+
+interface JobAlerts {
+  seqs: number[];
+  tripVersions: number[];
 }
 
 export interface Job {
   id: number;
   freshSince: number;
   calls: StoredCall[];
+  alerts: JobAlerts;
 }
 
-export async function addJobs(
-  trx: Database,
-  holder: Holder,
-  jobs: readonly CallForAlerts[][],
-): Promise<void> {
+export interface PlannedJob {
+  calls: PlannedCall[];
+  alerts: JobAlerts;
+}
+
+export const plannedJob = (calls: PlannedCall[], alerts: ReadonlySet<AlertRef>): PlannedJob => ({
+  calls,
+  alerts: {
+    seqs: Array.from(alerts, ({ seq }) => seq),
+    tripVersions: Array.from(alerts, ({ trip_version }) => trip_version),
+  },
+});
+
+export async function addJobs(trx: Database, holder: Holder, jobs: readonly PlannedJob[]): Promise<void> {
   if (jobs.length === 0) return;
   const added = await trx
     .insertInto('check_jobs')
-    .values(jobs.map(() => ({ cycle_id: holder.cycleId, leased_until: 0 })))
+    .values(
+      jobs.map(({ alerts }) => ({
+        cycle_id: holder.cycleId,
+        leased_until: 0,
+        alerts: JSON.stringify(alerts),
+      })),
+    )
     .returning('id')
     .execute();
-  const rows = jobs.flatMap((calls, index) =>
-    calls.map(({ call, alerts }, position) => ({
-      job_id: added[index]!.id,
-      position,
-      call: JSON.stringify(call),
-      alerts: JSON.stringify(alerts.map(({ seq, trip_version }) => [seq, trip_version])),
-    })),
+  // Ids rise in the order of the rows, whatever order they are returned in.
+  const ids = added.map(({ id }) => id).sort((a, b) => a - b);
+  const rows = jobs.flatMap(({ calls }, index) =>
+    calls.map((call, position) => ({ job_id: ids[index]!, position, call: JSON.stringify(call) })),
   );
   for (const page of chunksOf(rows, CALLS_PER_WRITE))
     await trx.insertInto('check_calls').values(page).execute();
@@ -52,7 +70,6 @@ export async function addJobs(
 const storedCallOf = (row: CheckCallRow): StoredCall => ({
   ...row,
   call: JSON.parse(row.call) as StoredCall['call'],
-  alerts: JSON.parse(row.alerts) as StoredCall['alerts'],
   outcome: JSON.parse(row.outcome ?? 'null') as StoredCall['outcome'],
 });
 
@@ -71,14 +88,14 @@ export async function claimJobs(db: Database, holder: Holder, count: number, now
     .updateTable('check_jobs')
     .set({ ...leaseFor(holder, now), fresh_since: sql`iif(${wasJustLeft}, fresh_since, ${now})` })
     .where('id', 'in', free)
-    .returning(['id', 'fresh_since'])
+    .returning(['id', 'fresh_since', 'alerts'])
     .execute();
   if (claimed.length === 0) return [];
 
   const jobs = new Map(
-    claimed.map(({ id, fresh_since }): [number, Job] => [
+    claimed.map(({ id, fresh_since, alerts }): [number, Job] => [
       id,
-      { id, freshSince: fresh_since ?? now, calls: [] },
+      { id, freshSince: fresh_since ?? now, calls: [], alerts: JSON.parse(alerts) as JobAlerts },
     ]),
   );
   const rows = await db
@@ -117,4 +134,17 @@ export async function hasJobs(db: Database, holder: Holder): Promise<boolean> {
     .limit(1)
     .executeTakeFirst();
   return job !== undefined;
+}
+
+/** A job's alerts that still run, and still have the trip that it was planned for. */
+export async function groupsOf(
+  db: Database,
+  { alerts: { seqs, tripVersions } }: Job,
+  now: number,
+): Promise<Group[]> {
+  const planned = new Map(seqs.map((seq, index) => [seq, tripVersions[index]]));
+  const groups = await loadGroups(db, seqs, now);
+  for (const group of groups)
+    group.alerts = group.alerts.filter(({ seq, trip_version }) => planned.get(seq) === trip_version);
+  return groups.filter(({ alerts }) => alerts.length > 0);
 }

@@ -13,6 +13,7 @@ import type { PlannedCall } from '../source/planCalls';
 import type { SourceShape } from '../source/shape';
 import { resultFor, type TripResult } from '../source/tripResult';
 import { spanOf, type Group, type RunningAlert } from './groups';
+import { daysAnswered, wantsAnyOf } from './matching';
 import type { CallOutcome } from './seen';
 
 /** Enough to hold an alert's offers, unless several dates tie or some of their fares no longer fit. */
@@ -21,8 +22,13 @@ const OFFERS_PER_READ = 500;
 
 export interface MadeCall {
   call: PlannedCall;
-  alerts: RunningAlert[];
   outcome: CallOutcome;
+}
+
+export interface MadeCalls {
+  made: MadeCall[];
+  /** The offers that they stored, which need not be read back. */
+  atHand: Fare[];
 }
 
 export interface PricedAlert {
@@ -38,26 +44,25 @@ interface Surroundings {
   now(): number;
 }
 
-/** How each alert's calls went. */
-function callsByAlert(calls: readonly MadeCall[]) {
-  const byAlert = new Map<
-    RunningAlert,
-    { answered: PlannedCall[]; askedAt: number; failed: boolean; partial: boolean }
-  >();
-  for (const { call, alerts, outcome } of calls) {
-    const failed = new Set(outcome.failed);
-    const partial = new Set(outcome.partial);
-    for (const alert of alerts) {
-      if (!byAlert.has(alert))
-        byAlert.set(alert, { answered: [], askedAt: Infinity, failed: false, partial: false });
-      const own = byAlert.get(alert)!;
-      own.askedAt = Math.min(own.askedAt, outcome.askedAt);
-      own.failed ||= failed.has(alert.seq);
-      own.partial ||= partial.has(alert.seq);
-      if (!failed.has(alert.seq)) own.answered.push(call);
-    }
-  }
-  return byAlert;
+/** Gives a function that says how the calls of one of a group's alerts went. Null when none was for it. */
+function callsOfGroup(group: Group, made: readonly MadeCall[], shape: SourceShape) {
+  const calls = made.flatMap(({ call, outcome: { askedAt, failed, partial } }) => {
+    const days = daysAnswered(call, group, shape);
+    return days.length === 0
+      ? []
+      : { call, days, askedAt, failed: failed === 'all' ? null : new Set(failed), partial: new Set(partial) };
+  });
+  return (alert: RunningAlert) => {
+    const own = calls.filter(({ days }) => wantsAnyOf(days, alert));
+    if (own.length === 0) return null;
+    const answered = own.filter(({ failed }) => failed && !failed.has(alert.seq)).map(({ call }) => call);
+    return {
+      answered,
+      askedAt: own.reduce((first, { askedAt }) => Math.min(first, askedAt), Infinity),
+      failed: answered.length < own.length,
+      partial: own.some(({ partial }) => partial.has(alert.seq)),
+    };
+  };
 }
 
 /** A group's dates that list offers, cheapest first. Those with only fares that do not fit come last. */
@@ -87,7 +92,7 @@ const wasSeenLater = (fare: Fare, date: DateWithOffers) =>
   returnsWithin(fare, { from: date.return_from, to: date.return_to }) &&
   date.seen_at! > fare.fetchedAt;
 
-/** Reads each stored offer once. `atHand` are those that were stored a moment ago. */
+/** Reads each stored offer once. */
 function createFareReader(db: Database, atHand: readonly Fare[]) {
   const known = new Map<string, Fare | null>(atHand.map((fare) => [offerIdOf(fare), fare]));
   return async (ids: string[]): Promise<Fare[]> => {
@@ -102,14 +107,13 @@ function createFareReader(db: Database, atHand: readonly Fare[]) {
   };
 }
 
-/** Prices the alerts that some calls were for, once all those calls are stored. */
+/** Prices those of these alerts that some calls were for, once all those calls are stored. */
 export async function* priceAlerts(
   { db, shape, now }: Surroundings,
-  calls: readonly MadeCall[],
-  atHand: readonly Fare[],
+  groups: readonly Group[],
+  { made, atHand }: MadeCalls,
 ): AsyncGenerator<PricedAlert> {
   const readFares = createFareReader(db, atHand);
-  const byAlert = callsByAlert(calls);
 
   async function cheapestOf(
     alert: RunningAlert,
@@ -129,10 +133,11 @@ export async function* priceAlerts(
     }
   }
 
-  for (const group of new Set([...byAlert.keys()].map((alert) => alert.group))) {
+  for (const group of groups) {
+    const callsOf = callsOfGroup(group, made, shape);
     const groupDates = await datesWithOffers(db, group, shape);
     for (const alert of group.alerts) {
-      const own = byAlert.get(alert);
+      const own = callsOf(alert);
       if (!own) continue;
       await giveWay();
       if (own.answered.length === 0) {

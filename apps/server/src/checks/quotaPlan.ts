@@ -7,8 +7,9 @@ import type { Quota } from '../source/quota';
 import type { SourceShape } from '../source/shape';
 import { termsForBoth, termsOf, type Terms } from '../source/terms';
 import { weighedCalls } from './candidates';
-import { asksDatesOf } from './fullPlan';
-import { loadGroups, type CallForAlerts, type Group, type RunningAlert } from './groups';
+import { loadGroups, type Group, type RunningAlert } from './groups';
+import { plannedJob, type PlannedJob } from './jobs';
+import { daysAsked, wantsAnyOf } from './matching';
 import type { CheckServices } from './services';
 import { callsToday, choose, countCalls, largestShare, type Candidate, type Shares } from './shares';
 import type { Survey } from './survey';
@@ -70,26 +71,31 @@ async function candidatesOf({ db, fares, now }: Services, set: number[], shares:
 }
 
 /** A call is for every alert that it can answer, whichever of them it was chosen for. */
-function withAlerts(call: PlannedCall, groups: Group[], shape: SourceShape): CallForAlerts {
-  const shared = { call: { ...call }, alerts: [] as RunningAlert[] };
-  for (const { trip, route, alerts } of groups) {
-    const sharesPair =
-      call.origins.some((code) => route.origins.has(code)) &&
-      call.dests.some((code) => route.dests.has(code));
-    const served = sharesPair ? alerts.filter((alert) => asksDatesOf(call, alert, shape)) : [];
-    if (served.length === 0 || kindOf(termsOf(trip), shape) !== kindOf(call.terms, shape)) continue;
-    shared.call.terms = termsForBoth(shared.call.terms, termsOf(trip));
-    for (const alert of served) shared.alerts.push(alert);
+async function jobOf(chosen: PlannedCall[], groups: Group[], shape: SourceShape): Promise<PlannedJob> {
+  const calls = chosen.map((call) => ({ ...call }));
+  const served = new Set<RunningAlert>();
+  for (const group of groups) {
+    const terms = termsOf(group.trip);
+    const asked = new Set<number>();
+    for (const call of calls.filter((each) => kindOf(each.terms, shape) === kindOf(terms, shape))) {
+      await giveWay();
+      const days = daysAsked(call, group, shape);
+      if (days.length === 0 || !group.alerts.some((alert) => wantsAnyOf(days, alert))) continue;
+      call.terms = termsForBoth(call.terms, terms);
+      for (const day of days) asked.add(day);
+    }
+    const days = [...asked];
+    for (const alert of group.alerts) if (wantsAnyOf(days, alert)) served.add(alert);
   }
-  return shared;
+  return plannedJob(calls, served);
 }
 
-/** The chosen calls, a set of alerts at a time, worthiest first. */
+/** A job for each set of alerts that has chosen calls. */
 export async function* planUnderQuota(
   services: Services,
   quota: Quota,
   { sets, accounts }: Survey,
-): AsyncGenerator<CallForAlerts[]> {
+): AsyncGenerator<PlannedJob> {
   const { db, fares, now, stopping } = services;
   const shares = { due: await quota.due(), accounts, today: await callsToday(db, now()) };
   if (accounts === 0) return;
@@ -115,12 +121,6 @@ export async function* planUnderQuota(
     callsOfSet.get(set)!.push(call);
   }
   for (const [set, calls] of callsOfSet) {
-    const groups = await loadGroups(db, set, now());
-    const planned: CallForAlerts[] = [];
-    for (const call of calls) {
-      await giveWay();
-      planned.push(withAlerts(call, groups, fares.shape));
-    }
-    yield planned;
+    yield await jobOf(calls, await loadGroups(db, set, now()), fares.shape);
   }
 }

@@ -10,8 +10,8 @@ import type { Answer } from '../source/answer';
 import { pairsOf } from '../source/callAirports';
 import { offerIdOf, type Fare } from '../source/fare';
 import type { PlannedCall } from '../source/planCalls';
-import { resultFor } from '../source/tripResult';
-import type { CallForAlerts, Group, RunningAlert } from './groups';
+import { resultFor, type TripResult } from '../source/tripResult';
+import type { Group, RunningAlert } from './groups';
 
 /** Under a quota an alert's price may fall back on a date that was seen days ago. */
 const REMEMBERED_OFFER_MS = 14 * DAY_MS;
@@ -20,7 +20,7 @@ const OFFERS_PER_WRITE = 1000;
 export interface CallOutcome {
   askedAt: number;
   /** By `seq`: the alerts that it told nothing, and those for which some fares may be missing. */
-  failed: number[];
+  failed: number[] | 'all';
   partial: number[];
 }
 
@@ -57,20 +57,38 @@ const routeOfCall = ({ origins, dests, returnDays }: PlannedCall, { route }: Gro
 const firstOfEach = <Key>(fares: readonly Fare[], keyOfFare: (fare: Fare) => Key) =>
   new Map(fares.toReversed().map((fare) => [keyOfFare(fare), fare]));
 
-/** What an answer means for each of its alerts. */
-async function judgeAlerts(alerts: RunningAlert[], answer: Answer, now: number) {
-  const outcome: CallOutcome = { askedAt: answer.askedAt, failed: [], partial: [] };
+/** What an answer means for its alerts. Those of a group that want the same days of it are judged once. */
+async function judgeAlerts(call: PlannedCall, alerts: RunningAlert[], answer: Answer, now: number) {
+  const failed: number[] = [];
+  const partial: number[] = [];
   const shown = new Set<Fare>();
   const nearMisses = new Set<Fare>();
   const fullyAnswered: RunningAlert[] = [];
+  const resultsOf = new Map<Group, Map<string, TripResult>>();
   for (const alert of alerts) {
-    await giveWay();
-    const result = resultFor([answer], alert.group.route, alert.days, now, OFFERS_KEPT_PER_ALERT);
+    const days = {
+      from: Math.max(alert.days.from, call.days.from),
+      to: Math.min(alert.days.to, call.days.to),
+    };
+    if (!resultsOf.has(alert.group)) resultsOf.set(alert.group, new Map());
+    const results = resultsOf.get(alert.group)!;
+    const key = `${days.from} ${days.to}`;
+    let result = results.get(key);
+    if (!result) {
+      await giveWay();
+      result = resultFor([answer], alert.group.route, days, now, OFFERS_KEPT_PER_ALERT);
+      results.set(key, result);
+      for (const fare of result.offers) shown.add(fare);
+      if (result.nearMiss) nearMisses.add(result.nearMiss.fare);
+    }
     if (result.complete) fullyAnswered.push(alert);
-    else outcome[isFailure(result) ? 'failed' : 'partial'].push(alert.seq);
-    for (const fare of result.offers) shown.add(fare);
-    if (result.nearMiss) nearMisses.add(result.nearMiss.fare);
+    else (isFailure(result) ? failed : partial).push(alert.seq);
   }
+  const outcome: CallOutcome = {
+    askedAt: answer.askedAt,
+    failed: failed.length === alerts.length ? 'all' : failed,
+    partial,
+  };
   return { outcome, shown, nearMisses, fullyAnswered };
 }
 
@@ -84,12 +102,13 @@ interface Options {
 }
 
 export async function readSeen(
-  { call, alerts }: CallForAlerts,
+  call: PlannedCall,
+  alerts: RunningAlert[],
   answer: Answer,
   { isRemembered, now }: Options,
 ): Promise<Seen> {
   const { askedAt } = answer;
-  const { outcome, shown, nearMisses, fullyAnswered } = await judgeAlerts(alerts, answer, now);
+  const { outcome, shown, nearMisses, fullyAnswered } = await judgeAlerts(call, alerts, answer, now);
   const seen: Seen = { outcome, dates: [], fares: [], replaced: [] };
   if (answer.outcome === 'unsent') return seen;
   const isWhole = fullyAnswered.length === alerts.length;
@@ -100,7 +119,9 @@ export async function readSeen(
     (call.terms.hints.depart_weekdays?.includes(weekdayOf(date.day)) ?? true) &&
     (isWhole || fullyAnswered.some(({ group, days }) => mayBeOnRoute(date, group.route, days)));
 
-  for (const [terms, group] of new Map(alerts.map(({ group }) => [group.terms, group]))) {
+  const groupOfTerms = new Map<string, Group>();
+  for (const { group } of alerts) groupOfTerms.set(group.terms, group);
+  for (const [terms, group] of groupOfTerms) {
     const route = routeOfCall(call, group);
     const fitting = answer.fares.filter((fare) => journeyFits(fare, route, call.days, now));
     const cheapestOfDate = firstOfEach(fitting, keyOf);

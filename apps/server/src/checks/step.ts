@@ -2,17 +2,21 @@ import { isFailure } from '@fpt/core/alerts';
 import pLimit from 'p-limit';
 import type { Outcome } from '../alerts/storeResults';
 import type { CheckCounts } from '../db/schema';
-import type { Fare } from '../source/fare';
 import { queryFor } from '../source/planCalls';
 import { noCounts } from './cycleRow';
-import { loadGroups, type CallForAlerts } from './groups';
-import type { Job, StoredCall } from './jobs';
+import type { Group, RunningAlert } from './groups';
+import { groupsOf, type Job, type StoredCall } from './jobs';
 import type { Holder } from './leases';
+import { alertsAnswered } from './matching';
 import { createOutageWatch } from './outage';
-import { priceAlerts, type MadeCall } from './pricing';
+import { priceAlerts, type MadeCalls } from './pricing';
 import { readSeen, type Seen } from './seen';
 import type { CheckServices } from './services';
 import { ALERTS_PER_WRITE, createWrites } from './writes';
+
+/** A job holds its alerts in memory, and under a quota the most popular routes all come at once. */
+const ALERTS_OF_A_LARGE_JOB = 1000;
+const LARGE_JOBS_AT_ONCE = 2;
 
 type Services = Pick<CheckServices, 'db' | 'fares' | 'settings' | 'log' | 'now' | 'stopping'>;
 
@@ -33,59 +37,49 @@ export function createStep(services: Services, holder: Holder): () => Promise<Ch
   const outage = createOutageWatch(settings.FARE_PROVIDER_TIMEOUT_MS, log, now);
   const cancelsCalls = AbortSignal.any([halted, outage.signal]);
 
-  /** A job's calls, each with those of its alerts that still run and still have the trip that it was planned for. */
-  async function callsOf(job: Job) {
-    const seqs = new Set(job.calls.flatMap(({ alerts }) => alerts.map(([seq]) => seq)));
-    const groups = await loadGroups(db, [...seqs], now());
-    const running = new Map(groups.flatMap(({ alerts }) => alerts.map((alert) => [alert.seq, alert])));
-    const unchanged = ([seq, version]: [number, number]) =>
-      running.get(seq)?.trip_version === version ? running.get(seq)! : [];
-    return job.calls
-      .map((stored) => ({ stored, call: stored.call, alerts: stored.alerts.flatMap(unchanged) }))
-      .filter(({ alerts }) => alerts.length > 0);
-  }
+  const largeJobs = pLimit(LARGE_JOBS_AT_ONCE);
 
-  async function ask(stored: StoredCall, planned: CallForAlerts, counts: CheckCounts): Promise<Seen> {
-    const caller = { urgency: 'check', account: planned.alerts[0]!.userId, signal: cancelsCalls } as const;
-    return fares.search(queryFor(planned.call), caller, (answer) => {
+  function ask({ job_id, call }: StoredCall, alerts: RunningAlert[], counts: CheckCounts): Promise<Seen> {
+    const caller = { urgency: 'check', account: alerts[0]!.userId, signal: cancelsCalls } as const;
+    return fares.search(queryFor(call), caller, (answer) => {
       // A call that our own stop cut off is left for whoever goes on with the cycle.
       if (answer.outcome !== 'answered') halted.throwIfAborted();
       if (answer.outcome !== 'unsent') counts.provider_calls += 1;
       counts.malformed_offers += answer.malformed.length;
-      outage.record(stored.job_id, answer);
-      return readSeen(planned, answer, { isRemembered: fares.quota !== null, now: now() });
+      outage.record(job_id, answer);
+      return readSeen(call, alerts, answer, { isRemembered: fares.quota !== null, now: now() });
     });
   }
 
-  async function makeCalls(job: Job, counts: CheckCounts) {
-    const atHand: Fare[] = [];
-    const limit = pLimit(settings.FARE_PROVIDER_CONCURRENCY);
-    async function make({ stored, ...planned }: CallForAlerts & { stored: StoredCall }): Promise<MadeCall> {
-      if (stored.outcome) return { ...planned, outcome: stored.outcome };
-      const seen = await ask(stored, planned, counts);
+  async function makeCalls(job: Job, groups: Group[], counts: CheckCounts): Promise<MadeCalls> {
+    const calls: MadeCalls = { made: [], atHand: [] };
+    async function make(stored: StoredCall) {
+      const { call, outcome } = stored;
+      if (outcome) return void calls.made.push({ call, outcome });
+      const alerts = alertsAnswered(call, groups, fares.shape);
+      if (alerts.length === 0) return;
+      const seen = await ask(stored, alerts, counts);
       await writes.storeAnswer(stored, seen);
-      atHand.push(...seen.fares);
-      return { ...planned, outcome: seen.outcome };
+      calls.made.push({ call, outcome: seen.outcome });
+      calls.atHand.push(...seen.fares);
     }
-    const calls = (await callsOf(job)).map((call) => limit(() => make(call).catch(halt)));
+    const limit = pLimit(settings.FARE_PROVIDER_CONCURRENCY);
+    const making = job.calls.map((stored) => limit(() => make(stored).catch(halt)));
     // The answers under way are paid for, so they are stored before a failure ends the step.
-    await Promise.allSettled(calls);
-    return { made: await Promise.all(calls), atHand };
+    await Promise.allSettled(making);
+    await Promise.all(making);
+    return calls;
   }
 
-  async function step() {
+  async function run(job: Job): Promise<CheckCounts> {
     halted.throwIfAborted();
-    const job = await writes.claimJob();
-    if (!job) return null;
     const counts = noCounts();
-    const { made, atHand } = await makeCalls(job, counts);
+    const groups = await groupsOf(db, job, now());
+    const calls = await makeCalls(job, groups, counts);
 
     const outcomes: Outcome[] = [];
-    for await (const { alert, result, hasFailedCall } of priceAlerts(
-      { db, shape: fares.shape, now },
-      made,
-      atHand,
-    )) {
+    const priced = priceAlerts({ db, shape: fares.shape, now }, groups, calls);
+    for await (const { alert, result, hasFailedCall } of priced) {
       const hasFreshPrice = (result?.offers[0]?.fetchedAt ?? 0) >= job.freshSince;
       counts.checked += 1;
       if (!result || isFailure(result) || (hasFailedCall && !hasFreshPrice)) counts.failed += 1;
@@ -96,6 +90,13 @@ export function createStep(services: Services, holder: Holder): () => Promise<Ch
     }
     await writes.storePrices(outcomes, { job, counts });
     return counts;
+  }
+
+  async function step() {
+    halted.throwIfAborted();
+    const job = await writes.claimJob();
+    if (!job) return null;
+    return job.alerts.seqs.length < ALERTS_OF_A_LARGE_JOB ? run(job) : largeJobs(run, job);
   }
   return () => step().catch(halt);
 }

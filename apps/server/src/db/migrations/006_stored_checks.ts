@@ -56,6 +56,7 @@ export async function addStoredChecks(db: Kysely<unknown>) {
     .addColumn('holder', 'text')
     .addColumn('leased_until', 'bigint', required)
     .addColumn('fresh_since', 'bigint')
+    .addColumn('alerts', 'text', required)
     .execute();
   await schema
     .createIndex('check_jobs_by_holder')
@@ -69,7 +70,6 @@ export async function addStoredChecks(db: Kysely<unknown>) {
     .addColumn('job_id', 'integer', belongsTo('check_jobs.id'))
     .addColumn('position', 'integer', required)
     .addColumn('call', 'text', required)
-    .addColumn('alerts', 'text', required)
     .addColumn('outcome', 'text')
     .addPrimaryKeyConstraint('check_calls_key', ['job_id', 'position'])
     .execute();

@@ -48,6 +48,8 @@ export interface CheckJobRow extends Lease {
   cycle_id: string;
   /** Prices asked for since then may notify. */
   fresh_since: number | null;
+  /** JSON of its alerts' `seq`s, and of the `trip_version` that each had when it was planned. */
+  alerts: string;
 }
 
 export interface CheckCallRow {
@@ -55,8 +57,6 @@ export interface CheckCallRow {
   position: number;
   /** JSON of the planned call. */
   call: string;
-  /** JSON of the alerts that it serves, each as `[seq, trip_version]`. */
-  alerts: string;
   /** JSON of how it went. Null until it has been made. */
   outcome: string | null;
 }
