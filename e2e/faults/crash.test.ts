@@ -117,9 +117,8 @@ test.each([
 
   world.gateway.respond = gateway;
   world.webhook.respond = status(200);
-  // Late enough that the killed cycle is not resumed.
-  const later = minutesLater(180);
-  await world.check(later);
+  const later = minutesLater(1);
+  expect(await world.check(later)).toMatchObject({ checked: 1, provider_calls: 1 });
   expect(world.pushes()).toEqual(Array(pushes).fill(world.pushes()[0]));
   const { url } = await world.serve(later);
   expect(await world.notificationsAt(url)).toMatchObject([{ state, pushed: state === 'current' }]);

@@ -41,6 +41,15 @@ export function joinCycle(db: Database, intervalMs: number, now: number): Promis
   });
 }
 
+/** Ends an open cycle that has no job left, so that whoever comes next looks at the fares again. */
+export async function discardSpentCycle(db: Database): Promise<void> {
+  await db
+    .deleteFrom('check_cycles')
+    .where('is_planned', '=', 1)
+    .where(({ not, exists }) => not(exists(db.selectFrom('check_jobs').select('id'))))
+    .execute();
+}
+
 const ownCycle = (db: Database, holder: Holder) =>
   db.updateTable('check_cycles').where('id', '=', holder.cycleId);
 

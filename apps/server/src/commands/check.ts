@@ -1,11 +1,14 @@
 import { countOf } from '@fpt/core/trips';
 import { runCycle } from '../checks/cycle';
+import { discardSpentCycle } from '../checks/cycleRow';
 import { OperatorError } from '../errors';
 import { bindToFareSource } from './bindToFareSource';
 import type { Services } from '../services';
 
 export async function check(services: Services, asJson: boolean): Promise<void> {
   await bindToFareSource(services);
+  // To join a cycle that is only sending its pushes, or was killed doing so, would check nothing.
+  await discardSpentCycle(services.db);
   const report = await runCycle(services);
   console.log(
     asJson
