@@ -1,6 +1,5 @@
 import { judgeResult, notifiesAt, OFFERS_KEPT_PER_ALERT } from '@fpt/core/alerts';
-import type { RuledOut } from '@fpt/core/api';
-import { perPerson, perPersonMinor } from '@fpt/core/money';
+import { perPersonMinor } from '@fpt/core/money';
 import { listOf, updateAlerts } from '../db/bulk';
 import type { AlertRow, Database } from '../db/schema';
 import { loadFares, OFFER_CACHE_MS, storeFares } from '../offers/store';
@@ -8,6 +7,7 @@ import { offerIdOf, type Fare } from '../source/fare';
 import type { TripResult } from '../source/tripResult';
 import { addToHistories, pullHistoriesBack, trendWith, type NewPoint } from './history';
 import { splitList } from './rows';
+import { ruledOutOf } from './ruledOut';
 import { forgetDatesOf } from './watchedDates';
 
 /** An alert as it was when its fares were asked for. */
@@ -47,17 +47,6 @@ const readAlerts = (db: Database, outcomes: readonly Outcome[]) =>
     .execute();
 type Row = Awaited<ReturnType<typeof readAlerts>>[number];
 
-function ruledOutOf({ nearMiss }: TripResult): string | null {
-  if (!nearMiss) return null;
-  const { price, passengers, currency, approx } = nearMiss.fare.facts;
-  const ruledOut: RuledOut = {
-    choices: nearMiss.choices,
-    price: perPerson(price, passengers, currency),
-    approx,
-  };
-  return JSON.stringify(ruledOut);
-}
-
 /** The alert after a result, or null when the result says nothing of it. */
 function apply(row: Row, { result, freshSince }: Outcome, now: number) {
   const each = (fare: Fare) => perPersonMinor(fare.price, row.passengers);
@@ -90,7 +79,7 @@ function apply(row: Row, { result, freshSince }: Outcome, now: number) {
     offer_ids: ids.join(),
     offers_kept_until: best ? Math.min(...fares.map(({ fetchedAt }) => fetchedAt)) + OFFER_CACHE_MS : null,
     trend: point ? trendWith(row.trend, point.price) : row.trend,
-    ruled_out: ruledOutOf(result),
+    ruled_out: result.nearMiss ? JSON.stringify(ruledOutOf(result.nearMiss)) : null,
   };
   return { row: priced, fares, point, isFresh: drop !== -1 };
 }
@@ -146,7 +135,8 @@ export function storeCorrection(
   now: number,
 ): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    const outcome = { alert, result, freshSince: 0 };
+    // The offer that it falls back on may be days old, so each keeps the time at which it was seen.
+    const outcome = { alert, result, freshSince: Infinity };
     const [before] = await readAlerts(trx, [outcome]);
     await storeResults(trx, [outcome], now);
     const kept = result.offers.map(offerIdOf);

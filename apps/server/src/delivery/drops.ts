@@ -98,8 +98,11 @@ export async function tellingsOf(
   const alerts = await loadAlertsOf(trx, drops);
   const current = drops.flatMap((drop) => {
     const alert = alerts.get(drop.alert_seq);
-    const holds = alert && isWorthTelling(drop, alert, now) && alert.last_checked_at! >= oldestPriceAt;
-    return holds ? { drop, alert, hasMoved: bestOfferId(alert)[0] !== drop.offer_id } : [];
+    if (!alert || !isWorthTelling(drop, alert, now) || alert.last_checked_at! < oldestPriceAt) return [];
+    const hasMoved = bestOfferId(alert)[0] !== drop.offer_id;
+    // A fare that the alert fell back on must be fetched again before it can be news.
+    const isRemembered = hasMoved && !drop.delivered && alert.last_checked_at! < drop.created_at;
+    return isRemembered ? [] : { drop, alert, hasMoved };
   });
   const reworded = await wordBestFares(
     trx,

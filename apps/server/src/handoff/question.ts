@@ -3,7 +3,7 @@ import { dayFromNumber } from '@fpt/core/dates';
 import { belongsTo } from '@fpt/core/itineraries';
 import { TRIP_DEFAULTS, tripProblems, whenNew, type Trip } from '@fpt/core/trips';
 import { findOwnAlert } from '../alerts/queries';
-import { tripOf } from '../alerts/rows';
+import { statusOf, tripOf } from '../alerts/rows';
 import type { AlertRow, Database } from '../db/schema';
 import { refuseProblems } from '../errors';
 import { requireFare } from '../offers/store';
@@ -74,5 +74,7 @@ export async function readQuestion(
   const ownTrip = tripOfFare(fare, passengers, fares.shape.maxPairs);
   if (!trip || !belongsTo(fare.facts, trip)) return { fare, ownTrip };
   const widerTrip = { ...trip, passengers };
-  return { fare, ownTrip, widerTrip, alert: trip.passengers === passengers ? alert : undefined };
+  // An expired alert keeps its last price.
+  const corrects = alert?.passengers === passengers && statusOf(alert, now()) !== 'expired';
+  return { fare, ownTrip, widerTrip, alert: corrects ? alert : undefined };
 }
