@@ -101,7 +101,22 @@ export async function endPremium(db: Database, userId: string, now: number): Pro
   return (await setPremium(db, userId, now)) && lapseIfDue(db, userId, now);
 }
 
+/** Premium that lapsed and still has time left was ended by a clock that ran ahead. */
+function undoEarlyLapses(db: Database, now: number): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const users = await trx
+      .updateTable('users')
+      .set({ is_premium: 1 })
+      .where('is_premium', '=', 0)
+      .where('premium_expires_at', '>', now)
+      .returning('id')
+      .execute();
+    for (const { id } of users) await resumeLapsedAlerts(trx, id, now);
+  });
+}
+
 export async function lapseAllDue(db: Database, now: number): Promise<void> {
+  await undoEarlyLapses(db, now);
   // Each lapse takes its user out of this query, so the first page is always the next.
   const due = pages(() =>
     db

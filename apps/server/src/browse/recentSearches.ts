@@ -25,7 +25,7 @@ export function createRecentSearches(now: () => number) {
 
     async find(trip: Trip): Promise<TripSearch | undefined> {
       const recent = searches.get(keyOf(trip));
-      return recent && now() - recent.startedAt < KEPT_FOR_MS ? recent.search : undefined;
+      return recent && Math.abs(now() - recent.startedAt) < KEPT_FOR_MS ? recent.search : undefined;
     },
   };
 }

@@ -34,19 +34,22 @@ export const ratesAreCurrent = (day: number, now: number): boolean =>
 /** Rates are fetched when first needed and then daily. Without usable ones it asks again each minute. */
 export function createRateBook(fetchRates: () => Promise<unknown>, now: () => number) {
   let latest: ReturnType<typeof readRates> | undefined;
-  let nextFetchAt = 0;
+  let askedAt = -Infinity;
+  let waitMs = RETRY_AFTER_MS;
   let fetching: Promise<void> | undefined;
 
   const usable = () => (latest && ratesAreCurrent(latest.day, now()) ? latest.rates : undefined);
 
   async function refresh() {
-    nextFetchAt = now() + RETRY_AFTER_MS;
+    askedAt = now();
+    waitMs = RETRY_AFTER_MS;
     latest = readRates(await fetchRates());
-    if (usable()) nextFetchAt = now() + DAY_MS;
+    if (usable()) waitMs = DAY_MS;
   }
 
   return async (onError: (error: unknown) => void): Promise<Rates | undefined> => {
-    if (now() >= nextFetchAt) fetching = refresh().catch(onError);
+    // Either way, since the clock may have been set back.
+    if (Math.abs(now() - askedAt) >= waitMs) fetching = refresh().catch(onError);
     await fetching;
     return usable();
   };

@@ -84,10 +84,10 @@ export function createFareSource(provider: FareProvider, { settings, db, now, lo
     send: (query: Query, signal: AbortSignal) => Promise<unknown>,
     read: (reply: unknown, query: Query) => Promise<List>,
   ) {
-    let askAgainAt = 0;
+    let refusedAt = -Infinity;
     let hasAnswered = false;
     return async (query: Query, caller: Caller): Promise<List | null> => {
-      if (now() < askAgainAt) return null;
+      if (Math.abs(now() - refusedAt) < NOT_OFFERED_MS) return null;
       shares.charge(caller, 1);
       return makeCall(
         caller,
@@ -101,7 +101,7 @@ export function createFareSource(provider: FareProvider, { settings, db, now, lo
           } catch (error) {
             if (error instanceof NotOfferedError) {
               // From a source that has this call, a 404 speaks only of the route asked for.
-              if (!hasAnswered) askAgainAt = now() + NOT_OFFERED_MS;
+              if (!hasAnswered) refusedAt = now();
               return null;
             }
             warn(name, error, caller);
