@@ -1,5 +1,5 @@
 /** The calls that a group of alerts could make under a quota, each with its worth. */
-import type { DaySpan } from '@fpt/core/trips';
+import { allowedDepartures, type DaySpan } from '@fpt/core/trips';
 import { returnColumnsOf, selectDates, type ReturnColumns } from '../alerts/watchedDates';
 import { giveWay } from '../db/bulk';
 import type { Database } from '../db/schema';
@@ -54,7 +54,8 @@ async function knownPairs(db: Database, group: Group, days: DaySpan): Promise<Se
 function weigh(dates: CallDates, pairCount: number, alerts: RunningAlert[], known: KnownDates, now: number) {
   const returns = returnColumnsOf(dates.returnDays);
   let worth = 0;
-  for (let day = dates.days.from; day <= dates.days.to; day++) {
+  // A call for a range also holds days on which these alerts cannot leave.
+  for (const { day } of allowedDepartures(alerts[0]!.group.route, dates.days)) {
     const pairs = known.get(keyOf(day, returns)) ?? [];
     for (const alert of alerts) {
       if (day < alert.days.from || day > alert.days.to) continue;

@@ -19,6 +19,16 @@ import type { CallOutcome } from './seen';
 /** Enough to hold an alert's offers, unless several dates tie or some of their fares no longer fit. */
 const DATES_TRIED_FIRST = OFFERS_KEPT_PER_ALERT + 1;
 const OFFERS_PER_READ = 500;
+const DATE_COLUMNS = [
+  'origin',
+  'dest',
+  'day',
+  'return_from',
+  'return_to',
+  'price',
+  'offer_ids',
+  'seen_at',
+] as const;
 
 export interface MadeCall {
   call: PlannedCall;
@@ -68,7 +78,7 @@ function callsOfGroup(group: Group, made: readonly MadeCall[], shape: SourceShap
 /** A group's dates that list offers, cheapest first. Those with only fares that do not fit come last. */
 async function datesWithOffers(db: Database, group: Group, shape: SourceShape) {
   const dates = await selectDates(db, group.terms, group.route, spanOf(group.alerts))
-    .select(['origin', 'dest', 'day', 'return_from', 'return_to', 'price', 'offer_ids', 'seen_at'])
+    .select(DATE_COLUMNS)
     .where(sql<boolean>`offer_ids != ''`)
     .execute();
   return dates
@@ -91,6 +101,15 @@ const wasSeenLater = (fare: Fare, date: DateWithOffers) =>
   date.dest === fare.dest &&
   returnsWithin(fare, { from: date.return_from, to: date.return_to }) &&
   date.seen_at! > fare.fetchedAt;
+
+/** A date that lists no offer may still have been seen since, by a call for another alert. */
+async function hasRisenSince(db: Database, fare: Fare, { terms, route }: Group): Promise<boolean> {
+  const pair = { ...route, origins: new Set([fare.origin]), dests: new Set([fare.dest]) };
+  const dates = await selectDates(db, terms, pair, { from: fare.day, to: fare.day })
+    .select(DATE_COLUMNS)
+    .execute();
+  return dates.some((date) => wasSeenLater(fare, date) && (date.price ?? Infinity) > fare.price);
+}
 
 /** Reads each stored offer once. */
 function createFareReader(db: Database, atHand: readonly Fare[]) {
@@ -133,6 +152,18 @@ export async function* priceAlerts(
     }
   }
 
+  /** An alert's own offers stand until their dates are seen again. A confirm may have found them, or an older version. */
+  async function standingOffers(alert: RunningAlert, answered: PlannedCall[], dates: DateWithOffers[]) {
+    const standing: Fare[] = [];
+    for (const fare of await readFares(splitList(alert.offerIds))) {
+      if (answered.some((call) => wasAskedIn(fare, call))) continue;
+      if (dates.some((date) => wasSeenLater(fare, date))) continue;
+      const isListed = dates.some(({ offer_ids }) => offer_ids.includes(offerIdOf(fare)));
+      if (isListed || !(await hasRisenSince(db, fare, alert.group))) standing.push(fare);
+    }
+    return standing;
+  }
+
   for (const group of groups) {
     const callsOf = callsOfGroup(group, made, shape);
     const groupDates = await datesWithOffers(db, group, shape);
@@ -145,13 +176,8 @@ export async function* priceAlerts(
         continue;
       }
       const dates = groupDates.filter(({ day }) => isWithin(day, alert.days));
-      // Its own offers stand until their dates are seen again. A confirm may have found them, or an older version.
       const isSeenInFull = shape.callsPerDay === null && !own.failed;
-      const earlier = (isSeenInFull ? [] : await readFares(splitList(alert.offerIds))).filter(
-        (fare) =>
-          !own.answered.some((call) => wasAskedIn(fare, call)) &&
-          !dates.some((date) => wasSeenLater(fare, date)),
-      );
+      const earlier = isSeenInFull ? [] : await standingOffers(alert, own.answered, dates);
       const found = await cheapestOf(alert, dates, earlier);
       const complete = !own.partial && (found.offers.length > 0 || !own.failed);
       yield { alert, result: { ...found, complete, askedAt: own.askedAt }, hasFailedCall: own.failed };
