@@ -1,0 +1,113 @@
+import { describe, expect, it } from 'vitest';
+import { parseSentence } from './index';
+import { fieldsOf, labelled } from './testing/labels';
+
+const reads = (table: string) =>
+  it.each(labelled(table))('$text', ({ text, fields }) => {
+    expect(fieldsOf(parseSentence(text, { today: '2027-01-06' }))).toEqual(fields);
+  });
+
+describe('small talk does not stop a save', () => {
+  reads(`
+    my exams are over, to Lisbon in May | > LIS | 05-01..05-31
+    I am burnt out. Dublin to Faro | DUB > FAO
+    hiiii, sooo, to Lisbon | > LIS
+    I forgot to explain, to Lisbon | > LIS
+    to Lisbon, no preference about airlines | > LIS
+    can you check Lisbon first | > LIS
+  `);
+});
+
+describe('a wish in plain English does', () => {
+  reads(`
+    to Lisbon, quiet engines | > LIS | ~engines
+    to Lisbon, I must sleep | > LIS | ~sleep
+    to Lisbon, I am blind | > LIS | ~blind
+    to Lisbon, my lawyer is coming | > LIS | ~lawyer
+    to Lisbon, I trust Breeze | > LIS | ~Breeze
+    to Lisbon, i like spirit | > LIS | ~spirit
+    to Lisbon june vueling | > LIS | 06-01..06-30 | ~vueling
+    to Lisbon, no basic economy | > LIS | economy | ~basic
+    10 june am | 06-10 | ~am
+    mid week in March | 03-01..03-31 | ~mid week
+  `);
+});
+
+describe('an English word beside a field is reported, and empties only a field that it can change', () => {
+  reads(`
+    to Lisbon tomorrow honest | > LIS | ~tomorrow honest | !departure
+    to Lisbon honest | > LIS | ~honest
+    our booking comprises 4 adults | x4 | ~comprises
+  `);
+});
+
+describe('a slip in a word that sets a field', () => {
+  reads(`
+    dirct flihgts to lisbon in agust | > LIS | 08-01..08-31 | direct
+    dublin to faro retrun 5-9 may undr 400 | DUB > FAO | 05-05 | back 05-09 | 400
+    next wendesday | 01-13
+    in juen | 06-01..06-30
+    to Augusta | > AGS
+    to Lisbon, says Jane | > LIS | ~Jane
+  `);
+});
+
+describe('shorthand', () => {
+  reads(`
+    dep 3 jun ret 28 jun | 06-03 | back 06-28
+    lhr-sin dep: 03 Mar 27 ret: 17 Mar 27 | LHR > SIN | 03-03 | back 03-17
+    march '28 | 2028-03-01..2028-03-31
+    march next yr | 2028-03-01..2028-03-31
+    1.5.-8.5. | 05-01..05-08
+    12.3-15.3 | 03-12..03-15
+    edi-ams wkend in march | EDI > AMS | 03-01..03-31 | on 5 | 2n
+    la to vegas sat | LAX > LAS | 01-09
+    22 jan after 18h | 01-22 | times 18:00..
+    £100 e/w | 200 GBP | !return
+    1 checked bag 23kg nov | 11-01..11-30 | bag
+    w/ 30kg | bag
+    2 x 23kg bags | bag
+    ldn to melb | LHR+ > MEL+
+  `);
+});
+
+describe('a party in figures', () => {
+  reads(`
+    lgw to faro x2 | LGW > FAO | x2
+    2x dublin to faro | DUB > FAO | x2
+    2a 2c | x4
+    2 adults 2 children (5 and 8) | x4
+    with 4 other people | x5
+    me my wife and 2 kids | x4
+    1 child ticket and 1 adult ticket | x2
+    I have a friend tagging along | x2
+    with a bag x2 | ~with a bag x2 | !dealBreakers
+  `);
+});
+
+describe('dates that speak of each other', () => {
+  reads(`
+    next week, on the 14th | 01-14
+    round trip for April 12 and April 15 | 04-12 | back 04-15
+    round trip between April 12 and April 15 | 04-12..04-15 | !return
+    round trip, with the return flight on the 11th | back 01-11
+    a round trip. I need a return flight on the 11th | back 01-11
+    11 to 28 May or somewhere around there | 05-11..05-28
+    coming home March 14 | back 03-14
+    8 May or soon after | 05-08..
+    on the 8th, but this may change | 01-08
+    to Lisbon valentines weekend | > LIS | ~valentines weekend | !departure
+  `);
+});
+
+describe('a place among other words', () => {
+  reads(`
+    bos-sfo red eye | BOS > SFO | ~red eye
+    south London to Faro | LHR+ > FAO
+    I have to be in Kabul on 6 May | > KBL | 05-06
+    off to Brazil. Get us to Lisbon | > LIS | ~Brazil
+    from Leeds, what is there in leon | LBA > BJX
+    I can't leave from Kobe | ~can't leave from Kobe
+    I can't do Osaka | ~can't do Osaka
+  `);
+});
