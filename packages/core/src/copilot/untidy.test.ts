@@ -107,7 +107,7 @@ describe('a place among other words', () => {
     I have to be in Kabul on 6 May | > KBL | 05-06
     off to Brazil. Get us to Lisbon | > LIS | ~Brazil
     from Leeds, what is there in leon | LBA > BJX
-    I can't leave from Kobe | ~can't leave from Kobe
+    I can't leave from Paris | ~can't leave from Paris
     I can't do Osaka | ~can't do Osaka
   `);
 });
