@@ -1,6 +1,6 @@
 /** Other names for a city, by the code of its main airport: local, former and holiday names. */
 export const CITY_ALIASES: Readonly<Record<string, string>> = {
-  LHR: 'Londres, Londra, Londen',
+  LHR: 'Londres, Londra, Londen, LDN',
   CDG: 'Parigi, Parijs',
   FCO: 'Roma',
   MXP: 'Milano, Mailand',
@@ -98,6 +98,9 @@ export const CITY_ALIASES: Readonly<Record<string, string>> = {
   PUS: 'Pusan',
   UBN: 'Ulan Bator',
   NQZ: 'Nur-Sultan',
+  HKG: 'HK',
+  MEL: 'Melb',
+  BNE: 'Brissie',
   NAN: 'Fiji',
   PPT: 'Tahiti',
   JFK: 'New York City, NY, Nueva York',

@@ -78,7 +78,7 @@ const knownNames = lazy(() => {
 const sorted = (text: string) => [...text].sort().join('');
 
 /** Letters added, lost or changed. Two that changed places are one slip. */
-function slipsBetween(typed: string, known: string): number {
+export function slipsBetween(typed: string, known: string): number {
   const slips = distance(typed, known);
   return slips === 2 && sorted(typed) === sorted(known) ? 1 : slips;
 }

@@ -56,6 +56,11 @@ const PART = phrase(
 const PART_LINK = phrase('(?:to|or|-|/) (?:mid|middle|late|end|second|2nd|third|3rd|last)');
 const ISO_DATE = phrase('(20\\d\\d)[-/.](\\d\\d?)[-/.](\\d\\d?)');
 const NUMERIC_DATE = phrase(`${LEAD}(\\d\\d?)([-/.])(\\d\\d?)(?:\\2(?:20)?(\\d\\d)|(\\.))?`);
+const DOTTED_DAY = '\\d\\d?\\.(?:0?[1-9]|1[0-2])';
+const DOTTED_RANGE = phrase(
+  `${DOTTED_DAY} (?:-|to) ${DOTTED_DAY}(?! (?:k|m|grand|thousand|million|lakhs?|weeks|months) )`,
+);
+const SHORT_YEAR = phrase('(\\d\\d)(?= (?:$|,|-|#|to |return|back ))');
 const TO_AN_ORDINAL = phrase('(?:to|-|until|till) (?:the )?\\d\\d?(?:st|nd|rd|th)');
 const ON_A_DAY = leadIn('on|by|from|until|till|leaving|departing');
 
@@ -116,6 +121,8 @@ function monthAt(sentence: Sentence, at: number, today: string): CalendarTerm | 
 function isUsedAsMonth(sentence: Sentence, at: number): boolean {
   if (sentence.standsOut(at) && sentence.isBesideRouteWord(at) && !sentence.follows(at, DATE_PREPOSITION))
     return false;
+  if (sentence.word(at) === 'this' && sentence.word(at + 1) === 'may')
+    return !sentence.match(at + 2, NOT_AFTER_A_MONTH);
   if (!/^(?:may|mar|march|jan)$/.test(sentence.word(at))) return true;
   if (sentence.word(at + 1) === 'del') return false;
   if (sentence.follows(at, DATE_PREPOSITION)) return true;
@@ -167,14 +174,12 @@ function numericDateAt(sentence: Sentence, at: number): CalendarTerm | undefined
   if (!match) return undefined;
   const [first, mark, second = '', year, closingDot] = match.groups;
   const [a, b] = [Number(first), Number(second)];
-  if (
-    mark === '.' &&
-    !year &&
-    !closingDot &&
-    (second.length < 2 || b > 12 || sentence.follows(at, BEFORE_A_QUANTITY))
-  )
-    return undefined;
-  const dayFirst = a > 12 || b > 12 || a === b ? a >= b : isDayFirst(sentence);
+  const isInRange = sentence.match(at, DOTTED_RANGE) ?? (at > 1 && sentence.match(at - 2, DOTTED_RANGE));
+  const isDotted = mark === '.' && Boolean(year ?? closingDot ?? isInRange);
+  const mayBeAmount = second.length < 2 || b > 12 || sentence.follows(at, BEFORE_A_QUANTITY);
+  if (mark === '.' && !isDotted && mayBeAmount) return undefined;
+  // Those who write a date with dots put the day first.
+  const dayFirst = a > 12 || b > 12 || a === b ? a >= b : (isDayFirst(sentence) ?? (isDotted || undefined));
   if (dayFirst === undefined) return undefined;
   return dayTerm(match.end, dayFirst ? a : b, dayFirst ? b : a, year ? 2000 + Number(year) : undefined);
 }
@@ -195,7 +200,13 @@ function namedDayAt(sentence: Sentence, at: number, today: string): CalendarTerm
   // "Under 30 July 5" and "for 2 July 5": the month has its own day.
   const hasOwnDay =
     dayMonth && sentence.follows(at, BEFORE_A_QUANTITY) && sentence.match(dayMonth.end - 1, MONTH_DAY);
-  if (dayMonth && !hasOwnDay) return named(dayMonth.end, ...dayMonth.groups);
+  if (dayMonth && !hasOwnDay) {
+    // "3 Mar 27", where any other number would be an amount.
+    const [day, month, year] = dayMonth.groups;
+    const short = `20${sentence.match(dayMonth.end, SHORT_YEAR)?.groups[0]}`;
+    const isYear = !year && [0, 1].includes(Number(short) - yearOf(today));
+    return named(dayMonth.end + Number(isYear), day, month, isYear ? short : year);
+  }
   const monthDay = sentence.match(at, MONTH_DAY);
   return monthDay && named(monthDay.end, monthDay.groups[1], monthDay.groups[0], monthDay.groups[2]);
 }

@@ -44,13 +44,18 @@ const BY_LEAD: [RegExp, Widening][] = [
   ],
   [leadIn('after(?: the)?'), ({ to }) => ({ from: addDays(to, 1) })],
   [
-    leadIn('before'),
+    leadIn('before|prior to'),
     (span, notBefore) =>
       upTo(span.from > notBefore ? { ...span, to: addDays(span.from, -1) } : span, notBefore),
   ],
 ];
 const BY_TRAIL: [RegExp, Widening][] = [
-  [phrase('onwards?|or (?:later|after)|at the earliest'), onwards],
+  [
+    phrase(
+      'onwards?|or (?:(?:any|some) ?(?:time|day|point) )?(?:soon |shortly )?(?:later|after(?: that)?|thereafter)|and beyond|at the earliest',
+    ),
+    onwards,
+  ],
   [phrase('or (?:earlier|before|sooner)|at the latest'), upTo],
 ];
 

@@ -8,14 +8,14 @@ type Times = Pick<Said, 'earliest_departure' | 'latest_departure'>;
 
 const BAG = '(?:bags?|luggage|baggage|suitcases?)';
 const CHECKED = '(?:checked(?: in)?|check (?:- )?in|hold|\\d\\d kg)';
-const BAG_ENDS = '(?: (?:each|included|incl|(?:to|for) check(?: in)?))*';
+const BAG_ENDS = '(?: (?:(?:of )?[1-4]\\d kgs?|each|included|incl|(?:to|for) check(?: in)?))*';
 const NO_BAG = phrase(
   `(?:${UNWANTED}|0|zero) (?:an? |any )?(?:${CHECKED} )?${BAG}${BAG_ENDS}|` +
     `(?:just|only) (?:a )?(?:(?:hand|cabin) ${BAG}|carry (?:- )?on)|(?:(?:hand|cabin) ${BAG}|carry (?:- )?on) only`,
 );
 const WITH_BAG = phrase(
-  `(?:(?:with|incl|inc|including|includes?|plus|and|need) (?:(?:${COUNT}) )?(?:${CHECKED} )*|(?:(?:${COUNT}) )?(?:${CHECKED} )+|` +
-    `(?:[1-9]|one|two|three|four) )${BAG}${BAG_ENDS}|${BAG} (?:included|incl)|check(?:ing)? (?:in )?(?:${COUNT}) ${BAG}`,
+  `(?:(?:with|incl|inc|including|includes?|plus|and|need) (?:(?:${COUNT}) )?(?:${CHECKED} )*|(?:(?:${COUNT}) (?:x )?)?(?:${CHECKED} )+|` +
+    `(?:[1-9]|one|two|three|four) )${BAG}${BAG_ENDS}|(?:with|incl|inc|plus) (?:1[5-9]|[2-4]\\d) kgs?|${BAG} (?:included|incl)|check(?:ing)? (?:in )?(?:${COUNT}) ${BAG}`,
 );
 const SELF_TRANSFER = phrase(
   `${UNWANTED} (?:a |any )?(?:self (?:- )?(?:transfers?|connect(?:ions?|ing)?)|(?:separate|split) tickets)|(?:all )?on one (?:ticket|booking)`,
@@ -28,7 +28,7 @@ const MAX_HOURS = phrase(
   `(?:under|below|within|max|maximum(?: of)?|at most|up to|<|(?:less|shorter) than|(?:no|not|nothing) (?:(?:more|longer) than|over)) ${HOURS}${JOURNEY}|` +
     `${HOURS} (?:or less|at most|tops|max(?! \\S*\\d| [€£$]))${JOURNEY}`,
 );
-const OTHER_HOURS = phrase('\\d[\\d.]* (?:hours?|hrs?|h|minutes|mins?|km|miles)');
+const OTHER_MEASURE = phrase('\\d[\\d.]* (?:hours?|hrs?|h|minutes|mins?|km|miles|kgs?)');
 const STOPOVER = '(?:layovers?|stopovers?|connections?|wait|drive|away)';
 const ABOUT_A_STOPOVER = {
   before: leadIn(`${STOPOVER}(?: (?:of|is|are|should|must|be))*`),
@@ -70,6 +70,8 @@ const TIME_RULES: [RegExp, (groups: (string | undefined)[]) => Times][] = [
     phrase(`(?:after|from) ${CLOCK}|${CLOCK} (?:or later|onwards)`),
     ([a, b]) => ({ earliest_departure: clockOf(a ?? b) }),
   ],
+  [phrase('after (\\d\\d?) h'), ([hour]) => ({ earliest_departure: clockOf(hour) })],
+  [phrase('before (\\d\\d?) h'), ([hour]) => ({ latest_departure: clockOf(hour) })],
   [phrase(`(?:before|by) ${CLOCK}|${CLOCK} or earlier`), ([a, b]) => ({ latest_departure: clockOf(a ?? b) })],
   [
     phrase(
@@ -116,18 +118,19 @@ function readMaxHours(sentence: Sentence): number | undefined {
     if (isOtherTime || hours !== undefined) sentence.doubt(match);
     else hours = numberOf(match.groups[0] ?? match.groups[1]!);
   }
-  for (const match of sentence.findAll(OTHER_HOURS)) sentence.doubt(match);
   return hours;
 }
 
 export function readDealBreakers(sentence: Sentence): Said {
   sentence.takeAll(undefined, NO_BAG);
-  return {
+  const said = {
     checked_bag: sentence.takeAll('dealBreakers', WITH_BAG).length > 0 || undefined,
     no_self_transfer: sentence.takeAll('dealBreakers', SELF_TRANSFER).length > 0 || undefined,
     max_hours: readMaxHours(sentence),
     ...readTimes(sentence),
   };
+  for (const match of sentence.findAll(OTHER_MEASURE)) sentence.doubt(match);
+  return said;
 }
 
 /** An alert's times hold for both directions, which "out Friday evening, back Sunday" does not ask for. */

@@ -7,10 +7,11 @@ export type Direction = 'out' | 'back' | 'excluded' | 'event' | 'unclear';
 const LIGHT_WORDS =
   '(?: (?:home|on|in|between|from|around|by|before|after|or|sometime|anytime|no later than|the|date|day|of|is|be|should|will|would|for))*';
 const COMING_BACK = leadIn(
-  `(?:back|returning|returns|inbound|(?:to|will|ill|well|and|i|we|that|should|must|then|can) return|(?:my|the) return(?: flight| trip| journey| leg)?|with (?:a )?return(?: flight)?|return (?:date|day|by|before))${LIGHT_WORDS}`,
+  `(?:back|returning(?: flight)?|returns|inbound|(?:come|coming) home|(?:to|will|ill|well|and|i|we|that|should|must|then|can) return|(?:my|the|and) return(?: flight| trip| journey| leg)?|with (?:a )?return(?: flight)?|return (?:date|day|by|before))${LIGHT_WORDS}`,
 );
 /** "Return 14 March" is the day back to some, and a return ticket for that day to others. */
 const RETURN_OF_EITHER_KIND = leadIn('return(?: (?:flights?|tickets?|trip))?(?: on| for)?');
+const A_RETURN_FLIGHT = leadIn('return flight(?: on| for)?');
 /** "With a March 14th return" */
 const WITH_A = leadIn('(?:with|and) an?');
 const RETURN_DATE = phrase('return');
@@ -32,7 +33,9 @@ function directionOf(sentence: Sentence, mention: DateMention, previous: DateMen
   if (sentence.follows(start, EXCLUDED)) return 'excluded';
   if (sentence.follows(start, OF_AN_EVENT)) return 'event';
   const isNamedAfter = sentence.match(mention.end, RETURN_DATE) && sentence.follows(start, WITH_A);
-  if (sentence.follows(start, COMING_BACK) || isNamedAfter) return 'back';
+  // Once "round trip" has named the ticket, "a return flight" is its second half.
+  const isSecondHalf = sentence.claimsOf('ticket').length > 0 && sentence.follows(start, A_RETURN_FLIGHT);
+  if (sentence.follows(start, COMING_BACK) || isNamedAfter || isSecondHalf) return 'back';
   const gap = sentence.wordsOf({ start: previous?.end ?? 0, end: start }).join(' ');
   const backCue = [...gap.matchAll(CUE)].pop()?.[1];
   if (previous) return backCue ? 'back' : 'out';

@@ -56,11 +56,27 @@ function merged(sentence: Sentence, mentions: DateMention[], today: string): Dat
 /** "Round trip 10-17 July" and "Friday to Sunday" name the day out and the day back. */
 function outAndBack(sentence: Sentence, dates: DateMention, isReturn: boolean | undefined) {
   const [first, second, third] = dates.terms;
-  const isPair = second && !third && !/^(?:or|and|,)$/.test(sentence.tokens[first.end]!.word);
+  const link = sentence.tokens[first.end]?.word;
+  const isChoice = link === 'or' || link === ',' || (link === 'and' && (!dates.isList || weekdaysOf(dates)));
+  const isPair = second && !third && !isChoice;
   if (!isPair || !(weekdaysOf(dates) ? isReturn !== false : isReturn && namesDays(dates))) return undefined;
   const out: DateMention = { ...dates, terms: [first] };
   const back: DateMention = { ...dates, start: first.end + 1, terms: [second] };
   return { out, back };
+}
+
+/** "Next week, on the 14th": leaves out each date that only repeats another, or is the wider time around it. */
+function narrowest(mentions: DateMention[], today: string): DateMention[] {
+  const spans = mentions.map((mention) => spanOfMention(mention, today));
+  return mentions.filter((mention, index) => {
+    const own = spans[index];
+    return !spans.some((other, at) => {
+      if (!own || !other || other.from < own.from || other.to > own.to) return false;
+      return other.from === own.from && other.to === own.to
+        ? at < index
+        : !namesDays(mention) && namesDays(mentions[at]!);
+    });
+  });
 }
 
 const isRecurring = ({ terms: [first] }: DateMention) => !isCalendar(first) && first.isRecurring;
@@ -80,9 +96,10 @@ export function readLegs(
 
   const outbound = merged(sentence, going('out'), today);
   const weekly = outbound.find((one) => weekdaysOf(one) && (outbound.length > 1 || isRecurring(one)));
-  const [out, ...rest] = outbound.filter((one) => one !== weekly);
-  const daysOf = (mention: DateMention) => JSON.stringify(spanOfMention(mention, today));
-  const otherOuts = rest.filter((other) => daysOf(other) !== daysOf(out!));
+  const [out, ...otherOuts] = narrowest(
+    outbound.filter((one) => one !== weekly),
+    today,
+  );
   const [back, ...otherBacks] = going('back');
   const legs = { out, back, weekly, excluded: going('excluded') };
 

@@ -61,7 +61,7 @@ const CABIN_PHRASES: [Cabin, RegExp][] = [
   ['economy', phrase(`(?:${ECONOMY}|coach)(?: (?:- )?class)?|main cabin`)],
 ];
 const ANY_CABIN = phrase(
-  '(?:any|whatever|(?:dont|do not)(?: really)? (?:care(?: about)?|mind)(?: the| which| what)?) (?:ticket |seating |seat |flight )?(?:class|cabin)|' +
+  '(?:any|whatever|(?:dont|do not)(?: really)? (?:care(?: about)?|mind)(?: the| which| what)?|no preference (?:about|on|for|of)(?: the| which| what)?) (?:ticket |seating |seat |flight )?(?:class|cabin)|' +
     '(?:class|cabin) (?:doesnt|does not) matter',
 );
 const REFUSED = leadIn(`(?:${UNWANTED}|anything but|except)(?: in)?`);
@@ -71,6 +71,8 @@ const IN_FIRST = phrase(
 );
 /** "To Rome first" may be a cabin, or the first of two trips. */
 const LONE_FIRST = phrase('first(?= (?:$|#|,|seats?|tickets?|fares?|from|to|under|please))');
+/** "Check Rome first" */
+const LOOKED_AT = leadIn('(?:check|try|look at)(?: [a-z]+){1,3}');
 /** "On business" and "a business trip" are about the journey's purpose. */
 const BEFORE_A_PURPOSE = leadIn('on|for|my|our|the|some|have|of|do|doing|important');
 const PURPOSE_GOES_ON = phrase('trips?|travel|meetings?|conference|partners?|event|deal|purposes|reasons');
@@ -118,7 +120,9 @@ export function readLoneCabin(sentence: Sentence, known: Cabin | undefined): Cab
   const said = soleCabin(sentence, found, known);
   for (const match of sentence.findAll(LONE_FIRST)) {
     const opensClause = match.start === 0 || /^(?:but|and|at|so)$/.test(sentence.word(match.start - 1));
-    if (!opensClause && !sentence.follows(match.start, BEFORE_A_PURPOSE)) sentence.doubt(match, 'cabin');
+    const isInTurn = sentence.follows(match.start, LOOKED_AT);
+    if (!opensClause && !isInTurn && !sentence.follows(match.start, BEFORE_A_PURPOSE))
+      sentence.doubt(match, 'cabin');
   }
   for (const match of sentence.findAll(LONE_BUSINESS)) {
     const isPurpose =

@@ -7,6 +7,7 @@ import { countParty, readPartyMembers } from './party';
 import { readRoute } from './route';
 import { Sentence } from './sentence';
 import { readTravelDates } from './travelDates';
+import { mendTypos } from './typos';
 import { doubtLeftovers } from './unread';
 import type { Currency } from '../money';
 
@@ -29,6 +30,7 @@ export function parseSentence(text: string, context: SentenceContext): CopilotDr
   // Each reader takes its words away from the later ones, so the surest go first: the 20 of
   // "July 20 euros" is money, and the "to" of "3 to 9 March" leads to no place.
   const sentence = new Sentence(text);
+  mendTypos(sentence);
   const dealBreakers = readDealBreakers(sentence);
   const stops = readStops(sentence);
   const namedCabin = readCabin(sentence);

@@ -10,24 +10,28 @@ interface Member extends Stretch {
   /** Missing for "the kids". */
   count?: number;
   noun?: string;
+  isNumbered?: boolean;
 }
 
 const DESCRIBED =
-  '(?:(?:little|best|good|young|small|lovely|beautiful|darling|dear|close|new|old|big|whole|entire|work|teenage) ){0,2}';
+  '(?:(?:little|best|good|young|small|lovely|beautiful|darling|dear|fellow|close|new|old|big|whole|entire|work|teenage) ){0,2}';
 const ONE_COMPANION =
   'wife|husband|hubby|spouse|partner|lover|missus|bestie|roommate|girlfriend|boyfriend|gf|bf|fiancee?|friend|buddy|mate|colleague|coworker|assistant|boss|' +
-  'son|daughter|kid|child|toddler|teen|teenager|mum|mom|mother|dad|father|sister|sis|brother|bro|cousin|niece|nephew|grandma|grandpa|grandson|granddaughter|infant|baby';
+  'son|daughter|kid|child|toddler|teen|teenager|mum|mom|mother|dad|father|sister|sis|brother|bro|cousin|aunt|uncle|niece|nephew|grandma|grandpa|grandmother|grandfather|grand ?son|grand ?daughter|infant|baby';
 const COMPANIONS =
   'kids|kiddos|children|childs|sons|daughters|boys|girls|teens|teenagers|toddlers|tots|grandkids|grandchildren|friends|buddies|besties|bros|lads|partners|mates|pals|' +
-  'girlfriends|colleagues|coworkers|clients|employees|others|sisters|brothers|siblings|cousins|parents|infants|babies';
+  'girlfriends|colleagues|coworkers|clients|employees|others|(?:other|more) (?:people|persons|passengers|travell?ers)|little ones|teammates|sisters|brothers|siblings|cousins|parents|infants|babies';
 const GROUPS = 'family|fam|team|crew|group|squad|gang';
 const ADULTS = 'adults?|grown (?:- )?ups|grownups|seniors?';
 const PEOPLE = 'people|ppl|persons?|pax|passengers?|travell?ers?|individuals|guests|of us|guys|students';
+/** "2 kids (5 and 8)". A child under 2 would sit on a lap. */
+const AGE = '(?:[2-9]|1[0-7])';
+const AGES = `(?: (?:aged?|ages) ${AGE}(?: (?:, |and )${AGE})*| ${AGE}(?: , ${AGE})* and ${AGE})?`;
 const IN_ALL = '(?: (?:(?:in )?total|in all|altogether)(?! budget| of| price| cost))?';
 
 const WHOLE = phrase(
-  `(?:${GROUPS}|party) of (${NUMERAL})(?: (?:${PEOPLE}))?|(${NUMERAL}) (?:x )?(?:${PEOPLE})${IN_ALL}|` +
-    `(?:we are|were|there are|therell be|there will be) (${NUMERAL})(?= (?:$|,|and |in total ))|` +
+  `(?:${GROUPS}|party) of (${NUMERAL})(?: (?:${PEOPLE}))?|(${NUMERAL}) (?:x )?(?:${PEOPLE}|in (?:my|our|the) (?:group|party))${IN_ALL}|` +
+    `(?:we are|were|there are|therell be|there will be) (${NUMERAL})(?= (?:$|,|and |we |in total ))|` +
     `(both of us|as a couple|(?:a )?couple (?:of )?adults|for a couple(?= (?:$|,|#|from |to |in |under )))|(solo|alone|(?:just|only) (?:me|myself)(?! and| with| plus| ,? ?my)|by myself|on my own)`,
 );
 const TICKETS = phrase(
@@ -35,14 +39,18 @@ const TICKETS = phrase(
 );
 const COUNTED_ADULTS = phrase(`(${NUMERAL}|an) (other |more )?(?:${ADULTS})${IN_ALL}`);
 const COMPANION = phrase(
-  `(?:(?:my|our|the|his|her|some) )?(?:(${NUMERAL}) (?:of (?:my|our) )?)?${DESCRIBED}(${COMPANIONS}|${GROUPS})${IN_ALL}|` +
+  `(?:(?:my|our|the|his|her|some) )?(?:(${NUMERAL}) (?:of (?:my|our) )?)?${DESCRIBED}(${COMPANIONS}|${GROUPS})${AGES}${IN_ALL}|` +
     `(?:my|our|his|her|the|an?|1|one) ${DESCRIBED}(${ONE_COMPANION})|(${ONE_COMPANION})`,
 );
+/** "2a 2c" and "2ad 1ch" */
+const ADULTS_AND_CHILDREN = phrase('([1-9]) (?:a|ad|adt) (?:(?:,|plus|and) )?([1-9]) (?:c|ch|chd|k)');
+const TIMES = phrase('x ([1-9])|([1-9]) x');
+const COUNTED_OTHERWISE = /^(?:\d|bag|luggage|suitcase|week|night|day|stop)/;
 const LAP_CHILD = /^(?:infant|bab)/;
 const COMES_ALONG = leadIn('with|take|taking|bring|bringing|plus|(?:me|myself|i) (?:and|,)');
 const BESIDE_SPEAKER = leadIn('(?:me|myself|i) (?:and|plus|with)');
 const SPEAKER_FOLLOWS = phrase(
-  '(?:and|plus) (?:i(?! (?:am|was|live|have been) )|me|myself)|(?:is|are|will be|will) (?:coming|come|joining|join|going|travell?ing|flying) (?:along|too|with me|me)',
+  '(?:and|plus) (?:i(?! (?:am|was|live|have been) )|me|myself)|(?:(?:is|are|will be|will) )?(?:coming|come|joining|join|going|travel|travell?ing|flying|tagging) (?:along|too|with me|me)',
 );
 const WITH_THE_SPEAKER = phrase('(?:[a-z]+ ){0,2}(?:with|besides|joining) me|(?:and|plus) (?:me|myself)');
 const IS_GROUP = new RegExp(`^(?:${GROUPS})$`);
@@ -51,7 +59,7 @@ const IS_MET = leadIn(
   'visit|visiting|see|seeing|meet|meeting|join|joining|(?:stay|staying|be|christmas|time) with',
 );
 const IS_SENT_FOR = phrase('over|here|home');
-const LIST_LINK = /^(?:,|and|, and|plus|with)?$/;
+const LIST_LINK = /^(?:tickets? ?)?(?:,|and|, and|plus|with)?$/;
 const AFTER_A_MONTH = leadIn(MONTH);
 const FOR_A_NUMBER = phrase(`for (${NUMERAL})`);
 
@@ -62,6 +70,8 @@ export function readPartyMembers(sentence: Sentence): Member[] {
     sentence.take('party', match);
     members.push({ start: match.start, end: match.end, ...member });
   };
+  for (const match of sentence.findAll(ADULTS_AND_CHILDREN))
+    add(match, { kind: 'whole', count: Number(match.groups[0]) + Number(match.groups[1]) });
   for (const match of sentence.findAll(COUNTED_ADULTS)) {
     const [count = '', others] = match.groups;
     add(match, { kind: others ? 'companion' : 'adults', count: numberOf(count) });
@@ -93,8 +103,16 @@ export function readPartyMembers(sentence: Sentence): Member[] {
         kind: 'companion',
         count: count ? numberOf(count) : uncounted,
         noun: plural ?? one ?? bare,
+        isNumbered: /^(?:\d|one\b)/i.test(sentence.typed(match)),
       });
     }
+  }
+  for (const match of sentence.findAll(TIMES)) {
+    // "Bags x2" and "2 x 23kg" count something else.
+    const isCounted = (at: number) =>
+      sentence.subjectAt(at) === 'party' || COUNTED_OTHERWISE.test(sentence.tokens[at]?.word ?? '');
+    if (!isCounted(match.start - 1) && !(match.groups[1] && isCounted(match.end)))
+      add(match, { kind: 'whole', count: Number(match.groups[0] ?? match.groups[1]) });
   }
   return members.sort((a, b) => a.start - b.start);
 }
@@ -131,6 +149,7 @@ function sizeOf(sentence: Sentence, list: Member[]): number | undefined {
   }
   const hasSpeaker =
     sentence.follows(first.start, COMES_ALONG) ||
+    (sentence.word(first.start - 1) === 'me' && sentence.tokens[first.start]!.word === 'my') ||
     list.some(({ end }) => sentence.match(end, SPEAKER_FOLLOWS));
   if (!list.some(({ kind }) => kind === 'adults')) return hasSpeaker ? sumOf(list) + 1 : undefined;
   return sumOf(list) + Number(sentence.follows(first.start, BESIDE_SPEAKER));
@@ -160,8 +179,9 @@ export function countParty(sentence: Sentence, named: Member[]): number | undefi
   const [size] = sizes;
 
   // A stated number explains "my family" elsewhere, but not "3 kids" elsewhere.
-  const isExplained = ({ kind, count = 1, noun = '' }: Member) =>
+  const isExplained = ({ kind, count = 1, noun = '', isNumbered }: Member) =>
     size !== undefined &&
+    !isNumbered &&
     kind === 'companion' &&
     count === 1 &&
     (isStated || IS_GROUP.test(noun) || companions.some((one) => one.noun === noun));

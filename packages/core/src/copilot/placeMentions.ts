@@ -24,11 +24,12 @@ const LONGEST_NAME = 6;
 const LONGEST_QUALIFIER = 4;
 const LONGEST_UNKNOWN_NAME = 4;
 const AIRPORT_WORDS = wordSet('airport airports international intl');
-const INITIALS = wordSet('nyc ny sf sd dc kl');
+const INITIALS = wordSet('nyc ny sf sd dc kl hk ldn');
 const COUNTRY_INITIALS = wordSet('usa uk uae nz');
 /** Everyday words that do tell a city's airports apart. */
 const AIRPORT_QUALIFIERS = wordSet('city north south national');
 const NAME_ENDINGS = wordSet('city town beach coast island islands');
+const COMPASS = wordSet('north south east west');
 const NAME_PARTICLES = wordSet('of the');
 
 const isName = (word: string) => /^[^\d#,/<]/.test(word);
@@ -126,6 +127,14 @@ function knownPlaceAt(sentence: Sentence, start: number): PlaceMention | undefin
   return { ...mention, end };
 }
 
+/** "South London" is served by London's airports. */
+function partOfCityAt(sentence: Sentence, start: number): PlaceMention | undefined {
+  const city = COMPASS.has(sentence.word(start)) ? knownPlaceAt(sentence, start + 1) : undefined;
+  return city?.isSure && city.place && isWellKnown(city.place) && !city.place.area
+    ? { ...city, start }
+    : undefined;
+}
+
 /** A run of words that are not everyday ones, up to the next sure place. */
 function unknownNameAt(sentence: Sentence, start: number): PlaceMention | undefined {
   // "From Middle Earth"
@@ -149,10 +158,11 @@ function unknownNameAt(sentence: Sentence, start: number): PlaceMention | undefi
 export function findPlaces(sentence: Sentence): PlaceMention[] {
   const mentions: PlaceMention[] = [];
   for (let at = 0; at < sentence.length;) {
-    const known = knownPlaceAt(sentence, at);
+    const known = knownPlaceAt(sentence, at) ?? partOfCityAt(sentence, at);
     const next = known && !known.isSure ? sentence.word(known.end) : '';
     // The "San" of "San Narnia" is not San Diego's code.
-    const startsLongerName = !isEverydayWord(next) && !nameAt(sentence, known!.end);
+    const endsRoute = sentence.word(at - 1) === '-' && mentions[mentions.length - 1]?.end === at - 1;
+    const startsLongerName = !isEverydayWord(next) && !endsRoute && !nameAt(sentence, known!.end);
     const mention = known && !startsLongerName ? known : unknownNameAt(sentence, at);
     if (mention) mentions.push(mention);
     at = mention?.end ?? at + 1;

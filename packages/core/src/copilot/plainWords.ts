@@ -77,4 +77,10 @@ export const PLAIN_WORDS = wordSet(`
   overdue spontaneous final main major minor mini tiny beach sun snow sunshine mountains coast island islands
   capital national international domestic north south east west central last first second third half middle
   earliest latest eve year years month months week weeks weekend weekends day days night nights time times
-  date dates moment minute period through ish outta frm form til ex notice classic`);
+  date dates moment minute period through ish outta frm fro form til ex notice classic
+
+  m s d youve ll ve re itd ya yah nah aw ahh ahhh hehe em wil course board boarding intend intending tend likely expect expected
+  expecting personally choice part accept acceptable suitable results allow allows depending depends regarding preferences
+  airplane aeroplane local overseas onto prepared sooner came tagging hail aka hang represent serious importantly crazy bad
+  awful terrible mention detail answer set setting commence commencing embark takeoff select selected interest desire desired
+  locate obtain secure proceed scheduled arrangements reservations bookings necessary convenient comfortable plenty`);

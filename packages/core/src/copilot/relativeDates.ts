@@ -3,6 +3,7 @@ import { oneDay, SATURDAY, twoDays, weekdayOf, weekdayOnOrAfter, type Span } fro
 import { WEEKDAY, weekdayNumber } from './calendarDates';
 import { COUNT, numberOf } from './counts';
 import { leadIn, phrase, type Sentence } from './sentence';
+import { isEverydayWord } from './vocabulary';
 
 export interface RelativeTerm {
   end: number;
@@ -36,8 +37,8 @@ const RULES: Rule[] = [
     phrase('(?:the )?week after next'),
     (today) => ({ from: mondayOf(today, 2), to: addDays(mondayOf(today, 2), 6) }),
   ],
-  [phrase('next (?:weekend|wknd)'), (today) => twoDays(addDays(mondayOf(today, 1), SATURDAY))],
-  [phrase('this (?:coming )?(?:weekend|wknd)'), (today) => twoDays(addDays(mondayOf(today, 0), SATURDAY))],
+  [phrase('next weekend'), (today) => twoDays(addDays(mondayOf(today, 1), SATURDAY))],
+  [phrase('this (?:coming )?weekend'), (today) => twoDays(addDays(mondayOf(today, 0), SATURDAY))],
   [
     phrase(`next week (?:on )?(${WEEKDAY})|(${WEEKDAY}) (?:of )?next week|next (${WEEKDAY})`),
     (today, names) => oneDay(addDays(mondayOf(today, 1), weekdayNumber(names.find(Boolean)))),
@@ -63,6 +64,7 @@ const WEEKDAY_ALONE = phrase(
   `(?:(an?|any|every) |(?:the )?(?:following )?)(?:(${WEEKDAY})|((?:mon|tues|wednes|thurs|fri|satur|sun)days))(?: after(?= (?:$|,|#|for |under )))?`,
 );
 const BEFORE_A_WEEKDAY = leadIn('on|leaving|out|back|returning|return');
+const AFTER_A_ROUTE = leadIn('[a-z]+ (?:to|-)(?: [a-z]+){1,2}');
 
 /** Days that are counted from today, named at `at`. */
 export function relativeTermAt(sentence: Sentence, at: number, today: string): RelativeTerm | undefined {
@@ -83,6 +85,7 @@ export function relativeTermAt(sentence: Sentence, at: number, today: string): R
     needsPartner:
       (name === 'sun' || name === 'sat' || name === 'wed') &&
       any !== 'any' &&
-      !sentence.follows(at, BEFORE_A_WEEKDAY),
+      !sentence.follows(at, BEFORE_A_WEEKDAY) &&
+      (isEverydayWord(sentence.word(at - 1)) || !sentence.follows(at, AFTER_A_ROUTE)),
   };
 }

@@ -1,3 +1,4 @@
+import { isCommonWord } from './commonWords';
 import type { CopilotDraft } from './draft';
 import { findPlaces, type PlaceMention } from './placeMentions';
 import { placeByPartOfName, suggestionsFor, type NamedPlace } from './placeNames';
@@ -10,7 +11,7 @@ type RouteFields = Pick<CopilotDraft, Side | 'origin_codes' | 'dest_codes' | 'un
 };
 
 const OFF_ROUTE = leadIn(
-  '(?:via|through|thru|not|except|anywhere but|(?:other|rather) than|instead of|avoid|avoiding|with|air|(?:stop|stopover|layover|stopping|connecting) (?:in|at))(?: from| to)?',
+  '(?:via|through|thru|not|except|anywhere but|(?:other|rather) than|instead of|avoid|avoiding|(?:cant|cannot) (?:do|leave|fly|go)|not in|with|air|(?:stop|stopover|layover|stopping|connecting) (?:in|at))(?: from| to)?',
 );
 const FARTHER_ON = /^(?:,|and|, and|(?:, )?(?:and )?then(?: on)?(?: to)?|or(?: maybe| to| from)?|to|-)$/;
 const AIRLINE = phrase('air|airlines?|airways');
@@ -53,32 +54,34 @@ function doubtOtherPlaces(
 ) {
   const chosen = Object.entries(sides).filter((entry): entry is [Side, Candidate] => entry[1] !== undefined);
   for (const other of candidates) {
-    if (chosen.some(([, one]) => one === other) || !other.place || !(other.isSure || other.side)) continue;
+    // Even a small town's name is no part of the date beside it.
+    const isName = other.isSure || other.side || /^[A-Z][a-z]{3}/.test(sentence.typed(other));
+    if (chosen.some(([, one]) => one === other) || !other.place || !isName) continue;
     if (chosen.some(([, one]) => repeats(other, one))) {
       sentence.take(undefined, other);
       continue;
     }
     const rivalled = chosen.filter(
       ([side, one]) =>
-        other.side === side || (one.end <= other.start && FARTHER_ON.test(gap(sentence, one, other))),
+        (other.side === side && !other.place?.area) ||
+        (one.end <= other.start && FARTHER_ON.test(gap(sentence, one, other))),
     );
     sentence.doubt(other, ...rivalled.map(([side]) => side));
   }
 }
 
-/** Where places are written with a capital, an unknown word without one is no place: "to blog about Hamburg". */
+/** An English word with no capital is no place. Nor is any other, where places have one: "to vlog about Hamburg". */
 function withoutPlainTalk(sentence: Sentence, mentions: PlaceMention[]): PlaceMention[] {
   const hasCapital = (mention: PlaceMention) => /^[^a-z]/.test(sentence.typed(mention));
   const sure = mentions.filter(({ isSure }) => isSure);
   const usesCapitals = sure.length > 0 && sure.every(hasCapital);
-  return mentions.filter(
-    (mention) =>
-      mention.place ||
-      hasCapital(mention) ||
-      suggestionsFor(sentence.wordsOf(mention).join(' '), undefined).length > 0 ||
-      (!usesCapitals && sentence.word(mention.start - 1) !== 'the') ||
-      sentence.word(mention.start - 1) === 'from',
-  );
+  return mentions.filter((mention) => {
+    if (mention.place || hasCapital(mention) || sentence.word(mention.start - 1) === 'from') return true;
+    const words = sentence.wordsOf(mention);
+    if (words.every(isCommonWord)) return false;
+    const isLikeAPlace = suggestionsFor(words.join(' '), undefined).length > 0;
+    return isLikeAPlace || (!usesCapitals && sentence.word(mention.start - 1) !== 'the');
+  });
 }
 
 export function readRoute(sentence: Sentence): RouteFields {

@@ -132,6 +132,11 @@ export class Sentence {
     if (stretches.length > 0) this.layOut();
   }
 
+  respell(at: number, word: string): void {
+    this.words[at] = this.tokens[at]!.word = word;
+    this.layOut();
+  }
+
   subjectAt(at: number): Subject | undefined {
     return this.subjects[at];
   }

@@ -1,4 +1,5 @@
 /** Works out which of a sentence's places is the origin and which the destination. */
+import { isCommonWord } from './commonWords';
 import type { PlaceMention } from './placeMentions';
 import { isWellKnown, type NamedPlace } from './placeNames';
 import { leadIn, phrase, type Sentence } from './sentence';
@@ -14,11 +15,11 @@ export interface Candidate extends PlaceMention {
 
 const FILLER = '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around|central|(?:city|town) of))*';
 const FROM = leadIn(
-  `(?:from|frm|form|out of|get out|outta|ex|leaving|departing|leaves?|departs?|flee|escape|(?:origin|departure|starting)(?: city| airport| point| location)?(?: is| will be| would be)?|` +
-    `(?:live|living|based|located|stuck|here|(?:im|am|were|we are)(?: currently| here| now| out)?|live and work|i work|from (?:my )?home|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
+  `(?:from|frm|fro|form|out of|get out|outta|ex|leaving|departing|leaves?|departs?|flee|escape|(?:origin|departure|starting)(?: city| airport| point| location)?(?: is| will be| would be)?|` +
+    `(?:live|living|based|located|stuck|here|(?:im|am|were|we are)(?: currently| presently| here| now| out)?|leaving|departing|live and work|i work|from (?:my )?home|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
 );
 const TO = leadIn(
-  `(?:to|into|2|towards|destination(?: is| will be| would be)?|visit|visiting|check out|explore|(?:arriving|landing) (?:in|at))${FILLER}`,
+  `(?:to|into|2|towards|(?:destination|arrival)(?: city| airport)?(?: is| will be| would be)?|visit|visiting|check out|explore|(?:need|have|got|want) to be in|(?:arriving|landing) (?:in|at))${FILLER}`,
 );
 /** Here "to" leads a verb, so an unknown word after it is no place. */
 const INFINITIVE = leadIn(
@@ -29,7 +30,7 @@ const IS_HOME = phrase(
 );
 const WANTED_IN = leadIn(
   '(?:#|be|trip|holiday|vacation|honeymoon|getaway|break|week|weekend|stay|hotel|package|packages|place|something|anything|available|' +
-    'have|flights?|(?:to|visit|visiting|see|meet|meeting)(?: \\S+){1,3}|spend \\S+|meeting|conference|business|interview|a wedding|do|party|festival|concert|reunion|internship|ski|skiing) in',
+    'have|flights?|(?:looking|search|searching) for(?: \\S+){1,2}|(?:time|days|life|stay|staying)|(?:to|visit|visiting|see|meet|meeting)(?: \\S+){1,3}|spend \\S+|meeting|conference|business|interview|a wedding|do|party|festival|concert|reunion|internship|ski|skiing) in',
 );
 const WHEREABOUTS = leadIn('(?:be|being|staying|currently) in');
 const OPEN_ENDED = phrase('to (?:anywhere|somewhere|wherever|the|a|#|$)');
@@ -60,9 +61,8 @@ export function joinChoices(sentence: Sentence, mentions: PlaceMention[]): Candi
 /** A doubtful name has to end its phrase: "to Split in May", but not "to split the cost". */
 function couldBePlace(sentence: Sentence, { isSure, place, start, end }: Candidate): boolean {
   const word = sentence.word(start);
-  return (
-    isSure || !place || (word.length > 3 && !AMBIGUOUS_NAMES.has(word)) || isJoiningWord(sentence.word(end))
-  );
+  if (isSure || !place || isJoiningWord(sentence.word(end))) return true;
+  return !AMBIGUOUS_NAMES.has(word) && (word.length > 3 || (isWellKnown(place) && !isCommonWord(word)));
 }
 
 function sideByLeadIn(sentence: Sentence, candidate: Candidate): Side | undefined {
@@ -100,6 +100,13 @@ function standsAlone(sentence: Sentence, { place, start, end }: Candidate): bool
     !sentence.follows(start, NOT_A_PLACE_BEFORE) &&
     !!sentence.match(end, PHRASE_END);
   return !!place && isWellKnown(place) && sentence.hasTakenWords && isSetApart;
+}
+
+/** "What is there in leon": a lesser place, whose name has no other meaning. */
+function isStayedIn(sentence: Sentence, { place, start }: Candidate): boolean {
+  const word = sentence.word(start);
+  const isOnlyAName = word.length > 3 && !isCommonWord(word) && !AMBIGUOUS_NAMES.has(word);
+  return !!place && isOnlyAName && sentence.word(start - 1) === 'in';
 }
 
 const isIn = (place: NamedPlace | undefined, area: NamedPlace | undefined) =>
@@ -159,6 +166,9 @@ export function assignSides(sentence: Sentence, candidates: Candidate[]): Partia
     !sentence.follows(loose[0].start, WANTED_IN);
   if (!isEitherEnd)
     destination ??=
-      loose[0] ?? candidates.find((candidate) => !candidate.side && standsAlone(sentence, candidate));
+      loose[0] ??
+      candidates.find(
+        (one) => !one.side && (standsAlone(sentence, one) || (origin && isStayedIn(sentence, one))),
+      );
   return { origin, destination };
 }

@@ -22,7 +22,7 @@ const AT_MOST = leadIn('up to|max|maximum(?: of)?|at most|no (?:more|longer) tha
 const BEFORE_NO_LENGTH = leadIn('at least|min|minimum(?: of)?|(?:more|less|longer) than|over|under|have|got');
 const AFTER_NO_LENGTH = phrase('off|free|or (?:more|less|longer)|min|minimum|max');
 const NO_LENGTH = phrase(
-  '(?:a few|few|several|some) (?:days|nights|weeks|months)|long (?:weekends?|wknd)|open (?:- )?(?:return|ended)',
+  '(?:a few|few|several|some) (?:days|nights|weeks|months)|long weekends?|open (?:- )?(?:return|ended)',
 );
 const DAY_TRIP = phrase(
   '(?:(?:a|one|1) (?:- )?)?day (?:trip|return)|(?:back|return|returning) (?:on )?(?:the )?same day|same (?:- )?day return',

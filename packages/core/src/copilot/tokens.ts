@@ -19,8 +19,10 @@ const TOKEN = new RegExp(
     // "14.6." is a day, where "14.6" is an amount.
     '\\d\\d?\\.(?:0?[1-9]|1[0-2])\\.(?!\\d)',
     `\\d\\d?(?:st|nd|rd|th)(?!${LETTER})`,
+    // The year of "March '27"
+    "['’][2-4]\\d(?!\\d)",
     "\\d+(?:(?:[./:'’]|,(?!\\d{4}))\\d+)*",
-    `(?:r/t|o/w|w/c)(?!${LETTER})`,
+    `(?:r/t|t/r|o/w|e/w|w/c)(?!${LETTER})`,
     // "w/" and "w/o"
     `w/(?:o(?:ut)?(?!${LETTER}))?`,
     // "L.A." and "D.C."
@@ -44,7 +46,7 @@ const ABBREVIATION =
   /^(?:ste?|ft|mt|rs|kr|max|approx|jan|feb|mar|apr|ju[nl]|aug|sept?|oct|nov|dec|mon|tues?|wed|thu|thurs?|fri|sat|incl|[a-z])$/;
 /** Nor does the colon of "From: Paris". */
 const LABEL =
-  /^(?:from|to|origin|destination|out|depart|departing|leaving|return|returning|back|budget|max|price|under)$/;
+  /^(?:from|to|origin|destination|out|dep|ret|depart|departing|leaving|return|returning|back|budget|max|price|under)$/;
 const SHORTHAND = new Map([
   ['&', 'and'],
   ['+', 'plus'],
@@ -55,6 +57,21 @@ const SHORTHAND = new Map([
   ['flts', 'flights'],
   ['nxt', 'next'],
   ['bk', 'back'],
+  ['dep', 'departing'],
+  ['ret', 'return'],
+  ['t/r', 'roundtrip'],
+  ['wknd', 'weekend'],
+  ['wknds', 'weekends'],
+  ['wkend', 'weekend'],
+  ['wkends', 'weekends'],
+  ['yr', 'year'],
+  ['mth', 'month'],
+  ['mths', 'months'],
+  ['nites', 'nights'],
+  ['arvo', 'afternoon'],
+  ['btwn', 'between'],
+  ['pers', 'people'],
+  ['bday', 'birthday'],
   ['w', 'with'],
   ['w/', 'with'],
   ['w/o', 'without'],
@@ -68,6 +85,7 @@ const SHORTHAND = new Map([
 function wordOf(typed: string): string {
   const meaning = SHORTHAND.get(typed.toLowerCase());
   if (meaning) return meaning;
+  if (/^['’]/.test(typed)) return `20${typed.slice(1)}`;
   if (HAS_LETTER.test(typed)) return foldText(typed).replace(/ /g, '');
   if (IS_ARROW.test(typed)) return 'to';
   return IS_DASH.test(typed) ? '-' : typed;

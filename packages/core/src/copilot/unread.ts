@@ -1,18 +1,22 @@
+import { isCommonWord } from './commonWords';
 import { COUNT, NUMERAL } from './counts';
 import type { Topic } from './draft';
 import { leadIn, phrase, wordSet, type Sentence, type Subject } from './sentence';
-import { isPlainWord } from './vocabulary';
+import { isSmallTalk } from './smallTalk';
+import { AIRLINES, isPlainWord } from './vocabulary';
 
 /** Wishes that an alert cannot hold. They are reported, and say nothing about the field beside them. */
 const UNSUPPORTED = phrase(
-  '(?:[a-z]+ )?(?:airlines|airways)|ryanair|easyjet|wizz(?: ?air)?|jet 2|ba|klm|lufthansa|delta|united|southwest|jetblue|qantas|' +
+  `(?:south |new )?(?:[a-z]+ )?(?:airlines|airways)|jet (?:2|blue)|wizz air|${[...AIRLINES].join('|')}|basic(?= #)|` +
     '(?:\\d (?:- )?star )?(?:hotels?|resorts?)|accommodation|(?:non (?:- )?)?refundable|(?:window|aisle) seats?|legroom|red (?:- )?eyes?|redeyes?|' +
-    'nearby|(?:(?:hand|cabin) )?(?:bags?|luggage|baggage)|carry (?:- )?on|pets?|dogs?|wheelchair|points|miles|multi (?:- )?city|overnight|daytime',
+    'nearby|(?:(?:hand|cabin) )?(?:bags?|luggage|baggage)|carry (?:- )?on|pets?|dogs?|cats?|skis|bikes?|via|mid (?:- )?week|midweek|after work|wheelchair|points|miles|multi (?:- )?city|overnight|daytime',
 );
-const ANY_AIRLINE = phrase('any (?:airlines?|carrier)');
+const ANY_AIRLINE = phrase(
+  '(?:any|whatever|whichever|no (?:\\w+ )?preferences? (?:of|on|for|about|regarding)(?: the)?) (?:airlines?|carrier)',
+);
 /** Says nothing that an empty field or a default does not already say. */
 const REMARK = phrase(
-  'or (?:so|thereabouts|something)|no (?:budget|limit|preference|rush)|not (?:sure|fussed|fussy|picky|too (?:expensive|pricey))|' +
+  'or (?:so|thereabouts|something|(?:somewhere |sometime )?around (?:there|then))|no (?:budget|limit|preference|rush)|not (?:sure|fussed|fussy|picky|too (?:expensive|pricey))|' +
     'as (?:cheap|low) as possible|last minute|first time|all in|all adults|thank you|2 (?:go|get|fly|bring|take|book|see|visit|travel|leave|be)',
 );
 
@@ -21,7 +25,7 @@ const TELLTALES: [Topic | undefined, RegExp][] = [
   [
     'departure',
     phrase(
-      `(?:first|second|third|last|next|following) (?:\\S+ )?(?:weeks?|weekends?|half|months?|days)|in (?:${COUNT}) months?`,
+      `(?:first|second|third|last|next|following) (?:\\S+ )?(?:weeks?|weekends?|half|months?|days)|in (?:${COUNT}) months?|week \\d\\d?`,
     ),
   ],
   ['departure', phrase('yesterday')],
@@ -40,7 +44,7 @@ const TELLTALES: [Topic | undefined, RegExp][] = [
 
 const ABOUT_DAYS = `one before after until till til by since within next last following previous past ago early mid late end start
   beginning middle half first second third day days night nights week weeks weekend weekends month months year years eve
-  every other earliest latest earlier later longer shorter more least plus minus back through`;
+  every other earliest latest earlier later longer shorter more least plus minus back through sooner`;
 /** Everyday words that change the meaning of the field that they touch: "the week before 5 May", "£50 a night". */
 const MODIFIERS: Partial<Record<Subject, ReadonlySet<string>>> = {
   departure: wordSet(ABOUT_DAYS),
@@ -55,9 +59,10 @@ const MODIFIERS: Partial<Record<Subject, ReadonlySet<string>>> = {
 const NUMBER = phrase(NUMERAL);
 const SMALL_NUMBER = phrase('[2-9]|two|three|four|five|six|seven|eight|nine');
 const BEFORE_COMPANIONS = leadIn('my|our|(?:me|myself) (?:and|plus)');
-const NIGHT = phrase('night');
+const TIME_OF_DAY = phrase('night|am|pm');
 const HOLDS_DAYS = wordSet('departure return');
 const HOLDS_NUMBERS = wordSet('departure return budget party');
+const BENT_BY_ENGLISH = wordSet('departure return budget stops times dealBreakers');
 const NEGATIONS = wordSet('not no never without avoid avoiding cant cannot');
 /** What may stand between a modifier and its field. */
 const SMALL_WORDS = wordSet('of the a an in on - /');
@@ -92,7 +97,12 @@ function subjectsDoubtedBy(sentence: Sentence, at: number): Subject[] | undefine
     const rangeStart = beside(RANGE_LINKS, 1).filter(
       (subject) => subject === 'departure' && sentence.word(at - 1) === 'between',
     );
-    return [...party, ...rangeStart, ...beside(TIGHT_LINKS, -1, 1).filter((subject) => subject !== 'ticket')];
+    // An English word is no part of a place's name, where an unknown one may be: "London Ontraio".
+    const mayBend = isCommonWord(word) ? BENT_BY_ENGLISH : undefined;
+    const touched = beside(TIGHT_LINKS, -1, 1);
+    const bent = touched.filter((subject) => mayBend?.has(subject) ?? subject !== 'ticket');
+    const doubted = [...party, ...rangeStart, ...bent];
+    return doubted.length + touched.length === 0 && isSmallTalk(sentence, at) ? undefined : doubted;
   }
 
   let touched: Subject[];
@@ -103,8 +113,8 @@ function subjectsDoubtedBy(sentence: Sentence, at: number): Subject[] | undefine
 }
 
 /**
- * Accounts for the words that no reader took. One that is not plain English about travel is unread, and so is
- * a plain one that bends the field beside it. Either empties the fields that it touches.
+ * Accounts for the words that no reader took. One that is neither plain talk about travel nor small talk is unread,
+ * and so is a plain one that bends the field beside it. Either empties the fields that it may be part of.
  */
 export function doubtLeftovers(sentence: Sentence): void {
   sentence.takeAll(undefined, ANY_AIRLINE);
@@ -112,7 +122,7 @@ export function doubtLeftovers(sentence: Sentence): void {
   for (const match of sentence.findAll(UNSUPPORTED)) sentence.doubt(match);
 
   // "Friday night" is that Friday, at a time that an alert cannot hold for one direction.
-  for (const match of sentence.findAll(NIGHT))
+  for (const match of sentence.findAll(TIME_OF_DAY))
     if (HOLDS_DAYS.has(sentence.subjectAt(match.start - 1) ?? '')) sentence.doubt(match);
   for (const [topic, pattern] of TELLTALES) {
     for (const match of sentence.findAll(pattern)) sentence.doubt(match, ...(topic ? [topic] : []));

@@ -10,12 +10,16 @@ const JOINING_WORDS = wordSet(`
   fare fares ticket tickets airport airports area i im we is drops goes gets falls sub within one ideally
   preferably either all`);
 
+/** Those that are named with no "Air" or "Airlines". Any other is unread too, as an unknown word. */
+export const AIRLINES = wordSet(`
+  ryanair easyjet wizz wizzair ba klm lufthansa emirates etihad delta united southwest jetblue qantas jetstar vueling
+  iberia finnair icelandair eurowings transavia volotea westjet allegiant airasia indigo latam avianca aeromexico`);
+
 /** They name no place, and no reader may pass over them in silence. */
 const TELLING_WORDS = wordSet(`
   two three four five six seven eight nine ten class cabin bag bags luggage hotel hotels nearby overnight morning
-  evening afternoon spring summer autumn winter christmas xmas easter thanksgiving pp ryanair easyjet wizz wizzair jet ba
-  klm lufthansa emirates delta united southwest jetblue qantas airlines airways asap adult adults layover layovers stops
-  connection refundable via`);
+  evening afternoon spring summer autumn winter christmas xmas easter thanksgiving pp jet airlines airways asap adult adults
+  layover layovers stops connection refundable via ${[...AIRLINES].join(' ')}`);
 
 /** Well-known places that are also everyday words, or people's names. */
 export const AMBIGUOUS_NAMES = wordSet(
@@ -35,6 +39,8 @@ export const isJoiningWord = (word: string): boolean =>
 
 export const isEverydayWord = (word: string): boolean =>
   isJoiningWord(word) || PLAIN_WORDS.has(word) || TELLING_WORDS.has(word);
+
+export const isTellingWord = (word: string): boolean => TELLING_WORDS.has(word);
 
 const MARKS = wordSet('# , - / <');
 

@@ -4,7 +4,7 @@ import { weekdaysOf, type DateMention } from './dateRanges';
 import type { TravelDates } from './draft';
 import { phrase, type Sentence } from './sentence';
 
-const ANY_WEEKEND = phrase('(?:(?:any|every|one) )?(?:weekends?|wknds?)');
+const ANY_WEEKEND = phrase('(?:(?:any|every|one) )?weekends?');
 const ANY_WEEKDAY = phrase('(?:any )?weekdays?');
 const ANY_DAY = phrase('any days?');
 const WEEK = 7;
