@@ -127,25 +127,39 @@ export async function storeResults(
   return toJudge;
 }
 
-/** Replaces an alert's offers with those that a confirm left standing. It never notifies. */
+interface Correction extends Pick<TripResult, 'offers' | 'askedAt'> {
+  /** True when the trip has no fares but these. */
+  isWholeTrip?: boolean;
+}
+
+/** Replaces an alert's offers with those that are left standing. It never notifies. */
 export function storeCorrection(
   db: Database,
   alert: AlertRef,
-  result: TripResult,
+  { offers, askedAt, isWholeTrip }: Correction,
   now: number,
 ): Promise<void> {
   return db.transaction().execute(async (trx) => {
     // The offer that it falls back on may be days old, so each keeps the time at which it was seen.
-    const outcome = { alert, result, freshSince: Infinity };
+    const outcome = { alert, result: { offers, askedAt, complete: true }, freshSince: Infinity };
     const [before] = await readAlerts(trx, [outcome]);
     await storeResults(trx, [outcome], now);
-    const kept = result.offers.map(offerIdOf);
+    if (offers.length === 0 && !isWholeTrip) {
+      // Its other dates may well have fares, so it waits for a price and does not read "No fares found".
+      await trx
+        .updateTable('alerts')
+        .set({ last_checked_at: null })
+        .where('seq', '=', alert.seq)
+        .where('asked_at', '=', askedAt)
+        .execute();
+    }
+    const kept = offers.map(offerIdOf);
     const left = await loadFares(
       trx,
       splitList(before?.offer_ids ?? '').filter((id) => !kept.includes(id)),
     );
     // The dearer ones only made room for cheaper offers.
-    const dearestKept = result.offers[OFFERS_KEPT_PER_ALERT - 1]?.price ?? Infinity;
+    const dearestKept = offers[OFFERS_KEPT_PER_ALERT - 1]?.price ?? Infinity;
     await forgetDatesOf(
       trx,
       left.filter(({ price }) => price <= dearestKept),

@@ -39,14 +39,5 @@ export async function correctAlert(
   const fitting = overlay(known, findings).filter(fitsTrip(tripOf(alert), now()));
   const offers = firstFlights(fitting.sort(cheapestFirst), OFFERS_KEPT_PER_ALERT);
   if (offers.map(offerIdOf).join() === current.offer_ids && !findings.isWholeTrip) return;
-  await storeCorrection(db, alert, { offers, complete: true, askedAt: findings.askedAt }, now());
-  if (offers.length > 0 || findings.isWholeTrip) return;
-  // Its other dates may well have fares, so it waits for a price and does not read "No fares found".
-  await db
-    .updateTable('alerts')
-    .set({ last_checked_at: null })
-    .where('seq', '=', alert.seq)
-    .where('asked_at', '=', findings.askedAt)
-    .where('last_price', 'is', null)
-    .execute();
+  await storeCorrection(db, alert, { ...findings, offers }, now());
 }
