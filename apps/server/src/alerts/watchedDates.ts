@@ -1,6 +1,6 @@
 /** A watched date is one airport pair on one departure day, with the return days asked for beside it. */
 import { hash } from 'node:crypto';
-import { DAY_MS } from '@fpt/core/dates';
+import { utcDayAt } from '@fpt/core/dates';
 import { allowedDepartures, DEAL_BREAKER_FIELDS, type DaySpan, type Route, type Trip } from '@fpt/core/trips';
 import { sql } from 'kysely';
 import { listOf, pages, selectRows } from '../db/bulk';
@@ -115,7 +115,7 @@ export async function pruneDates(
     sql<boolean>`(origin, dest, terms) > (${origin}, ${dest}, ${terms})`;
   const isUpTo = ({ origin, dest, terms }: Place) =>
     sql<boolean>`(origin, dest, terms) <= (${origin}, ${dest}, ${terms})`;
-  const isOld = sql<boolean>`(day < ${Math.floor(now / DAY_MS) - 1} or asked_at < ${now - idleMs})`;
+  const isOld = sql<boolean>`(day < ${utcDayAt(now) - 1} or asked_at < ${now - idleMs})`;
 
   let start: Place = { origin: '', dest: '', terms: '' };
   const pageEnds = pages<Place>(() =>

@@ -1,5 +1,5 @@
 /** Divides the calls that are due between accounts. */
-import { DAY_MS } from '@fpt/core/dates';
+import { utcDayAt } from '@fpt/core/dates';
 import { sql } from 'kysely';
 import { chunksOf, selectRows } from '../db/bulk';
 import type { Database } from '../db/schema';
@@ -22,19 +22,17 @@ export interface Shares {
   today: ReadonlyMap<string, number>;
 }
 
-const dayAt = (now: number) => Math.floor(now / DAY_MS);
-
 export async function callsToday(db: Database, now: number): Promise<Map<string, number>> {
-  const rows = await db.selectFrom('check_shares').selectAll().where('day', '=', dayAt(now)).execute();
+  const rows = await db.selectFrom('check_shares').selectAll().where('day', '=', utcDayAt(now)).execute();
   return new Map(rows.map(({ user_id, calls }) => [user_id, calls]));
 }
 
 export async function countCalls(db: Database, chosen: readonly Candidate[], now: number): Promise<void> {
-  await db.deleteFrom('check_shares').where('day', '!=', dayAt(now)).execute();
+  await db.deleteFrom('check_shares').where('day', '!=', utcDayAt(now)).execute();
   for (const page of chunksOf(chosen, ROWS_PER_WRITE)) {
     await sql`
       insert into check_shares (user_id, day, calls)
-      select users.id, ${dayAt(now)}, 1 from (${selectRows(page, ['userId'])}) join users on users.id = userId where true
+      select users.id, ${utcDayAt(now)}, 1 from (${selectRows(page, ['userId'])}) join users on users.id = userId where true
       on conflict do update set calls = calls + 1`.execute(db);
   }
 }

@@ -1,15 +1,9 @@
 import { allAirports } from '@fpt/core/airports';
 import { dayFromNumber, dayNumber } from '@fpt/core/dates';
-import {
-  allowedDatePairs,
-  daySpan,
-  hasDealBreakers,
-  routeOf,
-  TRIP_DEFAULTS,
-  type Trip,
-} from '@fpt/core/trips';
+import { daySpan, hasDealBreakers, routeOf, TRIP_DEFAULTS, type Trip } from '@fpt/core/trips';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { allowedDatePairs } from '../../../../packages/core/src/trips/testing/datePairs';
 import { LONDON_BARCELONA } from '../testing/offers';
 import { pairsOf } from './callAirports';
 import { lengthOf } from './callDates';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@fpt/core/dates';
+import { DAY_MS, utcDayAt } from '@fpt/core/dates';
 import { sql } from 'kysely';
 import type { Database } from '../db/schema';
 import type { Urgency } from './callQueue';
@@ -21,7 +21,7 @@ export function createQuota(db: Database, now: () => number, callsPerDay: number
     const time = now();
     const due = Math.ceil((checksPerDay * (time % DAY_MS)) / DAY_MS);
     return {
-      day: Math.floor(time / DAY_MS),
+      day: utcDayAt(time),
       checks: urgency === 'check' ? due : callsPerDay,
       calls: urgency === 'confirm' ? callsPerDay : due + reserve,
     };
@@ -41,7 +41,7 @@ export function createQuota(db: Database, now: () => number, callsPerDay: number
     checksPerDay,
 
     /** Today's calls, and how many of them were checks. */
-    spent: () => spentOn(Math.floor(now() / DAY_MS)),
+    spent: () => spentOn(utcDayAt(now())),
 
     /** How many calls of this kind may be made now. */
     async due(urgency: Urgency = 'check'): Promise<number> {

@@ -1,4 +1,4 @@
-import { DAY_MS, dayNumber, MINUTE_MS } from '@fpt/core/dates';
+import { DAY_MS, dayNumber, MINUTE_MS, utcDayAt } from '@fpt/core/dates';
 import { convertToMinor, toMinor, type Currency } from '@fpt/core/money';
 import { ratesReplySchema, readReply } from './replies';
 
@@ -29,7 +29,7 @@ export function readRates(reply: unknown): { day: number; rates: Rates } {
 }
 
 export const ratesAreCurrent = (day: number, now: number): boolean =>
-  Math.floor(now / DAY_MS) - day <= MAX_RATE_AGE_DAYS;
+  utcDayAt(now) - day <= MAX_RATE_AGE_DAYS;
 
 /** Rates are fetched when first needed and then daily. Without usable ones it asks again each minute. */
 export function createRateBook(fetchRates: () => Promise<unknown>, now: () => number) {

@@ -5,6 +5,9 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Days since 1970-01-01 of a `YYYY-MM-DD` day. */
 export const dayNumber = (day: string): number => Date.parse(day) / DAY_MS;
 
+/** The number of the UTC day that a time is in. */
+export const utcDayAt = (time: number): number => Math.floor(time / DAY_MS);
+
 export const dayFromNumber = (number: number): string => new Date(number * DAY_MS).toISOString().slice(0, 10);
 
 export const addDays = (day: string, count: number): string => dayFromNumber(dayNumber(day) + count);

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDays, dayFromNumber, dayNumber } from '../dates';
 import {
-  allowedDatePairs,
   choicesRulingOut,
   daySpan,
   describeTripDates,
@@ -17,6 +16,7 @@ import {
   type Journey,
   type Trip,
 } from './index';
+import { allowedDatePairs } from './testing/datePairs';
 
 const RUNS = { seed: 1, numRuns: 300 };
 const NOW = Date.parse('2027-03-10T12:00Z');
