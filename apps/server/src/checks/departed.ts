@@ -18,7 +18,7 @@ async function keepUpcoming(db: Database, alert: RunningAlert, now: number) {
   await storeCorrection(db, alert, { offers, askedAt: now, isWholeTrip }, now);
 }
 
-export async function dropDepartedOffers(db: Database, now: () => number, stopping: AbortSignal) {
+export async function removeDepartedOffers(db: Database, now: () => number, stopping: AbortSignal) {
   const last = await db.selectFrom('alerts').select('seq').orderBy('seq', 'desc').limit(1).executeTakeFirst();
   for (let after = 0; after < (last?.seq ?? 0) && !stopping.aborted; after += SEQS_PER_PAGE) {
     await giveWay();
