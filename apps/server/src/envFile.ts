@@ -30,7 +30,7 @@ function readLine(text: string, number: number): EnvLine {
   return { number, name: name.toUpperCase(), value };
 }
 
-/** Node's own `parseEnv` drops or cuts what it cannot read, and a lost line would mean sample fares. */
+/** Node's own `parseEnv` skips or cuts what it cannot read, and a lost line would mean sample fares. */
 const parseEnvFile = (text: string): EnvLine[] =>
   text
     .split(/\r\n?|\n/)

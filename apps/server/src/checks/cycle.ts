@@ -7,7 +7,7 @@ import type { CheckCounts } from '../db/schema';
 import { readState } from '../db/serverState';
 import { pruneOffers } from '../offers/prune';
 import { addCounts, claimPlanning, closeCycle, joinCycle, needsPlan, noCounts } from './cycleRow';
-import { dropDepartedOffers } from './departed';
+import { removeDepartedOffers } from './departed';
 import { hasJobs } from './jobs';
 import { giveUpLeases, RENEW_EVERY_MS, renewLeases, type Holder } from './leases';
 import { planCycle } from './plan';
@@ -49,7 +49,7 @@ async function prune({ db, fares, now, stopping }: CheckServices) {
   const last = await readState(db, 'last_cycle');
   // So long a gap may be a wrong clock, and what is deleted cannot come back. The next cycle prunes.
   if (last && now() - last.ended_at > LONGEST_PLAUSIBLE_GAP_MS) return;
-  await dropDepartedOffers(db, now, stopping);
+  await removeDepartedOffers(db, now, stopping);
   await pruneOffers(db, now(), stopping);
   await pruneDates(db, now(), fares.quota ? RATIONED_DATE_IDLE_MS : KNOWN_FOR_MS, stopping);
 }

@@ -37,7 +37,7 @@ const SAME_SOUND: Record<string, string> = {
   ' ': '',
 };
 
-/** Drops the differences that are not heard: "Filadelfia" and "Philadelphia", "Manilla" and "Manila". */
+/** Removes the differences that are not heard: "Filadelfia" and "Philadelphia", "Manilla" and "Manila". */
 const soundOf = (folded: string) =>
   folded.replace(/ph|o[ou]|ee|[cqyz ]/g, (letters) => SAME_SOUND[letters]!).replace(/(.)\1+/g, '$1');
 
