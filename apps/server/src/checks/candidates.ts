@@ -75,7 +75,7 @@ export async function* weighedCalls(
   db: Database,
   group: Group,
   { shape, maxNew, now }: { shape: SourceShape; maxNew: number; now: number },
-): AsyncGenerator<WeighedCall[]> {
+): AsyncGenerator<WeighedCall> {
   const { route, alerts } = group;
   const terms = termsOf(group.trip);
   const days = spanOf(alerts);
@@ -99,14 +99,13 @@ export async function* weighedCalls(
     }
     await giveWay();
     const known = await knownDates(db, group, tile, days);
-    const weighed: WeighedCall[] = [];
     for (const dates of allDates) {
       const isNew = !known.has(keyOf(dates.days.to, returnColumnsOf(dates.returnDays)));
       if (isNew && newLeft-- <= 0) continue;
+      await giveWay();
       const served = alerts.filter((alert) => overlap(alert.days, dates.days));
       const worth = weigh(dates, pairs.length, served, known, now);
-      weighed.push({ call: { ...tile, ...dates, terms }, worth, alerts: served });
+      yield { call: { ...tile, ...dates, terms }, worth, alerts: served };
     }
-    yield weighed;
   }
 }

@@ -11,7 +11,7 @@ import type { AlertRow, Database } from '../db/schema';
 import type { TripColumns } from '../db/tables/alerts';
 import type { UndatedTrip } from '../source/terms';
 
-const ROWS_PER_PAGE = 1000;
+const ROWS_PER_PAGE = 500;
 const GROUP_FIELDS = TRIP_FIELDS.filter((field) => field !== 'depart_from' && field !== 'depart_to');
 
 /** Alerts whose trips differ only in their departure days. */

@@ -40,7 +40,9 @@ async function candidatesOf({ db, fares, now }: Services, set: number[], shares:
   const paid = new Map<string, number>();
   const paidBy = ({ userId }: RunningAlert) => paid.get(userId) ?? shares.today.get(userId) ?? 0;
   function payerOf(alerts: RunningAlert[]): string {
-    const payer = alerts.reduce((least, alert) => (paidBy(alert) < paidBy(least) ? alert : least));
+    const payer =
+      alerts.find((alert) => paidBy(alert) === 0) ??
+      alerts.reduce((least, alert) => (paidBy(alert) < paidBy(least) ? alert : least));
     paid.set(payer.userId, paidBy(payer) + 1);
     return payer.userId;
   }
@@ -51,20 +53,20 @@ async function candidatesOf({ db, fares, now }: Services, set: number[], shares:
       shares.due,
       shares.accounts > shares.due ? largest * group.alerts.length : Infinity,
     );
-    for await (const weighed of weighedCalls(db, group, { shape, maxNew: maxNew + 1, now: now() })) {
-      for (const { call, worth, alerts } of weighed) {
-        const { days, returnDays } = call;
-        const dates = `${kindOf(call.terms, shape)} ${days.from} ${days.to} ${returnDays?.from} ${returnDays?.to}`;
-        const keys = groups.length > 1 ? pairsOf(call).map((pair) => pair + dates) : [];
-        const wider = byPairAndDates.get(keys[0] ?? '');
-        if (wider && keys.every((key) => byPairAndDates.get(key) === wider)) {
-          wider.worth += worth;
-          continue;
-        }
-        const candidate = { call, worth, set, userId: payerOf(alerts) };
-        candidates.push(candidate);
-        for (const key of keys) byPairAndDates.set(key, candidate);
+    // One more than can be chosen, which shows that calls are short.
+    const weighed = weighedCalls(db, group, { shape, maxNew: maxNew + 1, now: now() });
+    for await (const { call, worth, alerts } of weighed) {
+      const { days, returnDays } = call;
+      const dates = `${kindOf(call.terms, shape)} ${days.from} ${days.to} ${returnDays?.from} ${returnDays?.to}`;
+      const keys = groups.length > 1 ? pairsOf(call).map((pair) => pair + dates) : [];
+      const wider = byPairAndDates.get(keys[0] ?? '');
+      if (wider && keys.every((key) => byPairAndDates.get(key) === wider)) {
+        wider.worth += worth;
+        continue;
       }
+      const candidate = { call, worth, set, userId: payerOf(alerts) };
+      candidates.push(candidate);
+      for (const key of keys) byPairAndDates.set(key, candidate);
     }
   }
   return candidates;

@@ -1,6 +1,7 @@
 import { isFailure } from '@fpt/core/alerts';
 import pLimit from 'p-limit';
 import type { Outcome } from '../alerts/storeResults';
+import { giveWay } from '../db/bulk';
 import type { CheckCounts } from '../db/schema';
 import { queryFor } from '../source/planCalls';
 import { noCounts } from './cycleRow';
@@ -56,6 +57,7 @@ export function createStep(services: Services, holder: Holder): () => Promise<Ch
     async function make(stored: StoredCall) {
       const { call, outcome } = stored;
       if (outcome) return void calls.made.push({ call, outcome });
+      await giveWay();
       const alerts = alertsAnswered(call, groups, fares.shape);
       if (alerts.length === 0) return;
       const seen = await ask(stored, alerts, counts);

@@ -9,8 +9,8 @@ import type { Holder } from './leases';
 import { storeSeen, type Seen } from './seen';
 import type { CheckServices } from './services';
 
-export const ALERTS_PER_WRITE = 200;
-const DATES_PER_WRITE = 2000;
+export const ALERTS_PER_WRITE = 120;
+const DATES_PER_WRITE = 1200;
 
 interface Write {
   wantsJob?: true;

@@ -39,12 +39,16 @@ export const chunksOf = <Item>(items: readonly Item[], size: number): Item[][] =
     items.slice(index * size, (index + 1) * size),
   );
 
-const LONGEST_TURN_MS = 10;
+const LONGEST_TURN_MS = 5;
 let turnEndsAt = 0;
+let comingTurn: Promise<void> | undefined;
 
-/** Await it at each step of a long loop, and waiting requests get a turn every few milliseconds. */
-export async function giveWay(): Promise<void> {
-  if (performance.now() < turnEndsAt) return;
-  await nextTurn();
+function startTurn() {
+  comingTurn = undefined;
   turnEndsAt = performance.now() + LONGEST_TURN_MS;
+}
+
+/** Await it at each step of a long loop. All such loops share a few milliseconds, and then requests get a turn. */
+export async function giveWay(): Promise<void> {
+  while (performance.now() >= turnEndsAt) await (comingTurn ??= nextTurn().then(startTurn));
 }
