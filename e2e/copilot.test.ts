@@ -105,7 +105,7 @@ describe('Copilot', () => {
     const budget = async () => Number(await page.getByLabel('Budget per person, in EUR').inputValue());
     await expect.poll(budget).toBe(min_price);
     await sees(page, 'Cheapest now');
-    await button(page, /10% less/).click();
+    await button(page, '10% less').click();
     await expect.poll(budget).toBeLessThan(min_price * 0.91);
     expect((await user.get('/alerts')).alerts).toEqual([]);
   });

@@ -11,7 +11,7 @@ describe("the web app's download", () => {
     const everything =
       first + (await Promise.all(first.match(/\/app\/_expo\/[\w/-]+\.js/g)!.map(read))).join();
 
-    for (const sign of ['stepsPerDegree', 'buisness', 'Flip for live price'])
+    for (const sign of ['stepsPerDegree', 'maundy', 'abandoning', 'Flip for live price'])
       expect([first.includes(sign), everything.includes(sign)], sign).toEqual([false, true]);
   });
 

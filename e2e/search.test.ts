@@ -149,7 +149,8 @@ describe('the results', () => {
     await openWithDraft(page, '/results', TRIP);
     await rows(page).first().click();
     await sees(page, 'XY74');
-    expect(page.url()).toMatch(/\/flight\/.+from=LHR&to=BCN/);
+    const foundBy = JSON.parse(new URL(page.url()).searchParams.get('search')!);
+    expect(foundBy).toMatchObject({ origin_codes: ['LHR'], dest_codes: ['BCN'] });
     await button(page, 'Back').click();
     await button(page, 'Watch this trip').click();
     await button(page, /^To: .*BCN/).waitFor();

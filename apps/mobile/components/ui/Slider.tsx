@@ -27,6 +27,8 @@ export function Slider({ label, valueText, value, min, max, step = 1, isLowerBou
     'aria-valuemax': max,
     'aria-valuenow': value,
     'aria-valuetext': valueText,
+    // A drag must outlast the page's scrolling, which a notice about the new amount can set off.
+    onResponderTerminationRequest: () => false,
     // The web slider has no keyboard control of its own.
     tabIndex: 0 as const,
     onKeyDown: ({ nativeEvent: { key } }: { nativeEvent: { key: string } }) => {
