@@ -10,6 +10,7 @@ export interface KnownPrice {
   date: string;
   /** For the whole party, in minor units of the trip's currency. */
   price: number;
+  approx: boolean;
   seenAt: number;
 }
 
@@ -17,9 +18,9 @@ export interface KnownPrice {
 export async function knownPrices(db: Database, trip: Trip, now: number): Promise<KnownPrice[]> {
   const route = routeOf(trip);
   const days = daySpan(laterDay(trip.depart_from, todayAt(trip.origin_codes[0], now)), trip.depart_to);
-  // SQLite takes `seen_at` from the row that has the lowest price.
+  // SQLite takes `approx` and `seen_at` from the row that has the lowest price.
   const rows = await selectDates(db, termsKey(trip), route, days)
-    .select(['day', 'return_from', 'return_to', sql<number>`min(price)`.as('price'), 'seen_at'])
+    .select(['day', 'return_from', 'return_to', sql<number>`min(price)`.as('price'), 'approx', 'seen_at'])
     .where('price', 'is not', null)
     .where('seen_at', '>', now - KNOWN_FOR_MS)
     .where('seen_at', '<=', now)
@@ -29,6 +30,8 @@ export async function knownPrices(db: Database, trip: Trip, now: number): Promis
   return allowedDepartures(route, days).flatMap(({ day, returnDays }) => {
     const { from, to } = returnDays ?? { from: 0, to: 0 };
     const best = rows.find((row) => row.day === day && row.return_from >= from && row.return_to <= to);
-    return best ? { date: dayFromNumber(day), price: best.price, seenAt: best.seen_at! } : [];
+    return best
+      ? { date: dayFromNumber(day), price: best.price, approx: best.approx === 1, seenAt: best.seen_at! }
+      : [];
   });
 }

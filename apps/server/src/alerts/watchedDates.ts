@@ -12,7 +12,7 @@ import type { SourceShape } from '../source/shape';
 
 const TERM_FIELDS = ['cabin', 'stops', 'currency', 'passengers', ...DEAL_BREAKER_FIELDS] as const;
 const KEY = ['origin', 'dest', 'terms', 'return_from', 'return_to', 'day'] as const;
-const COLUMNS = [...KEY, 'price', 'offer_ids', 'asked_at', 'seen_at'] as const;
+const COLUMNS = [...KEY, 'price', 'approx', 'offer_ids', 'asked_at', 'seen_at'] as const;
 const ROWS_PER_PAGE = 5000;
 
 /** Trips with the same key pay the same for a date, so they share what is known of it. */
@@ -66,6 +66,7 @@ export async function storeDates(db: Database, dates: readonly WatchedDateRow[],
     insert into watched_dates (${sql.raw(COLUMNS.join())}) ${selectRows(dates, COLUMNS)} where true
     on conflict do update set
       price = iif(excluded.seen_at is null, price, excluded.price),
+      approx = iif(excluded.seen_at is null, approx, excluded.approx),
       offer_ids = iif(excluded.seen_at is null, offer_ids, excluded.offer_ids),
       seen_at = coalesce(excluded.seen_at, seen_at),
       asked_at = excluded.asked_at

@@ -80,10 +80,10 @@ async function searched(sources: PriceSources, trip: Trip, caller: Caller): Prom
 }
 
 async function known({ db, now }: PriceSources, trip: Trip): Promise<DayPrices> {
-  const prices = (await knownPrices(db, trip, now())).map(({ date, price, seenAt }) => ({
+  const prices = (await knownPrices(db, trip, now())).map(({ date, price, approx, seenAt }) => ({
     date,
     price: toMajor(perPersonMinor(price, trip.passengers), trip.currency),
-    approx: false,
+    approx,
     seenAt,
   }));
   return { prices, complete: false };

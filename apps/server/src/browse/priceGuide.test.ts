@@ -112,6 +112,22 @@ it('falls back on known prices when the source fails', async () => {
   expect(await user.post('/price-guide', TOKYO)).toMatchObject({ cheapest: { price: 964 }, complete: false });
 });
 
+it('marks a known price that was converted, as the Calendar does', async () => {
+  const rates = { date: '2027-03-10', base: 'GBP', rates: { EUR: 1.17 } };
+  const { server, user, gateway } = await startWithPeers(() => ({
+    offers: [offer(74, { currency: 'GBP' })],
+    ...rates,
+  }));
+  await saveAlert(server, user);
+  await server.check();
+  gateway.respond = status(404);
+  const converted = { approx: true, seen_at: expect.any(String) };
+  expect((await user.post('/price-guide', ONE_DAY)).cheapest).toMatchObject({ price: 86.58, ...converted });
+  await grantPremium(server, user);
+  const { days } = await user.get('/calendar?origin=LHR&dest=BCN&currency=EUR&month=2027-07');
+  expect(days[8]).toMatchObject({ min_price: 86.58, ...converted });
+});
+
 it('leaves calls for the first price of the alert, however often the form asks', async () => {
   const { server, user } = await startWithPeers(marketBeforeDrops, { env: { RATE_LIMIT_PER_MINUTE: '100' } });
   for (let edits = 0; edits < 4; edits++) await user.post('/price-guide', tripOf(FIVE_TRIPS.week.alert));

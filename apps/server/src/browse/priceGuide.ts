@@ -38,6 +38,7 @@ interface Price extends KnownPrice {
 const priceOf = (fare: Fare): Price => ({
   date: dayFromNumber(fare.day),
   price: fare.price,
+  approx: fare.facts.approx,
   seenAt: fare.fetchedAt,
   fare,
 });
@@ -137,7 +138,7 @@ export async function priceGuide(
     cheapest: cheapest
       ? {
           price: each(cheapest),
-          approx: cheapest.fare?.facts.approx ?? false,
+          approx: cheapest.approx,
           depart_date: cheapest.date,
           seen_at: toInstant(cheapest.seenAt),
           offer: cheapest.fare ? offerOf(cheapest.fare) : null,

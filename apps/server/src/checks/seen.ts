@@ -141,11 +141,24 @@ export async function readSeen(
     const returns = returnColumnsOf(call.returnDays);
     for (const date of isThinned ? firstOfEach([...lows, ...kept], keyOf).values() : datesOf(call)) {
       const { origin, dest, day } = date;
-      const price = cheapestOfDate.get(keyOf(date))?.price ?? null;
+      const cheapest = cheapestOfDate.get(keyOf(date));
+      const price = cheapest?.price ?? null;
+      const approx = Number(cheapest?.facts.approx ?? false);
       const offer_ids = idsOfDate.get(keyOf(date))?.join() ?? '';
       const seen_at = price !== null || offer_ids !== '' || isSurelyEmpty(date) ? askedAt : null;
       if (seen_at === null && !isRemembered) continue;
-      seen.dates.push({ origin, dest, day, terms, ...returns, price, offer_ids, asked_at: askedAt, seen_at });
+      seen.dates.push({
+        origin,
+        dest,
+        day,
+        terms,
+        ...returns,
+        price,
+        approx,
+        offer_ids,
+        asked_at: askedAt,
+        seen_at,
+      });
     }
   }
   return seen;

@@ -26,6 +26,7 @@ export async function addStoredChecks(db: Kysely<unknown>) {
     .addColumn('return_from', 'integer', required)
     .addColumn('return_to', 'integer', required)
     .addColumn('price', 'bigint')
+    .addColumn('approx', 'integer', required)
     .addColumn('offer_ids', 'text', required)
     .addColumn('asked_at', 'bigint', required)
     .addColumn('seen_at', 'bigint')

@@ -14,6 +14,8 @@ export interface WatchedDateRow {
   return_to: number;
   /** Of the cheapest fare that meets the terms, for the whole party. Null when there was none. */
   price: number | null;
+  /** Whether that price was converted from another currency. */
+  approx: Flag;
   /** The date's offers that some alert may show. */
   offer_ids: string;
   asked_at: number;
