@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The process and browser tests spend much of their time waiting, so no core is left spare.
+    maxWorkers: '100%',
     projects: [
       {
         resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },
