@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { appWithAlert, card, fillLondonBarcelona } from './support/alerts';
 import { bringToFront, button, openApp, pickAirport, sees, startProduct } from './support/app';
 import { seriousAxeFindings, SMALL_PHONE } from './support/browse';
-import { doubleTextSize } from './support/layout';
+import { brokenWords, doubleTextSize } from './support/layout';
 
 const textOffScreen = (page: Page) =>
   page.evaluate(() =>
@@ -20,6 +20,7 @@ async function expectAccessible(page: Page, screen: string) {
   expect(await seriousAxeFindings(page), screen).toEqual([]);
   await doubleTextSize(page);
   await expect.poll(() => textOffScreen(page), { message: `${screen} at 200%` }).toEqual([]);
+  await expect.poll(() => brokenWords(page), { message: `${screen} at 200%` }).toEqual([]);
   await page.evaluate(() => void (document.documentElement.style.fontSize = ''));
 }
 
@@ -41,7 +42,7 @@ test('onboarding, the empty list and Create have no serious axe finding, and fit
   await sees(page, 'Pick an airport.');
   await expectAccessible(page, 'Create with errors');
   await fillLondonBarcelona(page);
-  for (const field of ['To', 'Depart', 'Currency']) {
+  for (const field of ['To', 'Depart', 'Return', 'Currency']) {
     await button(page, new RegExp(`^${field}:`)).click();
     if (field === 'To') await page.getByLabel('City, airport or code').fill('lon');
     await expectAccessible(page, `the sheet of ${field}`);

@@ -109,12 +109,27 @@ describe('Explore', () => {
     expect(gateway.calls).toHaveLength(4);
   });
 
-  it('grows its cards with large text', async () => {
-    const { page } = await exploring(THREE_PLACES, SMALL_PHONE);
+  it('fits its cards to the room and to their text, as either changes', async () => {
+    const { page } = await exploring(THREE_PLACES);
     await sees(page, 'Barcelona, 1 of 3');
+    const isAbove = (upper: Locator, lower: Locator) =>
+      expect
+        .poll(async () => {
+          const { y, height } = (await upper.boundingBox())!;
+          return (await lower.boundingBox())!.y - (y + height);
+        })
+        .toBeGreaterThanOrEqual(0);
+    const flip = button(page, /^Flip/);
+    await page.setViewportSize(SMALL_PHONE.viewport);
+    await isAbove(card(page), flip);
+    await flip.click();
+    await sees(page, /^Live price/);
+    await isAbove(flip, page.getByRole('tablist'));
+
     await doubleTextSize(page);
     const bottomOf = async (part: Locator) => part.boundingBox().then((box) => box!.y + box!.height);
     const lastLine = card(page).getByText('See the price calendar');
+    await expect.poll(async () => (await card(page).boundingBox())!.height).toBeGreaterThan(400);
     await expect
       .poll(async () => (await bottomOf(card(page))) - (await bottomOf(lastLine)))
       .toBeGreaterThan(0);

@@ -24,3 +24,21 @@ export const clippedText = (page: Page): Promise<string[]> =>
       })
       .map((element) => element.innerText),
   );
+
+/** Words that are split over two lines, for want of room. */
+export const brokenWords = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    const broken: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let text; (text = texts.nextNode());) {
+      if (!text.parentElement!.checkVisibility()) continue;
+      for (const { 0: word, index } of text.textContent!.matchAll(/[\p{L}\d]+/gu)) {
+        const range = document.createRange();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1)
+          broken.push(word);
+      }
+    }
+    return broken;
+  });

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 // On the web only rem follows the reader's text size. Phones scale points themselves.
-const scalable = (points: number) =>
+export const scalable = (points: number) =>
   Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 
 const face = (fontFamily: string, points: number, lineHeight: number, extra?: TextStyle): TextStyle => ({

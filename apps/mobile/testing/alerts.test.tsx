@@ -44,3 +44,19 @@ it('a changed form asks before it is left', async () => {
   await press('Discard');
   expect(app.getPathname()).toBe('/');
 });
+
+it('a saved budget far under every fare is pointed out, and one tap raises it', async () => {
+  Object.assign(server.alert, { max_price: 150, last_price: 964, passengers: 2 });
+  await launchOnboarded();
+  await sees('This budget is far under the fares we see');
+  await press(CARD);
+  await press('Use €867');
+  await sees('Next alert at €867 each or less');
+  expect(screen.queryByText(/far under/i)).toBeNull();
+});
+
+it("Alert detail gives an old price's age beside it", async () => {
+  server.alert.last_checked_at = '2027-03-10T09:00:00.000Z';
+  await launchOnboarded(`/alert/${server.alert.id}`);
+  await sees(/^per person, one way · 3\sh ago$/);
+});

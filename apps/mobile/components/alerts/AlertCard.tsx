@@ -5,6 +5,7 @@ import { useRouter } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -28,8 +29,10 @@ import {
 } from '@/lib/alerts/wording';
 import { describeSilence, isSilenced } from '@/lib/handoff/silence';
 import { alertHref } from '@/lib/links';
+import { useAccount } from '@/lib/stores/account';
 import { useUnseenDrop } from '@/lib/stores/drops';
 import type { Tone } from '@/lib/tone';
+import { isFarUnderFares } from '@/lib/trips/guide';
 import { SwipeableCard } from './SwipeableCard';
 import { TrendLine } from './TrendLine';
 
@@ -39,13 +42,14 @@ interface Props {
 }
 
 function LastPrice({ alert, now }: Props) {
+  const hasQuota = useAccount(({ server }) => server?.has_quota ?? false);
   const { last_price, last_price_approx, max_price, currency } = alert;
   const budget = `Budget ${formatMoney(max_price, currency)} per person`;
   if (last_price === null) {
     return (
       <Column gap="xs">
         <AppText variant="section" tone="muted">
-          {whyNoPrice(alert, now)}
+          {whyNoPrice(alert, hasQuota, now)}
         </AppText>
         <AppText variant="secondary">{budget}</AppText>
       </Column>
@@ -107,6 +111,9 @@ export const AlertCard = memo(function AlertCard({ alert, now }: Props) {
       <LastPrice alert={alert} now={now} />
       {drop && <Footnote glyph={TrendingDown} tone="accent" text={dropHeading(alert, drop, now)} />}
       {isSilenced(alert) && <Footnote glyph={BellOff} tone="warning" text={describeSilence(alert)} />}
+      {isFarUnderFares(alert) && (
+        <Footnote glyph={TriangleAlert} tone="warning" text="This budget is far under the fares we see" />
+      )}
       {warning && <Footnote glyph={Clock} tone="warning" text={warning} />}
     </SwipeableCard>
   );

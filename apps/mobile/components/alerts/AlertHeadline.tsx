@@ -10,6 +10,8 @@ import { Column, Row } from '@/components/ui/Flex';
 import { LargePrice } from '@/components/ui/LargePrice';
 import { SampleFaresTag, Tag } from '@/components/ui/Tag';
 import { againstBudget, statusTag, whereAndWhen, whyNoPrice } from '@/lib/alerts/wording';
+import { ageOfPrice } from '@/lib/browse/age';
+import { useAccount } from '@/lib/stores/account';
 
 interface Props {
   alert: Alert;
@@ -17,12 +19,13 @@ interface Props {
 }
 
 function Price({ alert, now }: Props) {
+  const hasQuota = useAccount(({ server }) => server?.has_quota ?? false);
   const { last_price, last_price_approx, max_price, currency, passengers } = alert;
   const inAll = `${formatMoney(partyBudget(max_price, passengers, currency), currency)} for ${passengers}`;
   if (last_price === null) {
     return (
       <Column gap="xs">
-        <AppText variant="sheetTitle">{whyNoPrice(alert, now)}</AppText>
+        <AppText variant="sheetTitle">{whyNoPrice(alert, hasQuota, now)}</AppText>
         <AppText variant="secondary">
           Your budget is {formatMoney(max_price, currency)} per person{passengers > 1 && `, ${inAll}`}.
           {alert.last_checked_at !== null &&
@@ -32,6 +35,7 @@ function Price({ alert, now }: Props) {
       </Column>
     );
   }
+  const age = alert.last_checked_at && ageOfPrice(Date.parse(alert.last_checked_at), now);
   const standing = againstBudget(last_price, max_price, currency);
   return (
     <Column gap="xs">
@@ -44,6 +48,7 @@ function Price({ alert, now }: Props) {
         />
         <AppText variant="secondary">
           {isReturnTrip(alert) ? 'per person, return' : 'per person, one way'}
+          {age && ` · ${age}`}
         </AppText>
       </Row>
       <AppText variant="row" tone={isRunning(alert.status) ? standing.tone : 'muted'}>

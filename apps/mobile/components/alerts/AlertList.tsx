@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { FlatList, StyleSheet } from 'react-native';
 import { CopilotRow } from '@/components/copilot/CopilotRow';
+import { ReachLine } from '@/components/drops/ReachNotice';
 import { ADD_BUTTON_ROOM } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
@@ -21,7 +22,7 @@ type Props = AlertListing & { onCreate: () => void };
 function Foot({ state, onCreate }: Pick<Props, 'state' | 'onCreate'>) {
   switch (state) {
     case 'filled':
-      return <Column style={styles.underButton} />;
+      return null;
     case 'loading':
       return <Loading label="Loading your alerts" />;
     case 'unknown':
@@ -67,12 +68,17 @@ export function AlertList({ rows, state, updatedAt, isRefreshing, refresh, onCre
           <CopilotRow />
         </Column>
       }
-      ListFooterComponent={<Foot state={state} onCreate={onCreate} />}
+      ListFooterComponent={
+        <Column style={state === 'filled' && styles.aboveButton}>
+          <Foot state={state} onCreate={onCreate} />
+          <ReachLine />
+        </Column>
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
   cards: { gap: space.sm, paddingTop: 0 },
-  underButton: { height: ADD_BUTTON_ROOM - space.lg },
+  aboveButton: { paddingBottom: ADD_BUTTON_ROOM - space.lg },
 });

@@ -55,13 +55,13 @@ export function CopilotSheet({ confirmation: { confirm, isBusy, error }, onClose
         </AppText>
       )}
       <Row>
-        <Button kind="secondary" label="Discard" disabled={isBusy} onPress={discard} style={styles.fill} />
+        <Button kind="secondary" label="Discard" disabled={isBusy} onPress={discard} style={styles.half} />
         <Button
           label="Confirm"
           isBusy={isBusy}
           disabled={!outcome || (savesAtOnce && !isOnline)}
           onPress={() => outcome && confirm(outcome)}
-          style={styles.fill}
+          style={styles.half}
         />
       </Row>
     </Column>
@@ -118,5 +118,6 @@ export function CopilotSheet({ confirmation: { confirm, isBusy, error }, onClose
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  half: { flex: 1, paddingHorizontal: space.xs },
   sentence: { minHeight: size.field + space.xxl, textAlignVertical: 'top' },
 });

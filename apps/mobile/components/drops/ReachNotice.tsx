@@ -9,7 +9,7 @@ import { space } from '@/constants/spacing';
 import { useNotificationReach } from '@/hooks/useNotificationReach';
 import { useNotificationRemedy } from '@/hooks/useNotificationRemedy';
 
-/** Says how drops reach this device: as a notice when the user can improve that, and else in a quiet line. */
+/** Above the alerts only when notifications are off, or when a tap would improve how drops reach this device. */
 export function ReachNotice() {
   const reach = useNotificationReach();
   const action = useNotificationRemedy(reach?.remedy);
@@ -19,15 +19,22 @@ export function ReachNotice() {
   const whole = [text, advice].filter(Boolean).join(' ');
   if (level === 'off')
     return <Notice glyph={BellOff} title="Notifications are off" text={whole} actions={actions} />;
-  if (action) return <Notice isStatic glyph={BellRing} title={text} text={advice} actions={actions} />;
+  return action && <Notice isStatic glyph={BellRing} title={text} text={advice} actions={actions} />;
+}
+
+/** Otherwise it is said quietly, under them. */
+export function ReachLine() {
+  const reach = useNotificationReach();
+  if (!reach || reach.level === 'off' || reach.remedy) return null;
+  const { level, text, advice } = reach;
   return (
     <Row style={styles.line}>
       <Icon glyph={BellRing} small />
       <AppText variant="secondary" style={styles.words}>
-        {level === 'at_once' ? text : whole}
+        {level === 'at_once' ? text : [text, advice].filter(Boolean).join(' ')}
       </AppText>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ line: { marginBottom: space.sm }, words: { flex: 1 } });
+const styles = StyleSheet.create({ line: { marginTop: space.sm }, words: { flex: 1 } });

@@ -50,6 +50,8 @@ export function DestinationDeck({ origin, cards, fetchedAt }: DestinationDeckPro
   // The carousel lays its cards over each other, so the stage cannot take its height from them by itself.
   const [leastHeight, setLeastHeight] = useState(CARD_HEIGHT.least);
   const growTo = useCallback((height: number) => setLeastHeight((least) => Math.max(least, height)), []);
+  // Given no height in points, the carousel keeps its cards at the first one that it measured.
+  const [stageHeight, setStageHeight] = useState<number>();
   const current = cards[index]!;
   const live = useLivePrice(origin, isFlipped ? current : undefined);
   const seenFor = (card: DestinationCard) =>
@@ -87,6 +89,7 @@ export function DestinationDeck({ origin, cards, fetchedAt }: DestinationDeckPro
     <Column gap="md" style={styles.deck}>
       <View
         style={[styles.stage, { minHeight: leastHeight, maxHeight: Math.max(leastHeight, CARD_HEIGHT.most) }]}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setStageHeight(layout.height)}
       >
         <Carousel
           ref={carousel}
@@ -106,7 +109,7 @@ export function DestinationDeck({ origin, cards, fetchedAt }: DestinationDeckPro
           onConfigurePanGesture={leaveVerticalDragsToThePage}
           onScrollStart={() => setIsSliding(true)}
           onSnapToItem={settleOn}
-          style={styles.carousel}
+          style={[styles.carousel, { height: stageHeight }]}
           renderItem={({ item }) => (
             <View style={styles.fill}>
               <DestinationTile

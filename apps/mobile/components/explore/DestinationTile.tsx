@@ -23,7 +23,7 @@ import { describeCardDates, type CardFace } from '@/lib/browse/explore';
 
 const PERSPECTIVE = 1200;
 /** Above it, below it, and for the route between its two parts. */
-const AROUND_THE_TEXT = 2 * space.card + 48;
+const AROUND_THE_TEXT = 2 * space.card + space.xl;
 /** Any more, and a name or a price breaks in the middle. */
 const HEADLINE_GROWTH = 1.3;
 const LONGEST_HEADLINE_PRICE = 8;

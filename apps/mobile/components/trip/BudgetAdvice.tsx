@@ -10,6 +10,7 @@ import { resultsHref } from '@/lib/browse/links';
 import { budgetOfEach, readBudget, type TypedBudget } from '@/lib/trips/budget';
 import type { AlertForm } from '@/lib/trips/form';
 import { priceForOne } from '@/lib/trips/guide';
+import { FarUnderNotice } from './FarUnderNotice';
 
 /** On the way to 900 a budget is 9 and then 90, which deserve no warning. */
 const TYPING_PAUSE_MS = 500;
@@ -29,21 +30,10 @@ export function BudgetAdvice({ form, cheapest, onChange }: Props) {
   const isSettled = useSettled(verdict, TYPING_PAUSE_MS) === verdict;
   if (!isSettled || verdict === null || verdict === 'plausible') return null;
 
-  const fare = priceForOne(cheapest, form);
+  const take = (each: number) => onChange(budgetOfEach(each, form.currency));
+  if (verdict === 'farUnder') return <FarUnderNotice cheapest={cheapest} trip={form} onBudget={take} />;
+
   const lower = tenPercentUnder(cheapest.price, form.currency);
-  const lowerText = formatMoney(lower, form.currency);
-  const takeLower = () => onChange(budgetOfEach(lower, form.currency));
-
-  if (verdict === 'farUnder') {
-    return (
-      <Notice
-        title="Far under the fares we see"
-        text={`The cheapest is ${fare}, so this alert may never notify. You can still save it.`}
-        actions={[{ label: `Use ${lowerText}`, onPress: takeLower }]}
-      />
-    );
-  }
-
   const { offer, depart_date } = cheapest;
   const seeFlight = () =>
     offer
@@ -53,10 +43,10 @@ export function BudgetAdvice({ form, cheapest, onChange }: Props) {
     <Notice
       tone="accent"
       title="This budget is already met"
-      text={`We found a flight at ${fare}. Book it, or watch for less.`}
+      text={`We found a flight at ${priceForOne(cheapest, form)}. Book it, or watch for less.`}
       actions={[
         { label: 'See the flight', onPress: seeFlight },
-        { label: `10% less: ${lowerText}`, onPress: takeLower },
+        { label: `10% less: ${formatMoney(lower, form.currency)}`, onPress: () => take(lower) },
       ]}
     />
   );

@@ -1,11 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { colors, tintOf } from '@/constants/colors';
 import { radius, size, space } from '@/constants/spacing';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { useToneColor } from '@/hooks/useTheme';
 import type { Tone } from '@/lib/tone';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** Two fit side by side on the narrowest phone. */
+const CHOICE_WIDTH = 130;
 
 export function Chip({ label, tone, style, ...props }: TouchableProps & { label: string; tone?: Tone }) {
   const color = useToneColor(tone ?? 'text');
@@ -30,6 +34,7 @@ export interface ChoiceProps<Value extends string> {
 }
 
 export function ChipChoice<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const flexBasis = useScaledWidth(CHOICE_WIDTH);
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {(Object.keys(options) as Value[]).map((option) => (
@@ -40,7 +45,7 @@ export function ChipChoice<Value extends string>({ label, options, value, onChan
           label={options[option]}
           tone={option === value ? 'accent' : undefined}
           onPress={() => onChange(option)}
-          style={styles.choice}
+          style={[styles.choice, { flexBasis }]}
         />
       ))}
     </Row>
@@ -48,7 +53,7 @@ export function ChipChoice<Value extends string>({ label, options, value, onChan
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 1, flexBasis: '45%', alignSelf: 'stretch' },
+  choice: { flexGrow: 1, minWidth: '45%', alignSelf: 'stretch' },
   chip: {
     minHeight: size.touch,
     maxWidth: '100%',

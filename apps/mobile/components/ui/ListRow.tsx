@@ -2,9 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/spacing';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { AppText } from './AppText';
 import { Icon, IconWell, type Glyph } from './Icon';
 import { Touchable } from './Touchable';
+
+/** With less room than this for the title, the value goes under it. */
+const LEAST_WORDS_WIDTH = 88;
 
 interface Props {
   title: string;
@@ -18,18 +22,21 @@ interface Props {
 }
 
 export function ListRow({ title, detail, value, glyph, leading, trailing, onPress }: Props) {
+  const flexBasis = useScaledWidth(LEAST_WORDS_WIDTH);
   const content = (
     <>
       {glyph ? <IconWell glyph={glyph} /> : leading}
-      <View style={styles.words}>
-        <AppText variant="cardTitle">{title}</AppText>
-        {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+      <View style={styles.text}>
+        <View style={[styles.words, { flexBasis }]}>
+          <AppText variant="cardTitle">{title}</AppText>
+          {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+        </View>
+        {value ? (
+          <AppText variant="secondary" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
       </View>
-      {value ? (
-        <AppText variant="secondary" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing === undefined && onPress ? <Icon glyph={ChevronRight} small /> : trailing}
     </>
   );
@@ -51,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
   },
-  words: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  words: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
 });

@@ -50,7 +50,7 @@ export function Screen({ name, kind, title, accessory, footer, hasOwnList, scrol
     <KeyboardAvoidingView behavior="padding" role="main" style={[styles.fill, { paddingTop: insets.top }]}>
       <Backdrop />
       {kind !== 'bare' && (
-        <Row gap="md" spread style={[styles.header, kind === 'tab' && styles.tabHeader]}>
+        <Row gap="md" wrap spread style={[styles.header, kind === 'tab' && styles.tabHeader]}>
           {kind === 'page' && <IconButton glyph={ArrowLeft} label="Back" onPress={back} />}
           {title && (
             <CappedText
@@ -82,7 +82,8 @@ export function Screen({ name, kind, title, accessory, footer, hasOwnList, scrol
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  title: { flex: 1, minWidth: 0 },
+  // Room for one word at its largest. Large accessories go on a line of their own.
+  title: { flex: 1, minWidth: 120 },
   header: { paddingHorizontal: space.lg, paddingVertical: space.md },
   tabHeader: { paddingTop: space.xl },
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.xl },

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.thumb,
   },
-  segment: { flex: 1, minHeight: size.touch, padding: space.xs, justifyContent: 'center' },
+  segment: { flex: 1, minHeight: size.touch, paddingVertical: space.xs, justifyContent: 'center' },
 });

@@ -13,7 +13,8 @@ import { restoreAlert } from '@/lib/sync/restore';
 import { sync } from '@/lib/sync/sync';
 
 export const UNDO_MS = 6000;
-const FIRST_PRICE_WAITS_MS = [200, 500, 1000, 2000, 4000];
+/** A month of stays takes a slow source some 12 seconds. After these, the price comes with a poll. */
+const FIRST_PRICE_WAITS_MS = [200, 500, 1000, 1500, 1500, 2000, 2000, 2000, 2000, 3000, 4000];
 
 /** A request about an alert. If its account was lost, the alert is first saved under the new one. */
 async function aboutAlert<Reply>(id: string, request: (currentId: string) => Promise<Reply>): Promise<Reply> {

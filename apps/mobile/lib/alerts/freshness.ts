@@ -8,7 +8,7 @@ const SLOW_PASS = 7 * DAY;
 
 function passLength(minutes: number): string {
   if (minutes < HOUR) return `${Math.ceil(minutes)} min`;
-  if (minutes < 2 * DAY) return countOf(Math.round(minutes / HOUR), 'hour');
+  if (minutes < 2 * DAY) return countOf(Math.round(minutes / HOUR), 'hour').replace(/^1 /, '');
   return countOf(Math.round(minutes / DAY), 'day');
 }
 
@@ -17,8 +17,8 @@ export function describePass({ dates, dates_seen, pass_minutes }: Freshness): st
   return [
     dates_seen > 0 && dates_seen < dates && `${count(dates_seen)} of its ${count(dates)} dates seen so far.`,
     pass_minutes > 365 * DAY
-      ? 'A pass over all its dates takes over a year.'
-      : `A pass over all its dates takes about ${passLength(pass_minutes)}.`,
+      ? 'It takes over a year to get round all its dates.'
+      : `All its dates are checked about every ${passLength(pass_minutes)}.`,
     pass_minutes > SLOW_PASS && 'Fewer dates or airports make it quicker.',
   ]
     .filter(Boolean)

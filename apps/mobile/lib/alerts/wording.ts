@@ -5,6 +5,7 @@ import { formatAge, MINUTE_MS } from '@fpt/core/dates';
 import { formatMoney, subtractAmounts, toMajor, toMinor, type Currency } from '@fpt/core/money';
 import { describeTripDates, todayAt, type Trip } from '@fpt/core/trips';
 import type { Tone } from '@/lib/tone';
+import { priceForOne } from '@/lib/trips/guide';
 
 const MISSED_CYCLES_TO_WARN = 3;
 
@@ -37,10 +38,10 @@ export function priceTone({ status, max_price }: Alert, price: number): Tone {
   return price <= max_price ? 'accent' : 'text';
 }
 
-/** What stands in place of a price. */
-export function whyNoPrice(alert: Alert, now: number): string {
+/** What stands in place of a price. Under a quota some of the alert's dates may not have been seen yet. */
+export function whyNoPrice(alert: Alert, hasQuota: boolean, now: number): string {
   if (alert.ruled_out) return 'No fare fits';
-  if (alert.last_checked_at !== null) return 'No fares found';
+  if (alert.last_checked_at !== null) return hasQuota ? 'No fares found so far' : 'No fares found';
   return now - Date.parse(alert.watching_since) < MINUTE_MS && isRunning(alert.status)
     ? 'Checking…'
     : 'No price yet';
@@ -63,14 +64,15 @@ export function againstBudget(
   };
 }
 
-export function whatComesNext({ status, max_price, last_notified_price, currency }: Alert): string {
+export function whatComesNext(alert: Alert): string {
+  const { status, max_price, last_notified_price, currency } = alert;
   if (status === 'paused') return 'No checks until you resume it';
   if (status === 'expired') return 'Its dates have passed. Edit it to pick new ones.';
   const threshold = notifyThreshold({
     max_price: toMinor(max_price, currency),
     last_notified_price: last_notified_price === null ? null : toMinor(last_notified_price, currency),
   });
-  return `Next alert at ${formatMoney(toMajor(threshold, currency), currency)} or less`;
+  return `Next alert at ${priceForOne({ price: toMajor(threshold, currency) }, alert)} or less`;
 }
 
 export const lastChecked = ({ last_checked_at }: Alert, now: number): string =>

@@ -1,6 +1,6 @@
 /** The price guide in a form: the budget that it suggests, and its wording. */
-import { judgeBudget, tenPercentUnder, type CreatedVia } from '@fpt/core/alerts';
-import type { PriceGuide, RuledOut } from '@fpt/core/api';
+import { isRunning, judgeBudget, tenPercentUnder, type CreatedVia } from '@fpt/core/alerts';
+import type { Alert, PriceGuide, RuledOut } from '@fpt/core/api';
 import { formatMoney, type Currency } from '@fpt/core/money';
 import { describeChoices, listOf, type Trip } from '@fpt/core/trips';
 import { ageOfPrice } from '@/lib/browse/age';
@@ -41,6 +41,19 @@ export function describeGuide(
   const ends = new Set([most_days.low, most_days.high].map((price) => formatMoney(price, trip.currency)));
   return `${lowest}; most days ${[...ends].join('\u00a0to\u00a0')}`;
 }
+
+/** Save never waits for the guide, so a saved alert is judged too, against the lowest price that it has seen. */
+export const isFarUnderFares = ({
+  status,
+  max_price,
+  last_price,
+  last_notified_price,
+  trend,
+}: Alert): boolean =>
+  isRunning(status) &&
+  last_notified_price === null &&
+  last_price !== null &&
+  judgeBudget(max_price, Math.min(last_price, ...trend)) === 'farUnder';
 
 const VERDICT_TONES = { met: 'accent', plausible: 'muted', farUnder: 'warning' } as const;
 

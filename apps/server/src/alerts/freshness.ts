@@ -61,8 +61,10 @@ export async function freshnessOf(checking: Checking, alert: AlertRow, now: numb
   const seen = await datesSeen(checking, trip, now);
   const byShare = await rationedPassMs(checking, alert, now);
   // Dates far over the budget wait longer than an even share would make them.
-  const passMs =
-    byShare === null ? 0 : Math.max(byShare, now - Math.max(seen.oldestAt, alert.watching_since));
+  const waitedMs = byShare === null ? 0 : now - Math.max(seen.oldestAt, alert.watching_since);
+  // Until a cycle has shared out the calls, all that is known is that a pass cannot outrun the whole quota.
+  const byQuota = (callsFor(trip, shape, now).count / shape.callsPerDay) * DAY_MS;
+  const passMs = Math.max(byShare ?? byQuota, waitedMs);
   return {
     dates,
     dates_seen: seen.count,

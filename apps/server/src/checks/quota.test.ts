@@ -201,7 +201,8 @@ describe('the detail', () => {
   it('counts the dates seen, and how long its share of calls takes to see them all', async () => {
     const { server, user, nextCycle } = await startRationed(1);
     const alert = await saveAlert(server, user, { depart_to: july(12), nights_min: 3, nights_max: 4 });
-    const before = (await alert.read()).freshness.dates_seen;
+    const { dates_seen: before, pass_minutes } = (await alert.read()).freshness;
+    expect(pass_minutes).toBeGreaterThan(24 * 100);
     await nextCycle();
     expect((await alert.read()).freshness).toEqual({
       dates: 24,
