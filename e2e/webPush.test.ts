@@ -9,7 +9,8 @@ import { button, sees, startProduct } from './support/app';
 import { browserOf, subscribedApp } from './support/webPush';
 
 test('with no page of the app open, the fare falls, one notification appears, and its tap opens that flight', async () => {
-  const [gateway, service] = [await startPeer(selling(offer(90))), await startPushService()];
+  const gateway = await startPeer(selling(offer(90)));
+  const service = await startPushService();
   const server = await startProduct({ env: { FARE_PROVIDER_URL: gateway.url, ...service.env } });
   const { page, user } = await subscribedApp(server, service);
   const { web_push_key } = await clientOf(server.url).get('/health');

@@ -59,7 +59,8 @@ await save({ dest_codes: ['FCO'], depart_from: '2027-03-11', depart_to: '2027-03
 await save({ dest_codes: ['HND'], currency: 'JPY', max_price: 90_000, cabin: 'business', status: 'paused' });
 await save({ dest_codes: ['ATH'], passengers: 3, nights_min: 6, nights_max: 8, checked_bag: true });
 await save({ dest_codes: ['LIS'], origin_nearby_km: 50, return_from: '2027-07-18', return_to: '2027-07-20' });
-const [seen, unseen] = [await save({ max_price: 39.99 }), await save({ dest_codes: ['MAD'] })];
+const seen = await save({ max_price: 39.99 });
+const unseen = await save({ dest_codes: ['MAD'] });
 for (let day = 0; day < 3; day++) {
   now += DAY_MS;
   await runCycle(services);

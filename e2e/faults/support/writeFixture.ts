@@ -43,7 +43,8 @@ const signUp = async (): Promise<string> => (await call('', 'POST', '/auth/anony
 const save = (token: string, changes: object) =>
   call(token, 'POST', '/alerts', { ...LONDON_BARCELONA, max_price: 10, ...changes });
 
-const [premium, lapsed] = [await signUp(), await signUp()];
+const premium = await signUp();
+const lapsed = await signUp();
 for (const token of [premium, lapsed])
   await call(token, 'POST', '/billing/purchase', { plan_id: 'year', purchase_id: randomUUID() });
 await call(premium, 'PATCH', '/me', {

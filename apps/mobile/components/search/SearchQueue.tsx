@@ -16,7 +16,8 @@ const EXPLANATION = `Free searches wait ${FREE_SEARCH_WAIT_MS / 1000} seconds. W
 
 /** Only shows the wait. The server enforces it. */
 export function SearchQueue() {
-  const [router, { accent }] = [useRouter(), useTheme()];
+  const router = useRouter();
+  const { accent } = useTheme();
   const leftMs = useCountdown(FREE_SEARCH_WAIT_MS);
   const percent = Math.round(100 * (1 - leftMs / FREE_SEARCH_WAIT_MS));
   const title = leftMs > 0 ? `Results in ${countOf(Math.ceil(leftMs / 1000), 'second')}` : 'Almost there';

@@ -15,7 +15,8 @@ import { SheetRow } from './SheetRow';
 import { ThemeSheet } from './ThemeSheet';
 
 export function AppearanceSection() {
-  const [theme, icon] = [useTheme(), useAppIcon()];
+  const theme = useTheme();
+  const icon = useAppIcon();
   return (
     <Section title="Appearance">
       <RowsCard>
@@ -39,7 +40,8 @@ export function AppearanceSection() {
 
 function AnimatedBackgroundRow() {
   const openPaywall = useOpenPaywall();
-  const [isPremium, isStill] = [useIsPremium(), useReducedMotion()];
+  const isPremium = useIsPremium();
+  const isStill = useReducedMotion();
   const title = 'Animated background';
   const toggle = (
     <Toggle

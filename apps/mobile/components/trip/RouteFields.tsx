@@ -27,7 +27,8 @@ function describeRadius(codes: string[], km: number): string {
 
 function Side({ side, trip, errors, onChange }: TripFieldsProps & { side: keyof typeof SIDES }) {
   const { label, spoken, glyph } = SIDES[side];
-  const [codesField, radiusField] = [`${side}_codes`, `${side}_nearby_km`] as const;
+  const codesField = `${side}_codes` as const;
+  const radiusField = `${side}_nearby_km` as const;
   const km = trip[radiusField];
   const codes = trip[codesField];
   const setCodes = (picked: string[]) => onChange({ [codesField]: picked });

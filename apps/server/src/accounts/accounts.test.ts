@@ -30,7 +30,8 @@ it('signs a new user in with a token that is not stored', async () => {
 
 it('changes only the settings that are sent, and only for that user', async () => {
   const server = await startServer();
-  const [user, other] = [await server.signUp(), await server.signUp()];
+  const user = await server.signUp();
+  const other = await server.signUp();
   await user.patch('/me', { home_airport_code: 'lhr', currency: 'jpy', theme_id: 7 });
   await user.patch('/me', { icon_id: 6 });
   expect(await user.patch('/me', {})).toMatchObject({

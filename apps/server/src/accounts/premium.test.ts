@@ -24,7 +24,8 @@ describe('a purchase', () => {
 
   it('is made once for one id, however often and closely it is sent', async () => {
     const server = await startServer();
-    const [user, other] = [await server.signUp(), await server.signUp()];
+    const user = await server.signUp();
+    const other = await server.signUp();
     const purchase = { plan_id: 'week', purchase_id: randomUUID() };
     const endAfter = async (buyer: typeof user, body: object) =>
       (await buyer.post('/billing/purchase', body)).premium_expires_at.slice(0, 10);

@@ -32,7 +32,8 @@ it('keeps alerts but no sample price when real fares are connected', async () =>
 
 it("ends premium bought in the demo, and keeps the operator's grants", async () => {
   const demo = await startServer();
-  const [buyer, granted] = [await demo.signUp(), await demo.signUp()];
+  const buyer = await demo.signUp();
+  const granted = await demo.signUp();
   await grantPremium(demo, granted, 30 * DAY_MS);
   const grant = await granted.get('/me');
   for (const user of [buyer, granted]) await user.post('/billing/purchase', { plan_id: 'year' });

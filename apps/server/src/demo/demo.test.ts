@@ -33,7 +33,8 @@ describe('a simulated drop', () => {
     { passengers: 4, checked_bag: true, earliest_departure: '09:00', nights_min: 7, nights_max: 10 },
   ])('on an alert with %j notifies each time, with a fare that stands', async (changes) => {
     const { server, user, drop } = await startDemo(changes);
-    const [first, second] = [(await drop()).body, (await drop()).body];
+    const first = (await drop()).body;
+    const second = (await drop()).body;
     expect(second).toMatchObject({ status: 'triggered', last_notified_price: second.last_price });
     expect(second.last_price).toBeLessThan(first.last_price);
     await server.check();

@@ -14,7 +14,8 @@ async function answeredOf(count: number, send: () => Promise<{ status: number }>
 
 it("limits each user's requests apart, and says when to try again", async () => {
   const server = await startServer({ env });
-  const [busy, other] = [await server.signUp(), await server.signUp()];
+  const busy = await server.signUp();
+  const other = await server.signUp();
   expect(await answeredOf(12, () => busy.send('GET', '/me'))).toBe(10);
   const reply = await fetch(`${server.url}/alerts`, { headers: { authorization: `Bearer ${busy.token}` } });
   expect({ status: reply.status, body: await reply.json() }).toMatchObject(refusal(429, 'rate_limited'));

@@ -16,7 +16,8 @@ export function priceIn(
   rates: Rates | undefined,
 ): number | null {
   if (source === target) return toMinor(amount, target);
-  const [sourceRate, targetRate] = [rates?.get(source), rates?.get(target)];
+  const sourceRate = rates?.get(source);
+  const targetRate = rates?.get(target);
   return sourceRate && targetRate ? convertToMinor(amount, sourceRate, targetRate, target) : null;
 }
 

@@ -160,7 +160,8 @@ function partOfMonthAt(sentence: Sentence, at: number, today: string): CalendarT
 /** Whether the day comes first, if any of the sentence's dates in figures shows it. */
 function isDayFirst(sentence: Sentence): boolean | undefined {
   for (const { groups } of sentence.findAll(NUMERIC_DATE)) {
-    const [first, second] = [Number(groups[0]), Number(groups[2])];
+    const first = Number(groups[0]);
+    const second = Number(groups[2]);
     const isDecimal = groups[1] === '.' && !groups[3] && !groups[4];
     if (!isDecimal && first > 12 !== second > 12) return first > 12;
   }
@@ -173,7 +174,8 @@ function numericDateAt(sentence: Sentence, at: number): CalendarTerm | undefined
   const match = sentence.match(at, NUMERIC_DATE);
   if (!match) return undefined;
   const [first, mark, second = '', year, closingDot] = match.groups;
-  const [a, b] = [Number(first), Number(second)];
+  const a = Number(first);
+  const b = Number(second);
   const isInRange = sentence.match(at, DOTTED_RANGE) ?? (at > 1 && sentence.match(at - 2, DOTTED_RANGE));
   const isDotted = mark === '.' && Boolean(year ?? closingDot ?? isInRange);
   const mayBeAmount = second.length < 2 || b > 12 || sentence.follows(at, BEFORE_A_QUANTITY);

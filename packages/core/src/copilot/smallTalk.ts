@@ -22,7 +22,8 @@ const isBreak = (word: string) => word === '' || word === '#' || word === ',';
 
 /** The words around `at`, as far as punctuation or a field on either side. */
 function clauseAround(sentence: Sentence, at: number): string {
-  let [start, end] = [at, at + 1];
+  let start = at;
+  let end = at + 1;
   while (!isBreak(sentence.word(start - 1))) start--;
   while (!isBreak(sentence.word(end))) end++;
   return ` ${sentence.wordsOf({ start, end }).join(' ')} `;

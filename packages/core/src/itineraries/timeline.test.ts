@@ -69,11 +69,9 @@ describe('a timeline', () => {
 });
 
 it('knows the same flights at other times, but not on another day', () => {
-  const [before, moved, nextDay] = [
-    { segments: [LATE_FLIGHT] },
-    { segments: [leg('LHR 09T20:00+01:00', 'BCN 09T23:20+02:00')] },
-    { segments: [leg('LHR 10T21:55+01:00', 'BCN 11T01:15+02:00')] },
-  ];
+  const before = { segments: [LATE_FLIGHT] };
+  const moved = { segments: [leg('LHR 09T20:00+01:00', 'BCN 09T23:20+02:00')] };
+  const nextDay = { segments: [leg('LHR 10T21:55+01:00', 'BCN 11T01:15+02:00')] };
   expect([moved, nextDay].map((after) => areSameFlights(after, before))).toEqual([true, false]);
   expect(movedFlights(before, moved)).toEqual([
     { number: 'BA478', was: '21:55 – 01:15 +1', now: '20:00 – 23:20' },

@@ -88,7 +88,8 @@ describe('sample fares', () => {
   });
 
   it('are the same on any server at one time, and move as days pass', async () => {
-    const [first, second] = [await startDemo(), await startDemo()];
+    const first = await startDemo();
+    const second = await startDemo();
     const idsAt = async ({ search }: typeof first) => (await search()).map(({ id }: { id: string }) => id);
     expect(await idsAt(second)).toEqual(await idsAt(first));
     second.server.advanceClock(2 * DAY_MS);
