@@ -1,13 +1,15 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+const resolve = { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } };
+
 export default defineConfig({
   test: {
     // The process and browser tests spend much of their time waiting, so no core is left spare.
     maxWorkers: '100%',
     projects: [
       {
-        resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta.url)) } },
+        resolve,
         test: {
           name: 'unit',
           include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts', 'apps/mobile/lib/**/*.test.ts'],
@@ -24,6 +26,7 @@ export default defineConfig({
         },
       },
       {
+        resolve,
         test: {
           name: 'e2e',
           globalSetup: 'e2e/support/webRoot.ts',

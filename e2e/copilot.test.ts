@@ -1,13 +1,10 @@
 import type { Page, Request } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
-import { buildWeb } from '../scripts/buildWeb';
 import { card } from './support/alerts';
 import { button, onboardedApp, pickAirport, pickDays, sees, seesNo, startProduct } from './support/app';
 import { fullyDownloaded, seriousAxeFindings } from './support/browse';
-import { WEB_ROOT } from './support/webRoot';
 
 const COMPLETE = 'direct flights London to Barcelona in July under 80 euros';
-const BUILD_TIMEOUT_MS = 600_000;
 
 const sentenceField = (page: Page) => page.getByLabel('Your trip, in one sentence');
 const chips = (page: Page) =>
@@ -58,14 +55,6 @@ describe('Copilot', () => {
     ]);
     await button(page, /^Copilot/).click();
     expect(await sentenceField(page).inputValue()).toBe('');
-  });
-
-  it('acceptance 7: Copilot hidden', { timeout: BUILD_TIMEOUT_MS }, async () => {
-    const webRoot = `${WEB_ROOT}-no-copilot`;
-    await buildWeb(webRoot, { EXPO_PUBLIC_COPILOT: 'off' });
-    const { page } = await onboardedApp(await startProduct({ webRoot }));
-    await button(page, 'Create alert').waitFor();
-    await seesNo(page, 'Copilot');
   });
 
   it('makes no request while a sentence is typed, and never sends it', async () => {

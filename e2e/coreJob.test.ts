@@ -3,11 +3,13 @@ import { appWithFares, card, fillLondonBarcelona, refresh } from './support/aler
 import {
   bringToFront,
   button,
-  onboardedApp,
+  onboard,
+  openApp,
   raisedNotifications,
   sees,
   startProduct,
   tapNotification,
+  userOf,
 } from './support/app';
 
 test('on real fares, a budget of 80 is set, the fare falls to 74, and one notification opens that flight', async () => {
@@ -37,7 +39,9 @@ test('on real fares, a budget of 80 is set, the fare falls to 74, and one notifi
 
 test('in demo mode, a budget is set, the fare drops, and one notification leads to Book', async () => {
   const server = await startProduct();
-  const { page, user } = await onboardedApp(server);
+  const page = await openApp(server);
+  await onboard(page);
+  const user = await userOf(page, server);
   await button(page, 'Create alert').click();
   await fillLondonBarcelona(page);
   await button(page, 'Save').click();

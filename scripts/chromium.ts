@@ -22,5 +22,6 @@ export const launchChromium = (): Promise<Browser> =>
   chromium.launch({
     executablePath: findChromium(),
     ignoreDefaultArgs: ['--disable-popup-blocking'],
-    args: ['--disable-quic'],
+    // With no GPU at hand, Chromium's emulation of one costs more than drawing without it.
+    args: ['--disable-quic', '--disable-gpu'],
   });

@@ -114,11 +114,22 @@ export async function onboard(page: Page) {
   await page.getByRole('tab', { name: 'Alerts' }).waitFor();
 }
 
+/** Starts where `onboard` ends, without the time that its screens take. */
 export async function onboardedApp(server: TestServer, options?: BrowserContextOptions) {
-  const page = await openApp(server, options);
-  await onboard(page);
-  await sees(page, 'No alerts yet');
-  return { page, user: await userOf(page, server) };
+  const preferences = {
+    home_airport_code: 'LHR',
+    currency: 'EUR',
+    theme_id: 1,
+    icon_id: 1,
+    animated_bg: false,
+  };
+  const value = JSON.stringify({ version: 2, state: { isOnboarded: true, preferences } });
+  const origins = [{ origin: server.url, localStorage: [{ name: 'fpt.account', value }] }];
+  const page = await openApp(server, { storageState: { cookies: [], origins }, ...options });
+  await text(page, 'No alerts yet').waitFor();
+  const user = await userOf(page, server);
+  await expect.poll(() => user.get('/me')).toMatchObject(preferences);
+  return { page, user };
 }
 
 export const raisedNotifications = (page: Page): Promise<{ title: string; body: string }[]> =>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { sentenceParser } from '@/lib/copilot/sentenceParser';
 import { button, launchOnboarded, press, sees, syncNow } from './app';
 import { server } from './server';
 
@@ -31,4 +32,12 @@ it('Copilot turns a sentence into chips', async () => {
   await fireEvent.changeText(screen.getByLabelText('Your trip, in one sentence'), sentence);
   await sees(/1–31 Jul/);
   for (const chip of [/Dublin/, /Lisbon/, /90/, /Direct/]) expect(await button(chip)).toBeOnTheScreen();
+});
+
+it('acceptance 7: Copilot hidden', async () => {
+  const support = jest.replaceProperty(sentenceParser, 'isSupported', false);
+  await launchOnboarded();
+  expect(await button('Create alert')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Copilot/ })).toBeNull();
+  support.restore();
 });
