@@ -1,14 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { MAX_SENTENCE_LENGTH, parseSentence } from './index';
-import { fieldsOf, labelled } from './testing/labels';
-
-/** A Wednesday. */
-const TODAY = '2027-01-06';
-
-const reads = (table: string, today = TODAY) =>
-  it.each(labelled(table))('$text', ({ text, fields }) => {
-    expect(fieldsOf(parseSentence(text, { today }))).toEqual(fields);
-  });
+import { fieldsOf } from './testing/labels';
+import { reads, TODAY } from './testing/reads';
 
 describe('parseSentence', () => {
   afterEach(() => vi.unstubAllEnvs());
@@ -116,7 +109,7 @@ describe('everyday words', () => {
     to Mar del Plata | > MDQ
     May I have a nice flight to split the cost
     it would be nice to go to Faro | > FAO
-    we may fly to Faro with May | > FAO
+    I may fly to Faro with May | > FAO
     nice flights in July | 07-01..07-31
     a nice London trip | > LHR+
     it was cheap for the two of us | x2
@@ -172,7 +165,7 @@ describe('dates', () => {
       this weekend | 2028-01-01..2028-01-02
       in July | 2028-07-01..2028-07-31
     `,
-      '2027-12-31',
+      { today: '2027-12-31' },
     );
   });
 });

@@ -3,7 +3,8 @@ import { budgetFields, readBasis } from './budgetBasis';
 import { readDealBreakers, withoutTimesOfOneLeg } from './dealBreakers';
 import { TOPIC_FIELDS, type CopilotDraft, type DraftFields, type Topic } from './draft';
 import { readCabin, readLoneCabin, readStops, readTicketKind } from './options';
-import { countParty, readPartyMembers } from './party';
+import { countParty, speaksForSeveral } from './party';
+import { readPartyMembers } from './partyMembers';
 import { readRoute } from './route';
 import { Sentence } from './sentence';
 import { readTravelDates } from './travelDates';
@@ -64,6 +65,8 @@ export function parseSentence(text: string, context: SentenceContext): CopilotDr
     origin_suggestions: suggestions.origin(sentence.unsettled.has('origin')),
     dest_suggestions: suggestions.destination(sentence.unsettled.has('destination')),
   };
+  // "We" is not the default of one traveller. This comes last, so that the budget stands as it was typed.
+  if (passengers === undefined && speaksForSeveral(sentence)) sentence.unsettled.add('party');
   return settle(draft, sentence);
 }
 

@@ -18,7 +18,7 @@ export const PLAIN_WORDS = wordSet(`
   roughly approx approximately currently finally recently already still yet even now soon later earlier
   instead otherwise anyway together rather almost especially specifically strictly urgently badly desperately
   quickly right straight immediately ahead along across away abroad down near close far upon towards except
-  excluding including like plus minus per least above beneath past ago following previous upcoming
+  excluding including included counting like plus minus per least above beneath past ago following previous upcoming
 
   hi hii hey heya hiya hello hallo howdy yo greetings dear ok okay alright yes yeah yep yup sure oh ah um hmm
   wow hay thank thx cheers sorry kindly sir madam dude bro buddy guys folks bot copilot lol haha btw etc

@@ -94,7 +94,7 @@ const RANGES_OF_DAYS = labelled(`
   get me out of Minneapolis to Phoenix next week | MSP > PHX+ | 01-11..01-17
   Lisbon to Ponta Delgada, 3rd - 10th September, 79,99€ | LIS > PDL | 09-03..09-10 | 79.99 EUR
   dallas to cabo spring break march 13-20 under 400 | DFW+ > SJD | 03-13..03-20 | 400
-  we're thinking Lanzarote in early december from Belfast, £200ish | BFS+ > ACE | 12-01..12-10 | 200 GBP
+  we're thinking Lanzarote in early december from Belfast, £200ish | BFS+ > ACE | 12-01..12-10 | 200 GBP | !party
   Istanbul to Berlin within the next 2 weeks | IST+ > BER | 01-06..01-20
   San Diego to Portland Oregon labor day weekend sept 3-6 | SAN > PDX | 09-03..09-06
   Calgary to Halifax over the last week of August for around 400 canadian | YYC > YHZ | 08-25..08-31 | 400 CAD

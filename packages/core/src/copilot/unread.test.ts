@@ -1,15 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import type { Currency } from '../money';
 import { parseSentence } from './index';
-import { fieldsOf, labelled } from './testing/labels';
-
-/** A Wednesday. */
-const TODAY = '2027-01-06';
-
-const reads = (table: string, currency?: Currency) =>
-  it.each(labelled(table))('$text', ({ text, fields }) => {
-    expect(fieldsOf(parseSentence(text, { today: TODAY, currency }))).toEqual(fields);
-  });
+import { reads, TODAY } from './testing/reads';
 
 describe('a date is read whole or not at all', () => {
   reads(`
@@ -145,10 +136,11 @@ describe('an amount is in the right currency, or is no budget', () => {
     between $300 and $400 | 400 USD
     £60 out and £50 back | ~£60 ~£50 | !budget
   `,
-    'EUR',
+    { currency: 'EUR' },
   );
-  describe('on an account in CAD', () => reads('under $400 | 400 CAD\n under US$400 | 400 USD', 'CAD'));
-  describe('on an account in SEK', () => reads('under 900 kr | 900 SEK', 'SEK'));
+  describe('on an account in CAD', () =>
+    reads('under $400 | 400 CAD\n under US$400 | 400 USD', { currency: 'CAD' }));
+  describe('on an account in SEK', () => reads('under 900 kr | 900 SEK', { currency: 'SEK' }));
 });
 
 describe('a cabin', () => {

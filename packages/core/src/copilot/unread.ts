@@ -1,6 +1,7 @@
 import { isCommonWord } from './commonWords';
 import { COUNT, NUMERAL } from './counts';
 import type { Topic } from './draft';
+import { SPEAKER_FOLLOWS } from './partyMembers';
 import { leadIn, phrase, wordSet, type Sentence, type Subject } from './sentence';
 import { isSmallTalk } from './smallTalk';
 import { AIRLINES, isPlainWord } from './vocabulary';
@@ -33,7 +34,12 @@ const TELLTALES: [Topic | undefined, RegExp][] = [
   ['cabin', phrase('class|cabin')],
   ['stops', phrase('layovers?|stopovers?|stops|connections?|connecting')],
   ['budget', phrase('[€£$¥₹₩₺฿₽₪₱₫]')],
-  ['party', phrase('adults?|passengers|travell?ers|pax|plus (?:one|1)')],
+  [
+    'party',
+    phrase(
+      'adults?|passengers|travell?ers|pax|plus (?:one|1)|twins|couples|another (?:couple|person)|(?:with|bring|bringing) (?:someone|somebody|some people)',
+    ),
+  ],
   [
     'return',
     phrase(
@@ -59,6 +65,7 @@ const MODIFIERS: Partial<Record<Subject, ReadonlySet<string>>> = {
 const NUMBER = phrase(NUMERAL);
 const SMALL_NUMBER = phrase('[2-9]|two|three|four|five|six|seven|eight|nine');
 const BEFORE_COMPANIONS = leadIn('my|our|(?:me|myself) (?:and|plus)');
+const BEFORE_A_TRAVELLER = leadIn('(?:me|myself) (?:and|plus)(?: my| our)?|with (?:my|our)');
 const TIME_OF_DAY = phrase('night|am|pm');
 const HOLDS_DAYS = wordSet('departure return');
 const HOLDS_NUMBERS = wordSet('departure return budget party');
@@ -83,6 +90,15 @@ function subjectBeside(sentence: Sentence, from: number, step: 1 | -1, links: Re
   return sentence.subjectAt(at);
 }
 
+/** "My wife and our munchkins", "Tom and I", "with my lawyer". */
+function mayBeTraveller(sentence: Sentence, at: number): boolean {
+  const isEnglish = isCommonWord(sentence.word(at));
+  if (subjectBeside(sentence, at, -1, PARTY_LINKS) === 'party')
+    return !isEnglish || sentence.subjectAt(at - 1) !== 'party';
+  const isSomeone = /^[A-Z][a-z]/.test(sentence.tokens[at]!.typed) || sentence.word(at - 1) === 'my';
+  return sentence.follows(at, BEFORE_A_TRAVELLER) || (isSomeone && !!sentence.match(at + 1, SPEAKER_FOLLOWS));
+}
+
 /** The subjects that the word at `at` casts doubt on, or nothing if it is of no account. */
 function subjectsDoubtedBy(sentence: Sentence, at: number): Subject[] | undefined {
   const word = sentence.word(at);
@@ -91,8 +107,7 @@ function subjectsDoubtedBy(sentence: Sentence, at: number): Subject[] | undefine
   if (/^\d/.test(word) || (word !== 'one' && sentence.match(at, NUMBER)))
     return beside(TIGHT_LINKS, -1, 1).filter((subject) => HOLDS_NUMBERS.has(subject));
   if (!isPlainWord(word)) {
-    // "My wife and our munchkins"
-    const party = beside(PARTY_LINKS, -1).filter((subject) => subject === 'party');
+    const party: Subject[] = mayBeTraveller(sentence, at) ? ['party'] : [];
     // "Between blorp and 5 May"
     const rangeStart = beside(RANGE_LINKS, 1).filter(
       (subject) => subject === 'departure' && sentence.word(at - 1) === 'between',
