@@ -124,6 +124,7 @@ export const CITY_ALIASES: Readonly<Record<string, string>> = {
   POS: 'Trinidad',
   SXM: 'St. Martin, St. Maarten',
   GIG: 'Rio',
+  GRU: 'Campinas',
   SCL: 'Santiago de Chile',
   CUZ: 'Cuzco',
   VVI: 'Santa Cruz de la Sierra',
@@ -134,6 +135,7 @@ export const CITY_ALIASES: Readonly<Record<string, string>> = {
   MJT: 'Lesbos',
   GCM: 'Cayman',
   MPH: 'Boracay',
+  HPN: 'Westchester, Westchester County',
 };
 
 /** Other names for a country, by its code. */
