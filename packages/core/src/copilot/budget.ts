@@ -41,7 +41,7 @@ const multiplierOf = (word: string | undefined) => (word ? (MULTIPLIERS[word] ??
 
 const CEILING = leadIn(
   '(?:under|below|beneath|sub|max|maximum|upto|up to|at most|within|budget|limit|cap|capped|price|spend|pay|afford|<|' +
-    '(?:less|cheaper|lower) than|(?:no|not|nothing|never|dont|wont|cant)(?: [a-z]+){0,3} (?:more than|over|above|exceed|exceeding)|' +
+    '(?:less|cheaper|lower) than|(?:no|not|nothing|never|dont|wont|cant|cannot)(?: [a-z]+){0,4} (?:more than|over|above|exceed|exceeding)|' +
     '(?:drops?|falls?|down|gets?) to|hits|reaches)(?: (?:is|of|at|about|around|approx|roughly|like|only|just|strictly|a|total|would be|will be|-))*',
 );
 /** The part of a ceiling that would mean something else to a later reader. */
@@ -54,11 +54,13 @@ const TRAILING_CEILING = phrase(
   `${OR_LESS}|max|maximum|tops|budget|pp|per [a-z]+|a (?:head|person|ticket|seat)|each|(?:in )?total|in all|to spend`,
 );
 const ROUGHLY = leadIn('for|around|about|approx|roughly|have|got|with|saved(?: up)?|total(?: of)?');
-const FLOOR = leadIn('over|above|more than|at least|min|minimum|from|paid|usually|normally|currently');
+const FLOOR = leadIn(
+  'over|above|more than|at least|min|minimum|from|paid|usually|normally|currently|(?:budget|it|price) by|add|added',
+);
 const BEFORE_DAY_OR_PARTY = leadIn(
   `${MONTH}|(?:\\d+|${MONTH}) (?:-|to|and|until)|for|the|back|returning|return`,
 );
-const LABEL = leadIn('flight|number|no|my|aged?|im|am|by');
+const LABEL = leadIn('flight(?: (?!at|is|of)[a-z]{2})?|number|no|my|aged?|im|am|by');
 const RANGE_LINK = wordSet('- to and');
 /** Also everyday words, or a letter, unless they come straight after an amount. */
 const ONLY_AFTER_AMOUNT = wordSet('try won ft e eu canadian australian sterling rand crown');

@@ -40,8 +40,8 @@ export const weekdayNumber = (name = ''): number => WEEKDAY_STARTS.indexOf(name.
 const NOT_A_DAY = `(?! (?:weeks?|weekend|half|time|birthday|anniversary|two|(?:${WEEKDAY}) (?:of|in)) )`;
 const DAY = `(\\d\\d?|(?:\\d\\d?(?:st|nd|rd|th)|${SPELLED_ORDINAL})${NOT_A_DAY})`;
 const YEAR = '(?: (?:, |of )?(20[1-4]\\d|next year|this year))?';
-const LEAD = `(?:(?:${WEEKDAY}) (?:, )?)?(?:the )?`;
-const LEADING_WEEKDAY = phrase(`(${WEEKDAY})`);
+const LEAD = `(?:(?:this |next )?(?:${WEEKDAY}) (?:, )?)?(?:the )?`;
+const LEADING_WEEKDAY = phrase(`(?:this |next )?(${WEEKDAY})`);
 
 const DAY_MONTH = phrase(`${LEAD}${DAY} (?:of |- )?${MONTH}${YEAR}`);
 const MONTH_DAY = phrase(`${LEAD}${MONTH} (?:the )?${DAY}${YEAR}`);
@@ -62,6 +62,7 @@ const DOTTED_RANGE = phrase(
 );
 const SHORT_YEAR = phrase('(\\d\\d)(?= (?:$|,|-|#|to |return|back ))');
 const TO_AN_ORDINAL = phrase('(?:to|-|until|till) (?:the )?\\d\\d?(?:st|nd|rd|th)');
+const TO_A_DAY = phrase(`(?:to|-|until|till|and) ${LEAD}(?:\\d\\S* (?:of )?)?${MONTH}`);
 const ON_A_DAY = leadIn('on|by|from|until|till|leaving|departing');
 
 const DATE_PREPOSITION = leadIn('in|during|of|for|until|till|by|before|after|between|around');
@@ -222,7 +223,7 @@ function dayAloneAt(sentence: Sentence, at: number, today: string): CalendarTerm
   // "The 3rd" and "on 3rd" are days. "The third" needs more: it is as often the third of something else.
   const isDay = /^\d+[a-z]/.test(words)
     ? hasThe || isLedUpTo || sentence.match(match.end, TO_AN_ORDINAL) !== undefined
-    : hasThe && isLedUpTo && isJoiningWord(sentence.word(match.end));
+    : isLedUpTo && (hasThe ? isJoiningWord(sentence.word(match.end)) : !!sentence.match(match.end, TO_A_DAY));
   return {
     ...dayTerm(match.end, ordinalOf(words), undefined, yearNumber(year, today)),
     needsPartner: !isDay,

@@ -32,7 +32,7 @@ const BY_LEAD: [RegExp, Widening][] = [
   ],
   [
     leadIn(
-      'on or after|no earlier than|(?:not|cant|cannot|wont|dont)(?: (?:be able to|want to|leave|go|fly|travel|depart|free|available))* (?:before|until|till)',
+      'on or after|no earlier than|(?:not|cant|cannot|wont|dont)(?: (?:be|able|to|want|have|leave|go|fly|travel|depart|free|available))* (?:before|until|till)',
     ),
     onwards,
   ],
@@ -52,7 +52,7 @@ const BY_LEAD: [RegExp, Widening][] = [
 const BY_TRAIL: [RegExp, Widening][] = [
   [
     phrase(
-      'onwards?|or (?:(?:any|some) ?(?:time|day|point) )?(?:soon |shortly )?(?:later|after(?: that)?|thereafter)|and beyond|at the earliest',
+      'onwards?|(?:, )?or (?:(?:any|some) ?(?:time|day|point) )?(?:soon |shortly )?(?:later|after(?: that)?|thereafter)|and beyond|at the earliest',
     ),
     onwards,
   ],

@@ -14,11 +14,11 @@ export interface DateMention extends Stretch {
   isList: boolean;
 }
 
-const RANGE_LINK = phrase('(?:-|to|until|untill|till|til|through(?: to)?|thru)(?: on)?');
+const RANGE_LINK = phrase('(?:-|to|until|untill|till|til|through(?: to)?|thru|though)(?: on)?');
 const LIST_LINK = phrase('(?:, )?(?:/|or|and)(?: on| in)?');
 const RUNS_ON = phrase('early|mid');
 const RETURN_WORD = leadIn('(?:back|returning|return|home)(?: (?:on|between|by|around))?');
-const BETWEEN = leadIn('between(?: the dates(?: of)?| like)?');
+const BETWEEN = leadIn('between(?: the dates(?: of)?| like(?: ,)?)?');
 
 export const isCalendar = (term: Term): term is CalendarTerm => 'pick' in term;
 export const lacksMonth = (term: Term): term is CalendarTerm => isCalendar(term) && term.month === undefined;
@@ -80,9 +80,10 @@ function mentionAt(sentence: Sentence, start: number, today: string): DateMentio
   for (let last = first; ;) {
     const next = linkedTermAt(sentence, last, today);
     if (!next || !areJoined(first, next.term, isReturn)) break;
-    // Only a list runs past two items.
-    if (rest.length > 0 && (next.term.needsPartner || !isList || !next.isList)) break;
-    isList = next.isList && !sentence.follows(start, BETWEEN);
+    // Only a list runs past two items, or a range with a loose end: "May 3 to the 9th or 10th".
+    const isLooseEnd = sentence.word(last.end) === 'or' && lacksMonth(next.term);
+    if (rest.length > 0 && !isLooseEnd && (next.term.needsPartner || !isList || !next.isList)) break;
+    if (rest.length === 0) isList = next.isList && !sentence.follows(start, BETWEEN);
     rest.push((last = next.term));
   }
   const last = rest[rest.length - 1];

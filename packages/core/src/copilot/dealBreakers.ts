@@ -35,7 +35,7 @@ const ABOUT_A_STOPOVER = {
   after: phrase(`(?:of )?${STOPOVER}|from`),
 };
 
-const CLOCK = '(\\d\\d?(?:[:.]\\d\\d)? [ap]m|\\d\\d?:\\d\\d|noon|midday)';
+const CLOCK = '(\\d\\d?(?:[:.]?\\d\\d)? [ap]m|\\d\\d?:\\d\\d|noon|midday)';
 const LEAVING = '(?: (?:flights?|departures?|leaving|leave|departing))*';
 const FLIGHTS = '(?:flights?|departures?|starts?)';
 const PARTS_OF_DAY: Record<string, Times> = {
@@ -47,7 +47,7 @@ const AFTER_DAWN = '08:00';
 
 function clockOf(words = ''): string | undefined {
   if (!/^\d/.test(words)) return '12:00';
-  const [, hours = '', minutes = '00', half] = /^(\d+)(?:[:.](\d\d))?(?: ([ap])m)?$/.exec(words)!;
+  const [, hours = '', minutes = '00', half] = /^(\d\d?)(?:[:.]?(\d\d))?(?: ([ap])m)?$/.exec(words)!;
   const hour = half && Number(hours) <= 12 ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
   return hour < 24 && Number(minutes) < 60 ? `${String(hour).padStart(2, '0')}:${minutes}` : undefined;
 }
@@ -57,6 +57,15 @@ const TIME_RULES: [RegExp, (groups: (string | undefined)[]) => Times][] = [
   [
     phrase(`(?:between |from )?${CLOCK} (?:and|to|-) ${CLOCK}`),
     ([a, b]) => ({ earliest_departure: clockOf(a), latest_departure: clockOf(b) }),
+  ],
+  [
+    phrase('between (\\d\\d?) and (\\d\\d?) ([ap]m)'),
+    ([a, b, half]) => {
+      const isOverNoon = Number(a) % 12 > Number(b) % 12;
+      return isOverNoon
+        ? {}
+        : { earliest_departure: clockOf(`${a} ${half}`), latest_departure: clockOf(`${b} ${half}`) };
+    },
   ],
   [
     phrase(`(?:${UNWANTED}|nothing)${LEAVING} (?:before|earlier than) ${CLOCK}`),
@@ -81,7 +90,7 @@ const TIME_RULES: [RegExp, (groups: (string | undefined)[]) => Times][] = [
   ],
   [
     phrase(
-      `(?:${UNWANTED} (?:an? |in the )?|early |late )(?:morning|afternoon|evening)s?|(?:at|around|about|past|to) (?:${NUMERAL})(?: o ?clock)? in the (?:morning|afternoon|evening)|(?:at |around )?${CLOCK}(?: in the (?:morning|afternoon|evening))?`,
+      `(?:${UNWANTED} (?:an? |in the )?|(?:early|late) (?:in the )?)(?:morning|afternoon|evening)s?|(?:morning|afternoon|evening) \\d\\d?(?::\\d\\d)?(?= (?:$|,|and |on ))|(?:at|around|about|past|to) (?:${NUMERAL})(?: o ?clock)? in the (?:morning|afternoon|evening)|(?:at |around )?${CLOCK}(?: in the (?:morning|afternoon|evening))?`,
     ),
     () => ({}),
   ],

@@ -5,9 +5,9 @@ import { leadIn, phrase, type Sentence } from './sentence';
 export type Direction = 'out' | 'back' | 'excluded' | 'event' | 'unclear';
 
 const LIGHT_WORDS =
-  '(?: (?:home|on|in|between|from|around|by|before|after|or|sometime|anytime|no later than|the|date|day|of|is|be|should|will|would|for))*';
+  '(?: (?:home|on|in|between|from|around|by|before|after|or|sometime|anytime|no later than|the|date|day|of|is|be|should|will|would|for|as|town|(?:my|our) trip))*';
 const COMING_BACK = leadIn(
-  `(?:back|returning(?: flight)?|returns|inbound|(?:come|coming) home|(?:to|will|ill|well|and|i|we|that|should|must|then|can) return|(?:my|the|and) return(?: flight| trip| journey| leg)?|with (?:a )?return(?: flight)?|return (?:date|day|by|before))${LIGHT_WORDS}`,
+  `(?:back|returning(?: flight)?|returns|inbound|(?:come|coming) home|date of return|(?:to|will|ill|well|and|i|we|that|should|must|then|can) return|(?:my|the|and) return(?: flight| trip| journey| leg)?|with (?:a )?return(?: flight)?|return (?:date|day|by|before)|(?:stay|staying|stayed)(?: there)? (?:until|till))${LIGHT_WORDS}`,
 );
 /** "Return 14 March" is the day back to some, and a return ticket for that day to others. */
 const RETURN_OF_EITHER_KIND = leadIn('return(?: (?:flights?|tickets?|trip))?(?: on| for)?');
@@ -18,6 +18,10 @@ const RETURN_DATE = phrase('return');
 const OF_AN_EVENT = leadIn(
   '(?:married|engaged|paid|graduate|graduating|(?:wedding|birthday|anniversary|conference|exams?|funeral|concert|event|reception)(?: is| are| starts))' +
     '(?: (?:in [a-z]+|on|in|is|like|-))*',
+);
+/** "Back in Leeds by Friday", "returning from Rome on the 9th" */
+const BACK_AT_A_PLACE = leadIn(
+  '(?:back (?:in|from)|(?:returning|to return) from)(?: (?!to |and |leav|depart)[a-z,]+){1,4} (?:on|by|for|before)',
 );
 const SPEAKS_OF_COMING_BACK =
   /\b(?:returning|(?:that|which|it) returns|ends|ending|(?:to|will) return|(?:be|come|coming) back)\b/;
@@ -35,7 +39,12 @@ function directionOf(sentence: Sentence, mention: DateMention, previous: DateMen
   const isNamedAfter = sentence.match(mention.end, RETURN_DATE) && sentence.follows(start, WITH_A);
   // Once "round trip" has named the ticket, "a return flight" is its second half.
   const isSecondHalf = sentence.claimsOf('ticket').length > 0 && sentence.follows(start, A_RETURN_FLIGHT);
-  if (sentence.follows(start, COMING_BACK) || isNamedAfter || isSecondHalf) return 'back';
+  if (
+    [COMING_BACK, BACK_AT_A_PLACE].some((lead) => sentence.follows(start, lead)) ||
+    isNamedAfter ||
+    isSecondHalf
+  )
+    return 'back';
   const gap = sentence.wordsOf({ start: previous?.end ?? 0, end: start }).join(' ');
   const backCue = [...gap.matchAll(CUE)].pop()?.[1];
   if (previous) return backCue ? 'back' : 'out';

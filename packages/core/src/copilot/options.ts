@@ -61,10 +61,10 @@ const CABIN_PHRASES: [Cabin, RegExp][] = [
   ['economy', phrase(`(?:${ECONOMY}|coach)(?: (?:- )?class)?|main cabin`)],
 ];
 const ANY_CABIN = phrase(
-  '(?:any|whatever|(?:dont|do not)(?: really)? (?:care(?: about)?|mind)(?: the| which| what)?|no preference (?:about|on|for|of)(?: the| which| what)?) (?:ticket |seating |seat |flight )?(?:class|cabin)|' +
+  '(?:any(?: (?:type|kind) of)?|whatever|not particular about(?: the)?|(?:dont|do not)(?: really)? (?:care|mind)(?: about)?(?: the| which| what)?|no preference (?:about|on|for|of)(?: the| which| what)?) (?:ticket |seating |seat |flight )?(?:class|classes|cabin)|' +
     '(?:class|cabin) (?:doesnt|does not) matter',
 );
-const REFUSED = leadIn(`(?:${UNWANTED}|anything but|except)(?: in)?`);
+const REFUSED = leadIn(`(?:${UNWANTED}|anything but|except)(?: to)?(?: fly| travel)?(?: in)?`);
 const LONE_BUSINESS = phrase(BUSINESS);
 const IN_FIRST = phrase(
   '(?:in|or|fly|flying) first(?= (?:$|#|,|from |to |under |for |please |or ))|first(?= or #)',
@@ -72,7 +72,7 @@ const IN_FIRST = phrase(
 /** "To Rome first" may be a cabin, or the first of two trips. */
 const LONE_FIRST = phrase('first(?= (?:$|#|,|seats?|tickets?|fares?|from|to|under|please))');
 /** "Check Rome first" */
-const LOOKED_AT = leadIn('(?:check|try|look at)(?: [a-z]+){1,3}');
+const LOOKED_AT = leadIn('(?:check|try|look|looking|see)(?: [a-z]+){1,5}');
 /** "On business" and "a business trip" are about the journey's purpose. */
 const BEFORE_A_PURPOSE = leadIn('on|for|my|our|the|some|have|of|do|doing|important');
 const PURPOSE_GOES_ON = phrase('trips?|travel|meetings?|conference|partners?|event|deal|purposes|reasons');

@@ -30,7 +30,7 @@ export function daysIn(count: string | undefined, unit = ''): number {
 const RULES: Rule[] = [
   [phrase('tomorrow or the day after(?: tomorrow)?'), (today) => twoDays(addDays(today, 1))],
   [phrase('(?:the )?day after tomorrow'), (today) => oneDay(addDays(today, 2))],
-  [phrase('(?:later )?(?:today|tonight)'), oneDay],
+  [phrase('(?:later )?(?:today|tonight|tonite)'), oneDay],
   [phrase('tomm?orr?ow|tmrw|tmr|tmoz|2 (?:moro|morrow)'), (today) => oneDay(addDays(today, 1))],
   [phrase('(?:the )?weekend after next'), (today) => twoDays(addDays(mondayOf(today, 2), SATURDAY))],
   [

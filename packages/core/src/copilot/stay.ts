@@ -19,7 +19,9 @@ const NOT_A_STAY = leadIn('(?:in|within|next|first|1st|second|2nd|middle|last)(?
 const BACK_IN = leadIn('(?:back|returning|return|home) (?:in|within|after)');
 const AT_MOST = leadIn('up to|max|maximum(?: of)?|at most|no (?:more|longer) than');
 /** An open end, or the leave that someone has, is not yet a stay. */
-const BEFORE_NO_LENGTH = leadIn('at least|min|minimum(?: of)?|(?:more|less|longer) than|over|under|have|got');
+const BEFORE_NO_LENGTH = leadIn(
+  'at least|min|minimum(?: of)?|(?:more|less|fewer|longer|shorter) than|over|under|have|got',
+);
 const AFTER_NO_LENGTH = phrase('off|free|or (?:more|less|longer)|min|minimum|max');
 const NO_LENGTH = phrase(
   '(?:a few|few|several|some) (?:days|nights|weeks|months)|long weekends?|open (?:- )?(?:return|ended)',
@@ -33,7 +35,9 @@ const DAYS_AND_NIGHTS = phrase(
 );
 const UNCOUNTED = phrase('(fortnight)|(week) (?:- )?long');
 const A_CERTAIN_ONE = leadIn(`the|this|upcoming|${MONTH}`);
-const NEXT_DAY = phrase('(?:back|return|returning|home) (?:on )?(?:the )?(?:next|following) day');
+const NEXT_DAY = phrase(
+  '(?:back|return|returning|home) (?:on )?(?:the )?(?:(?:next|following) day|day after(?= (?:$|,|#|for |under )))',
+);
 /** "£50 a night" and "one day I will". */
 const MERE_DAY = phrase('an? (?:day|night)|one day');
 /** "A week on Friday" may be a date, or a stay that starts on Friday. */

@@ -18,11 +18,12 @@ const TOKEN = new RegExp(
     '\\d\\d?-\\d\\d?-20\\d\\d(?!\\d)',
     // "14.6." is a day, where "14.6" is an amount.
     '\\d\\d?\\.(?:0?[1-9]|1[0-2])\\.(?!\\d)',
-    `\\d\\d?(?:st|nd|rd|th)(?!${LETTER})`,
+    // Also "9 th", but not the "1 St" of "May 1 St Louis".
+    `\\d\\d?(?:st| ?(?:nd|rd|th))(?!${LETTER})`,
     // The year of "March '27"
     "['’][2-4]\\d(?!\\d)",
     "\\d+(?:(?:[./:'’]|,(?!\\d{4}))\\d+)*",
-    `(?:r/t|t/r|o/w|e/w|w/c)(?!${LETTER})`,
+    `(?:r/t|t/r|o/w|e/w|w/c|b/w)(?!${LETTER})`,
     // "w/" and "w/o"
     `w/(?:o(?:ut)?(?!${LETTER}))?`,
     // "L.A." and "D.C."
@@ -71,6 +72,11 @@ const SHORTHAND = new Map([
   ['arvo', 'afternoon'],
   ['btwn', 'between'],
   ['pers', 'people'],
+  ['b/w', 'between'],
+  ['bout', 'about'],
+  // Not Wednesday.
+  ["we'd", 'we'],
+  ['we’d', 'we'],
   ['bday', 'birthday'],
   ['w', 'with'],
   ['w/', 'with'],
@@ -97,7 +103,13 @@ export function tokenise(text: string): Token[] {
   for (const { 0: typed, index } of text.normalize('NFKC').matchAll(TOKEN)) {
     const word = wordOf(typed);
     const before = tokens[tokens.length - 1]?.word ?? '';
-    if (!word || (typed === '.' && ABBREVIATION.test(before)) || (typed === ':' && LABEL.test(before)))
+    // "Leeds to... Faro"
+    const isPause = before === 'to' && index > lastEnd;
+    if (
+      !word ||
+      (typed === '.' && (isPause || ABBREVIATION.test(before))) ||
+      (typed === ':' && LABEL.test(before))
+    )
       continue;
     tokens.push({ word, typed, attached: index === lastEnd });
     lastEnd = index + typed.length;

@@ -10,16 +10,17 @@ const KEYWORDS = wordSet(`
   monday tuesday wednesday thursday friday saturday sunday tomorrow today weekend month weeks nights
   flight flights ticket tickets travel traveling travelling leave leaving depart departing departure return returning
   direct nonstop economy business premium adults people children passengers luggage baggage checked
-  under below budget between around before after from cheap cheapest euros dollars pounds please looking require vacation`);
+  under below budget between around before after from cheap cheapest euros dollars pounds please looking require vacation
+  prefer available spend flying instead`);
 const SHORTEST = 4;
-/** Below this, a letter added or changed gives other words and names: "Jane" is not June. */
+/** Below this, a changed letter gives other words and names: "Jane" is not June. */
 const SHORTEST_FOR_ANY_SLIP = 6;
 
 function isSlipFor(word: string, keyword: string, isCapitalised: boolean): boolean {
   if (word[0] !== keyword[0] || word === `${keyword}s` || slipsBetween(word, keyword) !== 1) return false;
   if (keyword.length >= SHORTEST_FOR_ANY_SLIP) return true;
   const hasSameLetters = word.length === keyword.length && [...keyword].every((one) => word.includes(one));
-  return hasSameLetters || (word.length < keyword.length && !isCapitalised);
+  return hasSameLetters || (word.length !== keyword.length && !isCapitalised);
 }
 
 /** Reads "retrun", "agust" and "sooo" as meant. A word that is English, a place or money is never taken for a slip. */
@@ -30,6 +31,7 @@ export function mendTypos(sentence: Sentence): void {
     if (isPlainWord(unstretched)) return sentence.respell(at, unstretched);
     const meant = [...KEYWORDS].find((keyword) => isSlipFor(word, keyword, /^[A-Z]/.test(typed)));
     if (!meant || isCommonWord(word) || MONEY_MARKS.has(word)) return;
-    if (!NAME_PREFIXES.has(sentence.word(at - 1)) && !placeNamed(word)) sentence.respell(at, meant);
+    const isPlace = placeNamed(word) ?? placeNamed(`${word} ${sentence.word(at + 1)}`);
+    if (!NAME_PREFIXES.has(sentence.word(at - 1)) && !isPlace) sentence.respell(at, meant);
   });
 }

@@ -9,7 +9,7 @@ import { AIRLINES, isPlainWord } from './vocabulary';
 /** Wishes that an alert cannot hold. They are reported, and say nothing about the field beside them. */
 const UNSUPPORTED = phrase(
   `(?:south |new )?(?:[a-z]+ )?(?:airlines|airways)|jet (?:2|blue)|wizz air|${[...AIRLINES].join('|')}|basic(?= #)|` +
-    '(?:\\d (?:- )?star )?(?:hotels?|resorts?)|accommodation|(?:non (?:- )?)?refundable|(?:window|aisle) seats?|legroom|red (?:- )?eyes?|redeyes?|' +
+    '(?:[1-5](?:\\.5)?|three|four|five) (?:- )?stars?|hotels?|resorts?|accommodation|(?:non (?:- )?)?refundable|(?:window|aisle) seats?|legroom|red (?:- )?eyes?|redeyes?|' +
     'nearby|(?:(?:hand|cabin) )?(?:bags?|luggage|baggage)|carry (?:- )?on|pets?|dogs?|cats?|skis|bikes?|via|mid (?:- )?week|midweek|after work|wheelchair|points|miles|multi (?:- )?city|overnight|daytime',
 );
 const ANY_AIRLINE = phrase(
@@ -18,7 +18,8 @@ const ANY_AIRLINE = phrase(
 /** Says nothing that an empty field or a default does not already say. */
 const REMARK = phrase(
   'or (?:so|thereabouts|something|(?:somewhere |sometime )?around (?:there|then))|no (?:budget|limit|preference|rush)|not (?:sure|fussed|fussy|picky|too (?:expensive|pricey))|' +
-    'as (?:cheap|low) as possible|last minute|first time|all in|all adults|thank you|2 (?:go|get|fly|bring|take|book|see|visit|travel|leave|be)',
+    'as (?:cheap|low) as possible|last minute|first time|all in|all adults|thank you|2 (?:go|get|fly|bring|take|book|see|visit|travel|leave|be)|' +
+    'or (?:else|i|ill|we|well)|start(?= on )',
 );
 
 /** Words that only one reader could have had a use for. Its whole topic is then in doubt. */
@@ -77,7 +78,7 @@ const SMALL_WORDS = wordSet('of the a an in on - /');
 const TIGHT_LINKS = wordSet('of or /');
 
 const RANGE_LINKS = wordSet('and to');
-const PARTY_LINKS = wordSet('and plus my our');
+const PARTY_LINKS = wordSet('and plus my our his her their');
 
 const topicOf = (subject: Subject): Topic =>
   subject === 'times' ? 'dealBreakers' : subject === 'ticket' ? 'return' : subject;
