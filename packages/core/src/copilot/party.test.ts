@@ -13,6 +13,9 @@ describe('companions are counted only when it is clear who brings them', () => {
     with my wife and our 2 kids | x4
     me and our 2 kids | x3
     my wife and I are off, and we are bringing our son | x3
+    I'm bringing the family | ~the family | !party
+    me and my brother and his wife and their kid | x4
+    me and 2 friends and their wives | ~2 friends and their wives | !party
     with a friend | x2
   `);
 });
@@ -22,6 +25,7 @@ describe('"we" is never one traveller', () => {
     we want Faro under £200 | > FAO | 200 GBP | !party
     find us a flight | !party
     we'll be 4 | x4
+    under 400 us dollars | 400 USD
     well, prices were lower
   `);
 });
@@ -31,8 +35,12 @@ describe('a figure that may leave the speaker out', () => {
     I'm flying with 3 people | ~3 people | !party
     I am bringing 2 adults and a child | ~2 adults and a child | !party
     with 3 people in total | x3
+    with 2 tickets | x2
+    I'm flying with 4 adults, including me | x4
+    five of us with me included | x5
     me and 3 people | x4
     2 adults and me | x3
+    2 adults and me and my son | x4
     3 adults, not counting me | x4
     for 2 adults and I want it cheap | x2
   `);

@@ -11,6 +11,7 @@ interface List extends Stretch {
 
 // As typed, since "we're", "we'll" and "US" fold into other words.
 const WE = /^(?:[Ww][Ee](?:['’]\w+|ve)?|[Oo]ur|OUR|us)$/;
+const IS_THE_COUNTRY = /^us ?(?:\$|dollars|air|\d{3})/;
 const I = /^(?:i|im|id|ill|ive|me|my|myself)$/;
 const BROUGHT = leadIn('(?:with|take|taking|bring|bringing|plus)(?: an?)?');
 const SPEAKER_LEADS = leadIn('(?:me|myself|i) (?:and|plus|with)(?: an?)?');
@@ -21,12 +22,17 @@ const SPEAKER_IS_EXTRA = phrase(
 );
 const HAS = leadIn('have|got');
 const COUNTS_EVERYONE = /\b(?:total|all|altogether|us|in (?:my|our|the))\b/i;
+const SPEAKER_IS_COUNTED = phrase(
+  '(?:, )?(?:(?:including|incl|counting) (?:me|myself)|(?:with )?(?:me|myself) included)',
+);
 const LIST_LINK = /^(?:tickets? ?)?(?:(?:and )?(?:i|me|myself) )?(?:,|and|, and|plus|with)?$/;
 const ADDS = /^(?:and|plus|with)$/;
 const FOR_A_NUMBER = phrase(`for (${NUMERAL})`);
 
 const isWe = (sentence: Sentence, at: number) =>
-  WE.test(sentence.tokens[at]?.typed ?? '') && sentence.tokens[at - 1]?.word !== 'the';
+  WE.test(sentence.tokens[at]?.typed ?? '') &&
+  sentence.tokens[at - 1]?.word !== 'the' &&
+  !IS_THE_COUNTRY.test(sentence.typed({ start: at, end: at + 2 }));
 
 export const speaksForSeveral = (sentence: Sentence): boolean =>
   sentence.tokens.some((_, at) => isWe(sentence, at));
@@ -80,8 +86,9 @@ function statedSize(sentence: Sentence, list: List): number {
   if (whole && members.length > 1) return holdsTheRest(sentence, whole, list) ? whole.count! : NaN;
   // "With my family, 2 adults and 2 kids"
   if (isGroup(members[0]!) && sentence.word(members[0]!.end) === ',') return sumOf(members.slice(1));
-  if (sentence.follows(start, SPEAKER_LEADS) || sentence.match(end, SPEAKER_IS_EXTRA))
-    return sumOf(members) + 1;
+  if (whole?.noun === 'tickets' || sentence.match(end, SPEAKER_IS_COUNTED)) return sumOf(members);
+  const isSpeakerExtra = members.some((member) => sentence.match(member.end, SPEAKER_IS_EXTRA));
+  if (isSpeakerExtra || sentence.follows(start, SPEAKER_LEADS)) return sumOf(members) + 1;
   // "I'm flying with 4 people" is said for four as often as for five.
   const mayLackSpeaker = sentence.follows(start, BROUGHT) && !COUNTS_EVERYONE.test(sentence.typed(list));
   return mayLackSpeaker && (speakerBefore(sentence, start) || !members.some(isChild)) ? NaN : sumOf(members);
@@ -140,7 +147,7 @@ export function countParty(sentence: Sentence, named: Member[]): number | undefi
   const [size] = sizes;
 
   const others = members.filter((member) => !counted.includes(member));
-  const hasStray = others.some((member) => !isAmong(member, counted) || (member.count ?? 1) >= size!);
+  const hasStray = others.some((member) => !isAmong(member, counted) || (member.count ?? 1) >= (size ?? 0));
   if (sizes.size > 1 || hasStray || members.some(isLapChild)) sentence.doubtAll('party');
   return size;
 }

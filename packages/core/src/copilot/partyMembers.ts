@@ -16,10 +16,10 @@ const DESCRIBED =
   '(?:(?:little|best|good|young|small|lovely|beautiful|darling|dear|fellow|close|new|old|big|whole|entire|work|teenage) ){0,2}';
 const ONE_COMPANION =
   'wife|husband|hubby|spouse|partner|lover|missus|bestie|roommate|girlfriend|boyfriend|gf|bf|fiancee?|friend|buddy|mate|colleague|coworker|assistant|boss|' +
-  'son|daughter|kid|child|toddler|teen|teenager|mum|mom|mother|dad|father|sister|sis|brother|bro|cousin|aunt|uncle|niece|nephew|grandma|grandpa|grandmother|grandfather|grand ?son|grand ?daughter|infant|baby';
+  'son|daughter|boy|girl|kid|child|toddler|teen|teenager|mum|mummy|mom|mommy|mother|dad|daddy|father|sister|sis|brother|bro|cousin|aunt|uncle|niece|nephew|grandma|grandpa|grandmother|grandfather|grand ?son|grand ?daughter|infant|baby';
 const COMPANIONS =
   'kids|kiddos|children|childs|sons|daughters|boys|girls|teens|teenagers|toddlers|tots|grandkids|grandchildren|friends|buddies|besties|bros|lads|partners|mates|pals|' +
-  'girlfriends|colleagues|coworkers|clients|employees|others|(?:other|more) (?:people|persons|passengers|travell?ers)|little ones|teammates|sisters|brothers|siblings|cousins|parents|infants|babies';
+  'girlfriends|colleagues|coworkers|clients|employees|others|(?:other|more) (?:people|persons|passengers|travell?ers)|little ones|teammates|sisters|brothers|siblings|cousins|wives|husbands|in (?:- )?laws|parents|infants|babies';
 const GROUPS = 'family|fam|team|crew|group|squad|gang';
 const ADULTS = 'adults?|grown (?:- )?ups|grownups|seniors?';
 const PEOPLE =
@@ -40,8 +40,8 @@ const TICKETS = phrase(
 );
 const COUNTED_ADULTS = phrase(`(${NUMERAL}|an) (other |more )?(?:${ADULTS})(?: (?:${PEOPLE}))?${IN_ALL}`);
 const COMPANION = phrase(
-  `(?:(?:my|our|the|his|her|some) )?(?:(${NUMERAL}) (?:of (?:my|our|the) )?)?${DESCRIBED}(${COMPANIONS}|${GROUPS})${AGES}${IN_ALL}|` +
-    `(?:my|our|his|her|the|an?|1|one) ${DESCRIBED}(${ONE_COMPANION})|(${ONE_COMPANION})`,
+  `(?:(?:my|our|the|his|her|their|some) )?(?:(${NUMERAL}) (?:of (?:my|our|the) )?)?${DESCRIBED}(${COMPANIONS}|${GROUPS})${AGES}${IN_ALL}|` +
+    `(?:my|our|his|her|their|the|an?|1|one) ${DESCRIBED}(${ONE_COMPANION})|(${ONE_COMPANION})`,
 );
 /** "2a 2c" and "2ad 1ch" */
 const ADULTS_AND_CHILDREN = phrase('([1-9]) (?:a|ad|adt) (?:(?:,|plus|and) )?([1-9]) (?:c|ch|chd|k)');
@@ -66,7 +66,7 @@ const IS_GROUP = new RegExp(`^(?:${GROUPS})$`);
 export const isGroup = ({ noun = '' }: Member): boolean => IS_GROUP.test(noun);
 export const isLapChild = ({ noun = '' }: Member): boolean => /^(?:infant|bab)/.test(noun);
 export const isChild = ({ noun = '' }: Member): boolean =>
-  /^(?:grand ?)?(?:kid|child|son|daughter|teen|toddler|tots|little|boys|girls)/.test(noun);
+  /^(?:grand ?)?(?:kid|child|son|daughter|teen|toddler|tots|little|boys?$|girls?$)/.test(noun);
 
 /** Takes "2 adults" and "my wife" before their numbers can become days or a budget. */
 export function readPartyMembers(sentence: Sentence): Member[] {
@@ -90,7 +90,10 @@ export function readPartyMembers(sentence: Sentence): Member[] {
   for (const match of sentence.findAll(TICKETS)) {
     // "June 5 tickets" are for that day. The words between the two ends belong to other readers.
     if (sentence.follows(match.start, AFTER_A_MONTH)) continue;
-    add({ start: match.start, end: match.start + 1 }, { kind: 'whole', count: numberOf(match.groups[0]!) });
+    add(
+      { start: match.start, end: match.start + 1 },
+      { kind: 'whole', count: numberOf(match.groups[0]!), noun: 'tickets' },
+    );
   }
   for (const match of sentence.findAll(COMPANION)) {
     const [count, plural, one, bare] = match.groups;
