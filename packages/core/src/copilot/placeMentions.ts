@@ -1,5 +1,6 @@
 import { findCity, foldText } from '../airports';
 import { RANK } from '../airports/packed';
+import { isCommonWord } from './commonWords';
 import {
   airportOfCity,
   areaNamed,
@@ -32,6 +33,7 @@ const NAME_ENDINGS = wordSet('city town beach coast island islands');
 const COMPASS = wordSet('north south east west');
 const NAME_PARTICLES = wordSet('of the');
 
+const hasCapital = (sentence: Sentence, at: number) => /^[A-Z]/.test(sentence.tokens[at]?.typed ?? '');
 const isName = (word: string) => /^[^\d#,/<]/.test(word);
 
 /** The words from `start` on, longest run first, with hyphens left out. */
@@ -149,6 +151,7 @@ function unknownNameAt(sentence: Sentence, start: number): PlaceMention | undefi
   while (end < start + LONGEST_UNKNOWN_NAME) {
     const next = end + Number(NAME_PARTICLES.has(sentence.word(end)));
     if (isEverydayWord(sentence.word(next)) || nameAt(sentence, next)?.isSure) break;
+    if (!hasCapital(sentence, start) && hasCapital(sentence, next)) break;
     end = next + 1;
   }
   return { start, end: end + Number(NAME_ENDINGS.has(sentence.word(end))), isSure: false };
@@ -162,7 +165,12 @@ export function findPlaces(sentence: Sentence): PlaceMention[] {
     const next = known && !known.isSure ? sentence.word(known.end) : '';
     // The "San" of "San Narnia" is not San Diego's code.
     const endsRoute = sentence.word(at - 1) === '-' && mentions[mentions.length - 1]?.end === at - 1;
-    const startsLongerName = !isEverydayWord(next) && !endsRoute && !nameAt(sentence, known!.end);
+    // "To Kabul suddenly": plain English is no part of a name.
+    const isNameAlone =
+      hasCapital(sentence, at) || (sentence.word(at).length > 3 && !isCommonWord(sentence.word(at)));
+    const englishFollows = known && isNameAlone && !hasCapital(sentence, known.end) && isCommonWord(next);
+    const startsLongerName =
+      !isEverydayWord(next) && !endsRoute && !englishFollows && !nameAt(sentence, known!.end);
     const mention = known && !startsLongerName ? known : unknownNameAt(sentence, at);
     if (mention) mentions.push(mention);
     at = mention?.end ?? at + 1;

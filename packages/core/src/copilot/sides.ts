@@ -16,7 +16,7 @@ export interface Candidate extends PlaceMention {
 const FILLER = '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around|central|(?:city|town) of))*';
 const FROM = leadIn(
   `(?:from|frm|fro|form|out of|get out|outta|ex|leaving|departing|leaves?|departs?|flee|escape|(?:origin|departure|starting)(?: city| airport| point| location)?(?: is| will be| would be)?|` +
-    `(?:live|living|based|located|stuck|here|(?:im|am|were|we are)(?: currently| presently| here| now| out)?|leaving|departing|live and work|i work|from (?:my )?home|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
+    `(?:live|s?he lives|living|reside|settled|based|located|stuck(?: [a-z]+)?|here|(?:from|out of) (?:my |our |the )?(?:homes?|airport)|(?:im|am|were|we are)(?: currently(?: staying)?| presently| here| now| out)?|leaving|departing|live and work|i work|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
 );
 const TO = leadIn(
   `(?:to|into|2|towards|(?:destination|arrival)(?: city| airport)?(?: is| will be| would be)?|visit|visiting|check out|explore|(?:need|have|got|want) to be in|(?:arriving|landing) (?:in|at))${FILLER}`,
@@ -26,12 +26,18 @@ const INFINITIVE = leadIn(
   '(?:want|wants|like|love|need|hope|hoping|plan|planning|looking|trying|have|able|happy|willing|nice|how) to',
 );
 const IS_HOME = phrase(
-  '(?:is|being|as) (?:where i (?:live|am|call home)|(?:my )?home|(?:the|my) (?:origin|(?:point of )?departure|starting point))',
+  '(?:is|being|as) (?:where (?:i|we) (?:live|am|are|call home)|(?:my )?home|(?:the|my) (?:origin|(?:point of )?departure|starting point))',
 );
-const WANTED_IN = leadIn(
-  '(?:#|be|trip|holiday|vacation|honeymoon|getaway|break|week|weekend|stay|hotel|package|packages|place|something|anything|available|' +
-    'have|flights?|(?:looking|search|searching) for(?: \\S+){1,2}|(?:time|days|life|stay|staying)|(?:to|visit|visiting|see|meet|meeting)(?: \\S+){1,3}|spend \\S+|meeting|conference|business|interview|a wedding|do|party|festival|concert|reunion|internship|ski|skiing) in',
+/** Where someone is or was, which may be either end of the trip. */
+const PRESENT_IN = leadIn(
+  '(?:am|is|are|was|were|been|lived|born|you|married|school|college)(?: [a-z]+ing)? in',
 );
+/** These put a place forward without saying "to". */
+const PROPOSED = leadIn(
+  '(?:how|what|hows) about|check|try|book|do|(?:look|looking) (?:at|into)|considering|thinking(?: of| about)?|maybe|perhaps|guess',
+);
+const IS_REMARKED_ON = phrase('is|was|sounds|looks|seems|would|wants|needs');
+const FROM_THERE = phrase('(?:from|out of) t?here');
 const WHEREABOUTS = leadIn('(?:be|being|staying|currently) in');
 const OPEN_ENDED = phrase('to (?:anywhere|somewhere|wherever|the|a|#|$)');
 /** Stricter than a joining word: "nice flights" and "nice and cheap" go on. */
@@ -68,6 +74,11 @@ function couldBePlace(sentence: Sentence, { isSure, place, start, end }: Candida
 function sideByLeadIn(sentence: Sentence, candidate: Candidate): Side | undefined {
   if (!couldBePlace(sentence, candidate)) return undefined;
   if (sentence.follows(candidate.start, FROM) || sentence.match(candidate.end, IS_HOME)) return 'origin';
+  const isLeftLater =
+    sentence.word(candidate.start - 1) === 'in' &&
+    candidate.place &&
+    sentence.findAll(FROM_THERE).some(({ start }) => start >= candidate.end);
+  if (isLeftLater) return 'origin';
   const isVerb = !candidate.isSure && sentence.follows(candidate.start, INFINITIVE);
   return sentence.follows(candidate.start, TO) && !isVerb ? 'destination' : undefined;
 }
@@ -102,11 +113,13 @@ function standsAlone(sentence: Sentence, { place, start, end }: Candidate): bool
   return !!place && isWellKnown(place) && sentence.hasTakenWords && isSetApart;
 }
 
-/** "What is there in leon": a lesser place, whose name has no other meaning. */
-function isStayedIn(sentence: Sentence, { place, start }: Candidate): boolean {
+/** A lesser place, where its name has no other meaning: "what is there in leon", "how about Kobe". */
+function isPutForward(sentence: Sentence, { place, start, end }: Candidate): boolean {
   const word = sentence.word(start);
   const isOnlyAName = word.length > 3 && !isCommonWord(word) && !AMBIGUOUS_NAMES.has(word);
-  return !!place && isOnlyAName && sentence.word(start - 1) === 'in';
+  const opensAlone = start === 0 && isJoiningWord(sentence.word(end));
+  const isLedTo = opensAlone || sentence.word(start - 1) === 'in' || sentence.follows(start, PROPOSED);
+  return !!place && isOnlyAName && isLedTo;
 }
 
 const isIn = (place: NamedPlace | undefined, area: NamedPlace | undefined) =>
@@ -118,10 +131,21 @@ export const repeats = ({ place }: Candidate, chosen: Candidate | undefined) =>
     (one) => isIn(one.place, place) || one.place?.codes.some((code) => place?.codes.includes(code)),
   ) === true;
 
+/** "To Rome for Paris fashion week", "a wedding in Siena, flying to Pisa": the trip starts at neither. */
+function isStart(sentence: Sentence, { place, start, end }: Candidate, destination: Candidate): boolean {
+  if (place?.area || start > destination.start || sentence.match(end, IS_REMARKED_ON)) return false;
+  return sentence.word(start - 1) !== 'in' || sentence.follows(start, WHEREABOUTS);
+}
+
 export function assignSides(sentence: Sentence, candidates: Candidate[]): Partial<Record<Side, Candidate>> {
   for (const candidate of candidates) candidate.side = sideByLeadIn(sentence, candidate);
+  const hasOrigin = candidates.some(({ side }) => side === 'origin');
   candidates.forEach((left, index) => {
     const right = candidates[index + 1];
+    // With no other origin, the first "to" of "to Leeds to Faro" is a slip for "from".
+    const areTwoPlaces = left.place && right?.place && !repeats(left, right);
+    if (!hasOrigin && index === 0 && areTwoPlaces && gap(sentence, left, right) === 'to')
+      left.side = undefined;
     if (right && isPair(sentence, left, right)) [left.side, right.side] = ['origin', 'destination'];
     else if (left.isSure && sentence.match(left.end, OPEN_ENDED)) left.side ??= 'origin';
   });
@@ -131,7 +155,7 @@ export function assignSides(sentence: Sentence, candidates: Candidate[]): Partia
     const exact = onSide.filter(({ place }) => !place?.area);
     return exact.find(({ isSure }) => isSure) ?? onSide.find(({ place }) => place) ?? onSide[0];
   };
-  let origin = best('origin');
+  const origin = best('origin');
   let destination = best('destination');
   // "To Spain, ideally Seville"
   const within = candidates.find(
@@ -141,34 +165,26 @@ export function assignSides(sentence: Sentence, candidates: Candidate[]): Partia
   const loose = candidates.filter(
     (one) =>
       !one.side &&
-      one.isSure &&
-      sentence.word(one.start - 1) !== 'of' &&
+      ((one.isSure && sentence.word(one.start - 1) !== 'of') || isPutForward(sentence, one)) &&
       one !== within &&
       !repeats(one, origin) &&
       !repeats(one, destination),
   );
-  const [first, second] = loose;
-  if (!origin && !destination && first && second) {
-    // "Dublin, Faro" is a route. With other words between two places, nothing says which is which.
-    if (!/^[,#/ -]*$/.test(gap(sentence, first, second))) return {};
-    origin = loose.shift();
-  }
-  // "To Rome for Paris fashion week", "a wedding in Siena, flying to Pisa": the trip starts at neither.
-  const isStart =
-    first && (sentence.word(first.start - 1) !== 'in' || sentence.follows(first.start, WHEREABOUTS));
-  if (!origin && destination && isStart && !first.place?.area && first.start < destination.start)
-    origin = loose.shift();
-  // With no origin, "I got married in Kobe" may name either end.
-  const isEitherEnd =
-    !origin &&
-    loose[0] &&
-    sentence.word(loose[0].start - 1) === 'in' &&
-    !sentence.follows(loose[0].start, WANTED_IN);
-  if (!isEitherEnd)
-    destination ??=
-      loose[0] ??
-      candidates.find(
-        (one) => !one.side && (standsAlone(sentence, one) || (origin && isStayedIn(sentence, one))),
-      );
-  return { origin, destination };
+  const proposed = loose.filter(({ start }) => sentence.follows(start, PROPOSED));
+  const choice = proposed.length === 1 ? proposed[0] : undefined;
+  const [first, second] = loose.filter((one, index) => index === 0 || !repeats(one, loose[0]));
+  if (!first)
+    return {
+      origin,
+      destination: destination ?? candidates.find((one) => !one.side && standsAlone(sentence, one)),
+    };
+  if (origin) return { origin, destination: destination ?? choice ?? first };
+  if (destination) return { origin: isStart(sentence, first, destination) ? first : undefined, destination };
+  // "Dublin, Faro" is a route. With other words between two places, at most one is known to be meant.
+  if (second)
+    return /^[,#/ -]*$/.test(gap(sentence, first, second))
+      ? { origin: first, destination: second }
+      : { destination: choice };
+  const opensWithIn = first.start === 1 && sentence.word(0) === 'in';
+  return opensWithIn || sentence.follows(first.start, PRESENT_IN) ? {} : { destination: first };
 }

@@ -105,3 +105,48 @@ describe('a place among other words', () => {
     I can't do Osaka | ~can't do Osaka
   `);
 });
+
+describe('a place that is put forward, or set aside, with no "to"', () => {
+  reads(`
+    how about Kobe in May | > UKB | 05-01..05-31
+    what can you offer in Lisbon | > LIS
+    Madrid is too hot, what about Lisbon | > LIS | ~Madrid
+    Madrid was fun. Now to Lisbon | > LIS | ~Madrid
+    I don't want to go to Madrid, fly me to Lisbon | > LIS | ~don't want to go to Madrid
+    I'll be in Dublin, so from there please | DUB >
+    we go to college in Dublin | ~Dublin | !party
+    Eugene wants to go to Rome | > FCO+ | ~Eugene
+    to Spain to Madrid | > MAD
+    to Dublin to Faro | DUB > FAO
+    Leeds to Dublin to Faro | LBA > | ~Dublin to Faro | !destination
+    how bout Kabul to... Faro | KBL > FAO
+    from belo horizonte | CNF >
+  `);
+});
+
+describe('days and times among other words', () => {
+  reads(`
+    out on 3 May, and we'd be back 9 May, 2 adults | 05-03 | back 05-09 | x2
+    on 3 May or I lose my deposit | 05-03
+    I'd start on the 8th | 01-08
+    next Friday, 15 January | 01-15
+    from Monday 3 to May 9 | 05-03..05-09
+    May 3 to the 9th or 10th | 05-03..05-10
+    may 9 th | 05-09
+    staying until 9 May | back 05-09
+    I must be back in town on 9 May | back 05-09
+    3 May, returning the day after | 05-03 | 1n
+    shorter than 5 days | ~shorter than 5 days | !return
+    between 6 and 9 pm | times 18:00..21:00
+    after 630 pm | times 18:30..
+    early in the morning | ~early in the morning | !dealBreakers
+  `);
+});
+
+describe('an amount among other words', () => {
+  reads(`
+    I can stretch my budget by £50 | ~budget by £50
+    flight BA 2490 | ~BA 2490
+    I cannot spend over 300 | 300
+  `);
+});

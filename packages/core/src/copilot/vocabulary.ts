@@ -8,7 +8,7 @@ const JOINING_WORDS = wordSet(`
   only just any anytime sometime some this next early mid late max maximum budget cheap cheapest please pls
   plz thanks asap return returning back round roundtrip rt oneway leaving departing flying flight flights
   fare fares ticket tickets airport airports area i im we is drops goes gets falls sub within one ideally
-  preferably either all`);
+  preferably either all instead too also again maybe perhaps including`);
 
 /** Those that are named with no "Air" or "Airlines". Any other is unread too, as an unknown word. */
 export const AIRLINES = wordSet(`
