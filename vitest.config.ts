@@ -9,13 +9,15 @@ export default defineConfig({
     maxWorkers: '100%',
     projects: [
       {
-        resolve,
         test: {
           name: 'unit',
-          include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts', 'apps/mobile/lib/**/*.test.ts'],
+          include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts'],
+          // Each test starts its own server, so the files can share their imports.
+          isolate: false,
           testTimeout: 30_000,
         },
       },
+      { resolve, test: { name: 'app', include: ['apps/mobile/lib/**/*.test.ts'], testTimeout: 30_000 } },
       {
         test: {
           name: 'faults',

@@ -36,4 +36,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // One a platform: on a cold cache, every further worker compiles React Native over again.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};
