@@ -20,7 +20,7 @@ export interface RouteMapProps {
 
 /** Room around the route for its dots. */
 const INSET = space.md;
-/** On a short card a route may run behind the text, or the globe would shrink to a dot. */
+/** With any less the globe would shrink to a dot, so a short card may show only the land. */
 const LEAST_ROOM = 72;
 
 /** A route on the globe's coastlines, as a backdrop. */
@@ -33,6 +33,7 @@ export const RouteMap = memo(function RouteMap({ origin, dest, width, height, ab
   const room = Math.max(gap - 2 * INSET, LEAST_ROOM);
   const stage = { top: above + (gap - room) / 2, width: width - 8 * INSET, height: room };
   const { view, top, from, to, line } = drawRoute(start, end, { width, height }, stage);
+  const clearsTheText = Math.abs(to.y - from.y) + INSET <= gap;
   return (
     <View aria-hidden testID="route-map" style={styles.backdrop}>
       <Svg width={width} height={height} viewBox={`0 ${top} ${width} ${height}`}>
@@ -42,17 +43,21 @@ export const RouteMap = memo(function RouteMap({ origin, dest, width, height, ab
           stroke={withOpacity(colors.text, 0.14)}
           strokeWidth={0.5}
         />
-        <Path d={line} stroke={accent} strokeWidth={size.chartLine} strokeLinecap="round" fill="none" />
-        <Circle
-          cx={from.x}
-          cy={from.y}
-          r={size.dot / 2}
-          fill={colors.canvas}
-          stroke={accent}
-          strokeWidth={size.chartLine}
-        />
-        <Circle cx={to.x} cy={to.y} r={space.md} fill={withOpacity(accent, 0.25)} />
-        <Circle cx={to.x} cy={to.y} r={size.dot / 2 + 1} fill={accent} />
+        {clearsTheText && (
+          <>
+            <Path d={line} stroke={accent} strokeWidth={size.chartLine} strokeLinecap="round" fill="none" />
+            <Circle
+              cx={from.x}
+              cy={from.y}
+              r={size.dot / 2}
+              fill={colors.canvas}
+              stroke={accent}
+              strokeWidth={size.chartLine}
+            />
+            <Circle cx={to.x} cy={to.y} r={space.md} fill={withOpacity(accent, 0.25)} />
+            <Circle cx={to.x} cy={to.y} r={size.dot / 2 + 1} fill={accent} />
+          </>
+        )}
       </Svg>
     </View>
   );
