@@ -61,7 +61,12 @@ function apply(row: Row, { result, freshSince }: Outcome, now: number) {
     complete: result.complete,
   });
   if (verdict.kind === 'failed') return null;
-  if (verdict.kind === 'kept') return { row: { ...row, last_checked_at: now }, fares: [], isFresh: false };
+  const seenAt = !best || isFresh(best) ? now : Math.min(best.fetchedAt, now);
+  if (verdict.kind === 'kept') {
+    // A price that the answer lacked keeps its age.
+    const last_checked_at = each(best!) === row.last_price ? seenAt : row.last_checked_at;
+    return { row: { ...row, last_checked_at }, fares: [], isFresh: false };
+  }
   const { last_price: price } = verdict;
   const ids = fares.map(offerIdOf);
   const point = verdict.addsHistory && {
@@ -74,7 +79,7 @@ function apply(row: Row, { result, freshSince }: Outcome, now: number) {
     ...row,
     last_price: price,
     last_price_approx: Number(best?.facts.approx ?? false),
-    last_checked_at: !best || isFresh(best) ? now : Math.min(best.fetchedAt, now),
+    last_checked_at: seenAt,
     asked_at: result.askedAt,
     offer_ids: ids.join(),
     offers_kept_until: best ? Math.min(...fares.map(({ fetchedAt }) => fetchedAt)) + OFFER_CACHE_MS : null,

@@ -39,7 +39,8 @@ describe('a complete answer', () => {
 describe('a partial answer', () => {
   it.each([
     { name: 'replaces a higher price', stored: 90, found: 85, last_price: 85, pushes_sent: 0 },
-    { name: 'leaves a lower price', stored: 90, found: 95, last_price: 90, pushes_sent: 0 },
+    { name: 'leaves a lower price, with its age', stored: 90, found: 95, last_price: 90, pushes_sent: 0 },
+    { name: 'renews an equal price', stored: 90, found: 90, last_price: 90, pushes_sent: 0 },
     { name: 'fills an empty price', stored: null, found: 95, last_price: 95, pushes_sent: 0 },
     {
       name: 'replaces a lower price when it notifies',
@@ -55,7 +56,7 @@ describe('a partial answer', () => {
     expect(await server.check()).toMatchObject({ failed: 0, pushes_sent });
     expect(await alert.read()).toMatchObject({
       last_price,
-      last_checked_at: expect.stringContaining('T13:'),
+      last_checked_at: expect.stringContaining(last_price === found ? 'T13:' : 'T12:'),
     });
   });
 });
