@@ -136,3 +136,10 @@ it('shows the prices that checks have seen, with their time, when the source has
   expect(Date.parse(priced(month)[0].seen_at)).toBeLessThanOrEqual(checkedAt);
   expect(searches()).toHaveLength(callsOfChecks);
 });
+
+it('with only prices already seen, locks no day that has none', async () => {
+  const { server, user } = await startWithPeers(withNoCalendar(selling(offer(90))));
+  await saveAlert(server, user);
+  const { days } = await user.post('/calendar', JULY);
+  expect(days.filter(({ locked }: any) => locked)).toMatchObject([{ date: '2027-07-09', min_price: null }]);
+});

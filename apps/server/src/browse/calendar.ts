@@ -12,7 +12,7 @@ import {
 } from '@fpt/core/trips';
 import { refuseProblems } from '../errors';
 import type { Caller } from '../source/callQueue';
-import { pricesByDay, type PriceSources } from './dayPrices';
+import { askForPrices, pricesSeen, type PriceSources } from './dayPrices';
 
 /** The days of the month that the trip may leave on. */
 function departureDays(rules: DateRules, month: string, today: string): string[] {
@@ -43,19 +43,26 @@ export async function monthOfPrices(
   const { month, around, ...terms } = request;
   const days = departureDays(dateRulesOf(terms), month, todayAt(terms.origin_codes[0], sources.now()));
   const open = isPremium ? days : freeDays(days, around);
-  const [first] = open;
-  if (!first) return { days: [], complete: true };
+  if (open.length === 0) return { days: [], complete: true };
 
-  const return_from = terms.return_from && laterDay(terms.return_from, first);
-  const trip = { ...terms, depart_from: first, depart_to: open.at(-1)!, return_from };
+  const tripOn = (dates: string[]) => ({
+    ...terms,
+    depart_from: dates[0]!,
+    depart_to: dates.at(-1)!,
+    return_from: terms.return_from && laterDay(terms.return_from, dates[0]!),
+  });
+  const trip = tripOn(open);
   refuseProblems(tripProblems(trip, sources.now()));
-  const { prices, complete } = await pricesByDay(sources, trip, caller);
+  const asked = await askForPrices(sources, trip, caller);
+  const { prices, complete } = asked ?? (await pricesSeen(sources, tripOn(days)));
   prices.sort((a, b) => a.price - b.price);
   return {
     complete,
     days: days.map((date) => {
-      const locked = !open.includes(date);
-      const lowest = locked ? undefined : prices.find((price) => price.date === date);
+      const found = prices.find((price) => price.date === date);
+      // A day that premium would not price either has nothing to unlock.
+      const locked = !open.includes(date) && (asked !== null || found !== undefined);
+      const lowest = locked ? undefined : found;
       return {
         date,
         min_price: lowest?.price ?? null,

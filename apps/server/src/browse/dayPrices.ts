@@ -79,7 +79,7 @@ async function searched(sources: PriceSources, trip: Trip, caller: Caller): Prom
   return { prices, complete: result.complete };
 }
 
-async function known({ db, now }: PriceSources, trip: Trip): Promise<DayPrices> {
+export async function pricesSeen({ db, now }: PriceSources, trip: Trip): Promise<DayPrices> {
   const prices = (await knownPrices(db, trip, now())).map(({ date, price, approx, seenAt }) => ({
     date,
     price: toMajor(perPersonMinor(price, trip.passengers), trip.currency),
@@ -89,7 +89,8 @@ async function known({ db, now }: PriceSources, trip: Trip): Promise<DayPrices> 
   return { prices, complete: false };
 }
 
-export async function pricesByDay(sources: PriceSources, trip: Trip, caller: Caller): Promise<DayPrices> {
+/** Null when the source has no calendar, or the calls cannot be afforded. */
+export function askForPrices(sources: PriceSources, trip: Trip, caller: Caller): Promise<DayPrices | null> {
   const ask = suitsSourceCalendar(trip) ? listed : searched;
-  return (await ask(sources, trip, caller)) ?? known(sources, trip);
+  return ask(sources, trip, caller);
 }
