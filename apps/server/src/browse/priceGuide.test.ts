@@ -35,13 +35,15 @@ it('is per person, for a fare that fits the whole party', async () => {
 
 it('tells no fares from ruled-out fares and from a failure', async () => {
   const { alert, listings } = FIVE_TRIPS.family;
-  const { user, gateway } = await startWithPeers();
+  const { server, user, gateway } = await startWithPeers();
   expect(await user.post('/price-guide', tripOf(alert))).toMatchObject({ cheapest: null, ruled_out: null });
+  server.advanceClock(HOUR_MS);
   gateway.respond = sellingListings(listings.slice(-1));
   expect((await user.post('/price-guide', tripOf(alert))).ruled_out).toMatchObject({
     choices: ['departure_times'],
     price: 180,
   });
+  server.advanceClock(HOUR_MS);
   gateway.respond = status(500);
   expect((await user.send('POST', '/price-guide', tripOf(alert))).body.error.code).toBe('prices_unavailable');
 });
@@ -144,4 +146,31 @@ it('takes a trip that has begun, and refuses one that is wrong', async () => {
   expect(await user.send('POST', '/price-guide', distant)).toMatchObject(
     refusal(400, 'invalid', 'depart_to'),
   );
+});
+
+it.for(['/price-guide', '/search'])(
+  "%s pays for the alert's first price, which keeps its age",
+  async (path) => {
+    const { server, user, searches } = await startWithPeers(selling(offer(74)));
+    await grantPremium(server, user);
+    await user.post(path, ONE_DAY);
+    server.advanceClock(9 * MINUTE_MS);
+    const alert = await saveAlert(server, user, { ...ONE_DAY, max_price: 80 });
+    expect(await alert.read()).toMatchObject({
+      last_price: 74,
+      last_checked_at: expect.stringContaining('T12:00'),
+      offers: [{ price: 74 }],
+    });
+    expect(searches()).toHaveLength(1);
+    expect((await user.get('/notifications')).notifications).toEqual([]);
+  },
+);
+
+it('a first price is asked for anew once a confirm has found the fare gone', async () => {
+  const { server, user, gateway } = await startWithPeers(selling(offer(227)));
+  const { cheapest } = await user.post('/price-guide', ONE_DAY);
+  gateway.respond = selling(otherOffer(260, 'XY9'));
+  await user.post(`/offers/${cheapest.offer.id}/confirm`);
+  const alert = await saveAlert(server, user, { ...ONE_DAY, max_price: 80 });
+  expect(await alert.read()).toMatchObject({ last_price: 260 });
 });

@@ -11,11 +11,12 @@ import { offerOf, storeFares } from '../offers/store';
 import { lengthOf } from '../source/callDates';
 import type { Caller } from '../source/callQueue';
 import { offerIdOf, type Fare } from '../source/fare';
-import { searchTrip, type TripSearch } from '../source/searchTrip';
+import { CHEAPEST_KEPT } from '../source/recentSearches';
+import { searchTrip } from '../source/searchTrip';
 import type { FareSource } from '../source/source';
 import type { Purpose } from '../source/terms';
 import { callsFor, daysLeft } from '../source/tripCalls';
-import { CHEAPEST_KEPT, type RecentSearches } from './recentSearches';
+import type { TripSearch } from '../source/tripResult';
 
 /** Where calls are limited, a guide looks at no more dates than this. */
 const CALLS_UNDER_QUOTA = 10;
@@ -69,14 +70,21 @@ function callsWorthReading({ fares, now }: Needs, trip: Trip, purpose: Purpose):
 
 /** Takes at most half of the calls that the account has left, so that the alert's first price can follow. */
 function lookAt(needs: Needs, trip: Trip, caller: Caller, purpose: Purpose, day?: number) {
-  const { shares, quota } = needs.fares;
+  const { shares, quota, recentSearches } = needs.fares;
   const limits = [
     Math.floor(shares.left(caller) / 2),
     callsWorthReading(needs, trip, purpose),
     quota ? CALLS_UNDER_QUOTA : Infinity,
   ];
   const maxCalls = Math.max(Math.min(...limits), 1);
-  return searchTrip(needs, trip, { purpose, caller, limit: CHEAPEST_KEPT, partly: { maxCalls, day } });
+  const search = searchTrip(needs, trip, {
+    purpose,
+    caller,
+    limit: CHEAPEST_KEPT,
+    partly: { maxCalls, day },
+  });
+  recentSearches.add(trip, search);
+  return search;
 }
 
 const faresOf = (search?: TripSearch) => (search ? [...search.offers, ...search.dailyLows] : []);
@@ -84,7 +92,6 @@ const faresOf = (search?: TripSearch) => (search ? [...search.offers, ...search.
 /** What the trip costs: from a search just made, else from the source and from what checks have seen. */
 async function findPrices(
   needs: Needs,
-  recentSearches: RecentSearches,
   { outdated_offer_ids, ...trip }: PriceGuideRequest,
   caller: Caller,
 ): Promise<{ prices: Price[]; search?: TripSearch }> {
@@ -92,7 +99,7 @@ async function findPrices(
   const pricesOf = (fares: Fare[]) =>
     fares.filter((fare) => fare.departsAt > needs.now() && !isOutdated(fare)).map(priceOf);
 
-  const recent = await recentSearches.find(trip);
+  const recent = await needs.fares.recentSearches.find(trip);
   const outdated = faresOf(recent).find(isOutdated);
   if (recent?.complete && !outdated) return { prices: pricesOf(faresOf(recent)), search: recent };
 
@@ -117,14 +124,13 @@ async function findPrices(
 
 export async function priceGuide(
   needs: Needs,
-  recentSearches: RecentSearches,
   request: PriceGuideRequest,
   caller: Caller,
 ): Promise<PriceGuide> {
   const { currency, passengers } = request;
   // An alert being edited may have begun, so days already past are left out, not refused.
   refuseProblems(tripProblems(request, whenNew(request, needs.now())));
-  const { prices, search } = await findPrices(needs, recentSearches, request, caller);
+  const { prices, search } = await findPrices(needs, request, caller);
   const lows = lowOfEachDay(prices);
   const [cheapest] = lows;
   const complete = search?.complete ?? false;

@@ -10,7 +10,6 @@ import { searchTrip } from '../source/searchTrip';
 import { offerOf, storeFares } from '../offers/store';
 import { distinctFares } from '../source/fare';
 import type { PriceSources } from './dayPrices';
-import type { RecentSearches } from './recentSearches';
 
 const MAX_RESULTS = 200;
 // A timer may fire a little early.
@@ -18,14 +17,13 @@ const TIMER_SLACK_MS = 5;
 
 export async function searchOffers(
   services: PriceSources & { stopping: AbortSignal },
-  recentSearches: RecentSearches,
   request: Trip,
   isPremium: boolean,
   caller: Caller,
 ): Promise<SearchResult> {
   refuseProblems(tripProblems(request, services.now()));
   const search = searchTrip(services, request, { purpose: 'browse', caller, limit: MAX_RESULTS + 1 });
-  recentSearches.add(request, search);
+  services.fares.recentSearches.add(request, search);
   const [result] = await Promise.all([
     search,
     !isPremium &&

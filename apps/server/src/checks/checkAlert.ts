@@ -31,13 +31,16 @@ interface Options {
 async function search(
   { db, fares, now }: Services,
   group: Group,
-  { caller, maxCalls }: Options,
+  { caller, maxCalls, notifies }: Options,
 ): Promise<TripResult | null> {
   const { alerts, route } = group;
   const days = spanOf(alerts);
   const trip = { ...group.trip, depart_from: dayFromNumber(days.from), depart_to: dayFromNumber(days.to) };
   const options = { purpose: 'watch', caller, limit: OFFERS_KEPT_PER_ALERT, partly: { maxCalls } } as const;
   const isUnderQuota = fares.quota !== null;
+  // The form has often just paid for this search. Under a quota each date must be stored, which takes its call.
+  const recent = notifies || isUnderQuota ? undefined : await fares.recentSearches.take(trip);
+  if (recent?.complete) return { ...recent, offers: recent.offers.slice(0, OFFERS_KEPT_PER_ALERT) };
   // With no quota the next cycle sees every date anyway, and a wide trip has too many to store for each edit.
   if (!isUnderQuota && pairsOf(route).length > 1) return searchTrip({ fares, now }, trip, options);
 

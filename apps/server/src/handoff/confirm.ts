@@ -68,6 +68,7 @@ export function createConfirmer(needs: HandOffNeeds & { inBackground(work: () =>
     const alternatives = status === 'gone' ? alternativesIn(found, otherFares, question) : [];
     await storeFares(db, [...(fresh ? [fresh] : []), ...otherFares, ...alternatives]);
 
+    if (status !== 'same' && status !== 'unknown') needs.fares.recentSearches.forget(asked);
     if (alert && status !== 'unknown')
       await correctAlert(needs, alert, { ...found, covers: fitsTrip(ownTrip) });
     if (alert && status === 'dearer') needs.inBackground(() => refreshAlert(question, payer));

@@ -8,7 +8,7 @@ import type { FareSource } from './source';
 import type { Purpose } from './terms';
 import { widthProblems } from './tooWide';
 import { callsFor, daysLeft } from './tripCalls';
-import { joinResults, resultFor, type TripResult } from './tripResult';
+import { joinResults, resultFor, type TripResult, type TripSearch } from './tripResult';
 
 export interface SearchOptions {
   purpose: Purpose;
@@ -22,12 +22,6 @@ export interface SearchOptions {
   partly?: { day?: number; maxCalls?: number };
   /** Sees each answer whole, before it is trimmed. */
   onAnswer?(call: PlannedCall, answer: Answer): void | Promise<void>;
-}
-
-export interface TripSearch extends TripResult {
-  /** The cheapest fitting fare of each departure day, by day. */
-  dailyLows: Fare[];
-  calls: { made: number; needed: number };
 }
 
 const quotaSpent = () =>

@@ -17,6 +17,7 @@ import {
 } from './provider';
 import { createQuota } from './quota';
 import { createRateBook } from './rates';
+import { createRecentSearches } from './recentSearches';
 import {
   calendarReplySchema,
   exploreReplySchema,
@@ -116,6 +117,7 @@ export function createFareSource(provider: FareProvider, { settings, db, now, lo
     shape,
     quota,
     shares,
+    recentSearches: createRecentSearches(now),
 
     /** With no daily limit every alert is checked in full, so none may take more calls than a search. */
     alertProblems: (trip: Trip): Problem[] =>

@@ -17,6 +17,12 @@ export interface TripResult extends CheckResult<Fare> {
   nearMiss?: NearMiss<Fare> | null;
 }
 
+export interface TripSearch extends TripResult {
+  /** The cheapest fitting fare of each departure day, by day. */
+  dailyLows: Fare[];
+  calls: { made: number; needed: number };
+}
+
 function judge(answer: Answer, route: Route, days: DaySpan, now: number, limit: number): TripResult {
   const fits = (journey: Journey) => journeyFits(journey, route, days, now);
   const mayBeOurs = (journey: Partial<Journey>) => mayBeOnRoute(journey, route, days);

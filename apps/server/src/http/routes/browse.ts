@@ -24,7 +24,6 @@ import type { Routes } from '../routeTypes';
 import { monthOfPrices } from '../../browse/calendar';
 import { destinationsFrom } from '../../browse/explore';
 import { priceGuide } from '../../browse/priceGuide';
-import { createRecentSearches } from '../../browse/recentSearches';
 import { lowestPrice, searchOffers } from '../../browse/search';
 
 const exploreQuery = z.object({ origin: airportCodeSchema, currency: currencySchema });
@@ -51,7 +50,6 @@ const lowestQuery = z.object({
 
 export const browseRoutes: Routes = (app, services, limits) => {
   const preHandler = limits.fareLookup;
-  const recentSearches = createRecentSearches(services.now);
 
   app.post(
     '/search',
@@ -59,7 +57,6 @@ export const browseRoutes: Routes = (app, services, limits) => {
     (request, reply) =>
       searchOffers(
         services,
-        recentSearches,
         request.body,
         hasPremium(request.user, services.now()),
         callerOf(request, reply, 'search'),
@@ -69,8 +66,7 @@ export const browseRoutes: Routes = (app, services, limits) => {
   app.post(
     '/price-guide',
     { preHandler, schema: { body: priceGuideRequestSchema, response: { 200: priceGuideSchema } } },
-    (request, reply) =>
-      priceGuide(services, recentSearches, request.body, callerOf(request, reply, 'search')),
+    (request, reply) => priceGuide(services, request.body, callerOf(request, reply, 'search')),
   );
 
   const calendarFor = (terms: CalendarRequest, request: FastifyRequest, reply: FastifyReply) =>
