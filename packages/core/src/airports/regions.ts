@@ -83,7 +83,7 @@ export const AIRPORTS_BY_REGION: Readonly<Record<string, string>> = {
   Palawan: 'PPS ENI USU',
   Sumatra: 'KNO PDG PLM',
   Java: 'CGK SUB YIA',
-  Tasmania: 'HBA LST',
+  'Tasmania, Tassie': 'HBA LST',
   Queensland: 'BNE OOL CNS TSV MCY',
   'New South Wales, NSW': 'SYD NTL BNK',
   'Western Australia': 'PER BME',
