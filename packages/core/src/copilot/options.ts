@@ -54,7 +54,7 @@ const ECONOMY = '(?:econ[oa]my|econmy|econ|eco)';
 const CABIN_PHRASES: [Cabin, RegExp][] = [
   [
     'premium_economy',
-    phrase(`(?:premium|prem) (?:- )?${ECONOMY}(?: class)?|economy (?:plus|premium)|premium(?: class)?`),
+    phrase(`premium (?:- )?${ECONOMY}(?: class)?|economy (?:plus|premium)|premium(?: class)?`),
   ],
   ['business', phrase(`${BUSINESS} (?:- )?(?:class?|cabin)`)],
   ['first', phrase('(?:first|1st) (?:- )?(?:class|cabin)')],
@@ -137,7 +137,7 @@ const ONE_WAY = phrase(
   '(?:one|1) (?:- )?way|oneway|ow|single(?= (?:tickets?|fares?|flights?|to|from|on|in|under|,|#|\\d\\S*|$))|no return(?: flight| ticket| needed)?',
 );
 const ROUND_TRIP = phrase(
-  'round (?:- )?trips?|roundtrips?|rt|(?:two|2) (?:- )?way|both ways|back and forth|there and back|aller (?:- )?retour|ida y vuelta',
+  'round (?:- )?trips?|roundtrips?|rt|(?:two|2) (?:- )?way|both ways|back and forth|there and back|to and fro|up and down(?= (?:tickets?|flights?|fares?) )|aller (?:- )?return|ida y vuelta',
 );
 
 /** Whether the sentence asks for a return, where it says so in words that have no other use. */

@@ -84,4 +84,5 @@ export const PLAIN_WORDS = wordSet(`
   airplane aeroplane local overseas onto prepared sooner came tagging hail aka hang represent serious importantly crazy bad
   awful terrible mention detail answer set setting commence commencing embark takeoff select selected interest desire desired
   locate obtain secure proceed scheduled arrangements reservations bookings necessary convenient comfortable plenty
-  remaining choices heads used spent confirm favour favor accordingly itself nicer absolute worries nope oops hm umm whatcha watcha tryna`);
+  remaining choices heads used spent confirm favour favor accordingly itself nicer absolute worries nope oops hm umm whatcha watcha tryna
+  onward flexi gig marathon lmk aint theyll whatve meh`);

@@ -30,8 +30,8 @@ export function daysIn(count: string | undefined, unit = ''): number {
 const RULES: Rule[] = [
   [phrase('tomorrow or the day after(?: tomorrow)?'), (today) => twoDays(addDays(today, 1))],
   [phrase('(?:the )?day after tomorrow'), (today) => oneDay(addDays(today, 2))],
-  [phrase('(?:later )?(?:today|tonight|tonite)'), oneDay],
-  [phrase('tomm?orr?ow|tmrw|tmr|tmoz|2 (?:moro|morrow)'), (today) => oneDay(addDays(today, 1))],
+  [phrase('(?:later )?(?:today|tonight)'), oneDay],
+  [phrase('tomm?orr?ow'), (today) => oneDay(addDays(today, 1))],
   [phrase('(?:the )?weekend after next'), (today) => twoDays(addDays(mondayOf(today, 2), SATURDAY))],
   [
     phrase('(?:the )?week after next'),
@@ -85,6 +85,7 @@ export function relativeTermAt(sentence: Sentence, at: number, today: string): R
     needsPartner:
       (name === 'sun' || name === 'sat' || name === 'wed') &&
       any !== 'any' &&
+      sentence.subjectAt(match.end) !== 'times' &&
       !sentence.follows(at, BEFORE_A_WEEKDAY) &&
       (isEverydayWord(sentence.word(at - 1)) || !sentence.follows(at, AFTER_A_ROUTE)),
   };

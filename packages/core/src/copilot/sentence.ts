@@ -77,6 +77,16 @@ export class Sentence {
     return this.word(at + 1) === 'to' || this.word(at - 1) === 'to' || this.word(at - 1) === 'from';
   }
 
+  /** Whether a full stop or the like is at `at`. Nothing is listed or qualified across one. */
+  isFullStop(at: number): boolean {
+    return /^[.!?]$/.test(this.tokens[at]?.typed ?? '');
+  }
+
+  /** Whether the word is written as a name is: "Tom", but not "TOM". */
+  isTitled(at: number): boolean {
+    return /^[A-Z][a-z]/.test(this.tokens[at]?.typed ?? '');
+  }
+
   wordsOf({ start, end }: Stretch): string[] {
     return this.words.slice(start, end);
   }

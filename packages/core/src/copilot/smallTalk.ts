@@ -35,7 +35,7 @@ function clauseAround(sentence: Sentence, at: number): string {
  */
 export function isSmallTalk(sentence: Sentence, at: number): boolean {
   const word = sentence.word(at);
-  const isName = /^[A-Z][a-z]/.test(sentence.tokens[at]!.typed) && at > 0 && sentence.word(at - 1) !== ',';
+  const isName = sentence.isTitled(at) && at > 0 && sentence.word(at - 1) !== ',';
   if (isName || !isCommonWord(word) || isTellingWord(word) || AMBIGUOUS_NAMES.has(word)) return false;
   if (BEARS_ON_A_FLIGHT.has(word) || BEARS_ON_A_FLIGHT.has(word.replace(/s$/, ''))) return false;
   const clause = clauseAround(sentence, at);

@@ -1,4 +1,5 @@
 import { foldText } from '../airports';
+import { SHORTHAND } from './shorthand';
 
 export interface Token {
   /** Folded, and never empty or with a space. Arrows read "to", dashes "-" and other punctuation ",". */
@@ -20,10 +21,11 @@ const TOKEN = new RegExp(
     '\\d\\d?\\.(?:0?[1-9]|1[0-2])\\.(?!\\d)',
     // Also "9 th", but not the "1 St" of "May 1 St Louis".
     `\\d\\d?(?:st| ?(?:nd|rd|th))(?!${LETTER})`,
+    '2(?:nite|morr?ow?)\\b',
     // The year of "March '27"
     "['’][2-4]\\d(?!\\d)",
     "\\d+(?:(?:[./:'’]|,(?!\\d{4}))\\d+)*",
-    `(?:r/t|t/r|o/w|e/w|w/c|b/w)(?!${LETTER})`,
+    `(?:r/t|t/r|o/w|e/w|w/c|b/w|b4(?!\\d))(?!${LETTER})`,
     // "w/" and "w/o"
     `w/(?:o(?:ut)?(?!${LETTER}))?`,
     // "L.A." and "D.C."
@@ -39,6 +41,11 @@ const TOKEN = new RegExp(
   ].join('|'),
   'gi',
 );
+/** As pasted from a chat: ":smile:". */
+const EMOJI_NAME = /\B:[a-z_]{3,}:(?![a-z\d])/g;
+/** The dots of "12.-15. March" end nothing, where that of "for 2. March" does. */
+const DOTTED_DAY =
+  /(\b(?:for|of|under|below|max|x) )?\b\d\d?\.(?= ?(?:[-–] ?\d\d?\. ?)?(?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)(?:[a-z]*(?:ary|ber)|ch|il|e|y|ust|t)?\b)/gi;
 const IS_ARROW = new RegExp(`^(?:${ARROW})$`);
 const IS_DASH = new RegExp(`^${DASH}$`);
 const HAS_LETTER = new RegExp(LETTER, 'i');
@@ -48,45 +55,6 @@ const ABBREVIATION =
 /** Nor does the colon of "From: Paris". */
 const LABEL =
   /^(?:from|to|origin|destination|out|dep|ret|depart|departing|leaving|return|returning|back|budget|max|price|under)$/;
-const SHORTHAND = new Map([
-  ['&', 'and'],
-  ['+', 'plus'],
-  ['wk', 'week'],
-  ['wks', 'weeks'],
-  ['hols', 'holidays'],
-  ['flt', 'flight'],
-  ['flts', 'flights'],
-  ['nxt', 'next'],
-  ['bk', 'back'],
-  ['dep', 'departing'],
-  ['ret', 'return'],
-  ['t/r', 'roundtrip'],
-  ['wknd', 'weekend'],
-  ['wknds', 'weekends'],
-  ['wkend', 'weekend'],
-  ['wkends', 'weekends'],
-  ['yr', 'year'],
-  ['mth', 'month'],
-  ['mths', 'months'],
-  ['nites', 'nights'],
-  ['arvo', 'afternoon'],
-  ['btwn', 'between'],
-  ['pers', 'people'],
-  ['b/w', 'between'],
-  ['bout', 'about'],
-  // Not Wednesday.
-  ["we'd", 'we'],
-  ['we’d', 'we'],
-  ['bday', 'birthday'],
-  ['w', 'with'],
-  ['w/', 'with'],
-  ['w/o', 'without'],
-  ['w/out', 'without'],
-  ['≤', '<'],
-  ['+-', '±'],
-  ['+/-', '±'],
-  ...[...'.:;!?'].map((mark) => [mark, ','] as const),
-]);
 
 function wordOf(typed: string): string {
   const meaning = SHORTHAND.get(typed.toLowerCase());
@@ -99,8 +67,12 @@ function wordOf(typed: string): string {
 
 export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
+  const plain = text
+    .normalize('NFKC')
+    .replace(EMOJI_NAME, ' ')
+    .replace(DOTTED_DAY, (day, counted) => (counted ? day : day.slice(0, -1)));
   let lastEnd = -1;
-  for (const { 0: typed, index } of text.normalize('NFKC').matchAll(TOKEN)) {
+  for (const { 0: typed, index } of plain.matchAll(TOKEN)) {
     const word = wordOf(typed);
     const before = tokens[tokens.length - 1]?.word ?? '';
     // "Leeds to... Faro"
