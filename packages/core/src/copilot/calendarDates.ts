@@ -48,10 +48,13 @@ const MONTH_DAY = phrase(`${LEAD}${MONTH} (?:the )?${DAY}${YEAR}`);
 const DAY_FROM_NOW = phrase(`${LEAD}${DAY} (?:of )?(this|next) month`);
 const DAY_ALONE = phrase(`${LEAD}${DAY}${YEAR}`);
 const MONTH_ALONE = phrase(`(?:(this|next) )?${MONTH}${YEAR}`);
-const MONTH_FROM_NOW = phrase('(this|next|the) month');
+const MONTH_FROM_NOW = phrase('(?:later )?(this|next|the) month');
 const NTH = 'first|1st|second|2nd|third|3rd|fourth|4th|last';
 const PART = phrase(
   `(?:the )?(?:(early|beginning|start|mid|middle|late|end)|(${NTH}) (?:(${COUNT}) )?(half|weekend|weeks?|days?|${WEEKDAY}))(?: (?:of|in|-))?`,
+);
+const PART_AFTER_MONTH = phrase(
+  `(?:(mid|end)|(${NTH}) (half|week))(?! (?:of|up|on|soon|long|board|morning|afternoon|day|(?:- )?week|(?:in |- )?${MONTH}) )`,
 );
 const PART_LINK = phrase('(?:to|or|-|/) (?:mid|middle|late|end|second|2nd|third|3rd|last)');
 const ISO_DATE = phrase('(20\\d\\d)[-/.](\\d\\d?)[-/.](\\d\\d?)');
@@ -63,7 +66,7 @@ const DOTTED_RANGE = phrase(
 const SHORT_YEAR = phrase('(\\d\\d)(?= (?:$|,|-|#|to |return|back ))');
 const TO_AN_ORDINAL = phrase('(?:to|-|until|till) (?:the )?\\d\\d?(?:st|nd|rd|th)');
 const TO_A_DAY = phrase(`(?:to|-|until|till|and) ${LEAD}(?:\\d\\S* (?:of )?)?${MONTH}`);
-const ON_A_DAY = leadIn('on|by|from|until|till|leaving|departing');
+const ON_A_DAY = leadIn('on|by|from|after|before|until|till|leaving|departing');
 
 const DATE_PREPOSITION = leadIn('in|during|of|for|until|till|by|before|after|between|around');
 const NOT_BEFORE_A_MONTH = leadIn(
@@ -158,6 +161,15 @@ function partOfMonthAt(sentence: Sentence, at: number, today: string): CalendarT
   return end === undefined ? undefined : { end, pick, needsPartner: true };
 }
 
+/** "April 1st week" and "May end", as they are said in India. */
+function monthThenPartAt(sentence: Sentence, at: number, today: string): CalendarTerm | undefined {
+  const month = monthAt(sentence, at, today);
+  const part = month && sentence.match(month.end, PART_AFTER_MONTH);
+  if (!part || !isUsedAsMonth(sentence, at)) return undefined;
+  const [third, nth, unit] = part.groups;
+  return { ...month, end: part.end, pick: pickerOfPart([third, nth, undefined, unit]), isWholeMonth: false };
+}
+
 /** Whether the day comes first, if any of the sentence's dates in figures shows it. */
 function isDayFirst(sentence: Sentence): boolean | undefined {
   for (const { groups } of sentence.findAll(NUMERIC_DATE)) {
@@ -219,11 +231,15 @@ function dayAloneAt(sentence: Sentence, at: number, today: string): CalendarTerm
   const [words = '', year] = match?.groups ?? [];
   if (!match || ordinalOf(words) > 31) return undefined;
   const hasThe = sentence.wordsOf(match).includes('the');
-  const isLedUpTo = sentence.follows(at, ON_A_DAY) || sentence.match(at, LEADING_WEEKDAY) !== undefined;
+  const hasWeekday = sentence.match(at, LEADING_WEEKDAY) !== undefined;
+  const isLedUpTo = sentence.follows(at, ON_A_DAY) || hasWeekday;
   // "The 3rd" and "on 3rd" are days. "The third" needs more: it is as often the third of something else.
   const isDay = /^\d+[a-z]/.test(words)
     ? hasThe || isLedUpTo || sentence.match(match.end, TO_AN_ORDINAL) !== undefined
-    : isLedUpTo && (hasThe ? isJoiningWord(sentence.word(match.end)) : !!sentence.match(match.end, TO_A_DAY));
+    : isLedUpTo &&
+      (hasThe || (hasWeekday && /^\d/.test(words))
+        ? isJoiningWord(sentence.word(match.end))
+        : !!sentence.match(match.end, TO_A_DAY));
   return {
     ...dayTerm(match.end, ordinalOf(words), undefined, yearNumber(year, today)),
     needsPartner: !isDay,
@@ -242,6 +258,7 @@ function withWeekday(
 /** A day, a month or a part of one that starts at `at`. */
 export function calendarTermAt(sentence: Sentence, at: number, today: string): CalendarTerm | undefined {
   const term =
+    monthThenPartAt(sentence, at, today) ??
     withWeekday(sentence, at, numericDateAt(sentence, at) ?? namedDayAt(sentence, at, today)) ??
     partOfMonthAt(sentence, at, today);
   if (term) return term.month === undefined || (term.month >= 1 && term.month <= 12) ? term : undefined;

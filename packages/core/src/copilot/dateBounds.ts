@@ -52,7 +52,7 @@ const BY_LEAD: [RegExp, Widening][] = [
 const BY_TRAIL: [RegExp, Widening][] = [
   [
     phrase(
-      'onwards?|(?:, )?or (?:(?:any|some) ?(?:time|day|point) )?(?:soon |shortly )?(?:later|after(?: that)?|thereafter)|and beyond|at the earliest',
+      'onwards|onward(?! (?:, |and )?#)|(?:, )?or (?:(?:any|some) ?(?:time|day|point) )?(?:soon |shortly )?(?:later|after(?: that)?|thereafter)|and beyond|at the earliest',
     ),
     onwards,
   ],
@@ -72,7 +72,8 @@ export function daysMeant(
     const words = sentence.withLead(mention, lead);
     if (words.start === mention.start) continue;
     // "Before the end of May" takes in the end of May.
-    const isByEnd = /^before (?:the )?(?:end|middle|last)\b/i.test(sentence.typed(words));
+    const said = sentence.tokens.slice(words.start, words.end).map(({ word }) => word);
+    const isByEnd = /^before (?:[a-z]+ )?(?:end|middle|last)\b/.test(said.join(' '));
     return { days: (isByEnd ? upTo : widen)(span, notBefore), words };
   }
   for (const [trail, widen] of BY_TRAIL) {

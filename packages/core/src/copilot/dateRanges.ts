@@ -16,7 +16,10 @@ export interface DateMention extends Stretch {
 
 const RANGE_LINK = phrase('(?:-|to|until|untill|till|til|through(?: to)?|thru|though)(?: on)?');
 const LIST_LINK = phrase('(?:, )?(?:/|or|and)(?: on| in)?');
-const RUNS_ON = phrase('early|mid');
+/** Time off is a range to leave in, where a trip that "ends on" a day comes back then. */
+const TIME_OFF_STARTS = leadIn('(?:break|leave|off|window|term|holidays) (?:starts?|begins?)(?: \\S+){1,5}');
+const AND_ENDS = phrase('(?:, )?(?:and )?(?:ends?|finish(?:es)?)(?: on)?');
+const RUNS_ON = phrase('early|mid|start|beginning');
 const RETURN_WORD = leadIn('(?:back|returning|return|home)(?: (?:on|between|by|around))?');
 const BETWEEN = leadIn('between(?: the dates(?: of)?| like(?: ,)?)?');
 
@@ -39,8 +42,11 @@ function linkedTermAt(
   today: string,
 ): { term: Term; isList: boolean } | undefined {
   const at = before.end;
+  const rangeLink =
+    sentence.match(at, RANGE_LINK) ??
+    (sentence.follows(at, TIME_OFF_STARTS) ? sentence.match(at, AND_ENDS) : undefined);
   // "Late June early July" needs no link.
-  const rangeStart = sentence.match(at, RUNS_ON) ? at : sentence.match(at, RANGE_LINK)?.end;
+  const rangeStart = sentence.match(at, RUNS_ON) ? at : rangeLink?.end;
   const listStart = sentence.match(at, LIST_LINK)?.end;
   const start = rangeStart ?? listStart ?? (sentence.word(at) === ',' ? at + 1 : undefined);
   const term = start === undefined ? undefined : termAt(sentence, start, today);

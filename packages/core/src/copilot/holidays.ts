@@ -24,7 +24,7 @@ const HOLIDAYS: [RegExp, (year: number) => string][] = [
   [holiday('new years? eve|nye'), fixed(12, 31)],
   [holiday('new years? day'), fixed(1, 1)],
   [holiday('valentines(?: day)?(?! (?:day )?week)'), fixed(2, 14)],
-  [holiday('(?:st|saint) (?:patricks|paddys) day(?! week)'), fixed(3, 17)],
+  [holiday('(?:st |saint )?(?:patricks|paddys) day(?! week)'), fixed(3, 17)],
   [holiday('palm sunday'), fromEaster(-7)],
   [holiday('(?:maundy|holy) thursday'), fromEaster(-3)],
   [holiday('good friday'), fromEaster(-2)],
@@ -60,9 +60,9 @@ export function holidayAt(
 export const OCCASION = phrase(
   '(?:(?:orthodox )?easter|christmas|xmas)(?! island | markets? )(?: (?:week|weekend|break|holidays?|time))?|(?:chinese |lunar )?new years?|' +
     'thanksgiving|halloween|half (?:- )?term|(?:school|bank|public) holidays?(?: (?:weekend|monday))?|the holidays|' +
-    '(?:valentines|(?:st )?(?:patricks|paddys)|mlk|memorial|presidents)(?: day)? week(?:end)?|(?:spring|fall|winter|march|term) break|(?:labou?r|memorial|presidents|independence|mothers|fathers|mlk|columbus|may) day(?: weekend)?|' +
+    '(?:valentines|(?:st )?(?:patricks|paddys)|mlk|memorial|presidents)(?: day)? week(?:end)?|(?:spring|fall|winter|march|term) break|(?:labou?r|memorial|presidents|independence|mothers|fathers|mlk|columbus|australia|anzac|may) day(?: weekend)?|' +
     '(?:black|cyber|whit|ash|shrove|super) (?:mon|tues|wednes|fri|satur|sun)day|' +
-    'ramadan|eid|diwali|passover|hanukkah|carnival|mardi gras|oktoberfest|golden week|semana santa|toussaint|ferragosto|songkran|chuseok|tet|holi|hogmanay|whitsun|pentecost',
+    'ramadan|eid|diwali|durga puja|dussehra|navratri|onam|pongal|passover|hanukkah|carnival|mardi gras|oktoberfest|(?:golden|reading) week|semana santa|toussaint|ferragosto|songkran|chuseok|tet|holi|hogmanay|whitsun|pentecost',
 );
 
 /** Wider than a month, so any dates that the sentence gives say more. */

@@ -1,3 +1,4 @@
+import { daysBetween } from '../dates';
 import { yearOf } from './calendar';
 import {
   isCalendar,
@@ -10,6 +11,7 @@ import {
 } from './dateRanges';
 import { directionsOf, type Direction } from './directions';
 import { phrase, type Sentence } from './sentence';
+import type { Stay } from './stay';
 
 /** The part that each date of a sentence plays. */
 export interface Legs {
@@ -18,13 +20,16 @@ export interface Legs {
   /** In "a Friday in May" the month is the way out, and this picks from it. */
   weekly?: DateMention;
   excluded: DateMention[];
+  /** Left out when the two dates already say it. */
+  stay?: Stay;
 }
 
 interface Context {
   today: string;
   isReturn: boolean | undefined;
-  /** A stay or a leeway, with which two days can only be a range to leave in. */
-  isRange: boolean;
+  /** With a stay or a leeway, two days are a range to leave in. */
+  stay: Stay | undefined;
+  leeway: number;
 }
 
 const LONE_YEAR = phrase('(next|this) year|in (20[2-4]\\d)');
@@ -62,7 +67,7 @@ function outAndBack(sentence: Sentence, dates: DateMention, isReturn: boolean | 
   if (!isPair || !(weekdaysOf(dates) ? isReturn !== false : isReturn && namesDays(dates))) return undefined;
   const out: DateMention = { ...dates, terms: [first] };
   const back: DateMention = { ...dates, start: first.end + 1, terms: [second] };
-  return { out, back };
+  return { out, back, stay: undefined };
 }
 
 /** "Next week, on the 14th": leaves out each date that only repeats another, or is the wider time around it. */
@@ -79,13 +84,19 @@ function narrowest(mentions: DateMention[], today: string): DateMention[] {
   });
 }
 
+/** "7 nights, 3-10 July" says one thing twice. Days may be counted with both ends. */
+function spansStay(dates: DateMention, { nights_min, nights_max }: Stay, today: string): boolean {
+  const span = spanOfMention(dates, today);
+  return !!span && nights_min === nights_max && [0, 1].includes(nights_min - daysBetween(span.from, span.to));
+}
+
 const isRecurring = ({ terms: [first] }: DateMention) => !isCalendar(first) && first.isRecurring;
 
 /** Takes the dates. One that is left without a part puts its direction in doubt. */
 export function readLegs(
   sentence: Sentence,
   mentions: DateMention[],
-  { today, isReturn, isRange }: Context,
+  { today, isReturn, stay, leeway }: Context,
 ): Legs {
   const directions = directionsOf(sentence, mentions);
   const going = (direction: Direction) => mentions.filter((_, index) => directions[index] === direction);
@@ -101,13 +112,14 @@ export function readLegs(
     today,
   );
   const [back, ...otherBacks] = going('back');
-  const legs = { out, back, weekly, excluded: going('excluded') };
+  const legs = { out, back, weekly, stay, excluded: going('excluded') };
 
-  const mayHoldBoth = out && !back && !isRange && !weekly;
+  const isWholeStay = out && stay && spansStay(out, stay, today);
+  const mayHoldBoth = out && !back && !weekly && leeway === 0 && (!stay || isWholeStay);
   if (mayHoldBoth && isReturn && otherOuts.length === 1 && [out, ...otherOuts].every(namesDays)) {
     return { ...legs, back: otherOuts[0] };
   }
   if (otherOuts.length > 0) sentence.doubtAll('departure');
   if (otherBacks.length > 0) sentence.doubtAll('return');
-  return { ...legs, ...(mayHoldBoth && outAndBack(sentence, out, isReturn)) };
+  return { ...legs, ...(mayHoldBoth && outAndBack(sentence, out, isWholeStay || isReturn)) };
 }

@@ -8,7 +8,7 @@ export interface Stay {
   nights_max: number;
 }
 
-const UNIT = '(days?|nights?|nts|weeks?|fortnight|months?)';
+const UNIT = '(d|days?|nights?|weeks?|fortnight|months?)';
 const STAY = phrase(
   `(?:(${COUNT}) (?:${UNIT} )?(?:-|to|or|and(?! a half)) )?(${COUNT}) (and a half )?(?:- )?${UNIT}` +
     '( and a half)?( or (?:two|2)(?! (?:adults|people|weeks|days|nights)))?(?: (?:- )?long| later)?' +
@@ -16,6 +16,8 @@ const STAY = phrase(
 );
 /** These make a length of time a date instead: "in 2 weeks", "the first two weeks of May". */
 const NOT_A_STAY = leadIn('(?:in|within|next|first|1st|second|2nd|middle|last)(?: about| a)?');
+/** The "2nd" of "June 2nd, 2 weeks" is a day. */
+const AFTER_A_DAY = leadIn(`${MONTH} (?:1st|2nd)`);
 const BACK_IN = leadIn('(?:back|returning|return|home) (?:in|within|after)');
 const AT_MOST = leadIn('up to|max|maximum(?: of)?|at most|no (?:more|longer) than');
 /** An open end, or the leave that someone has, is not yet a stay. */
@@ -29,11 +31,14 @@ const NO_LENGTH = phrase(
 const DAY_TRIP = phrase(
   '(?:(?:a|one|1) (?:- )?)?day (?:trip|return)|(?:back|return|returning) (?:on )?(?:the )?same day|same (?:- )?day return',
 );
-/** "5D4N", "5 days 4 nights" and "7n". */
+/** "5D4N", "4N5D", "5 days 4 nights" and "7n". */
 const DAYS_AND_NIGHTS = phrase(
-  '(?:\\d\\d? (?:d|days) (?:/ |and |, )?(?=\\d\\d? n(?:ights)? )|(?=\\d\\d? n ))(\\d\\d?) n(?:ights)?',
+  '(?:\\d\\d? (?:d|days) (?:/ |and |, )?(?=\\d\\d? n(?:ights)? )|(?=\\d\\d? n ))(\\d\\d?) n(?:ights)?(?: (?:/ )?\\d\\d? d)?|' +
+    '(\\d\\d?) nights (?:/ |and )?\\d\\d? days',
 );
 const UNCOUNTED = phrase('(fortnight)|(week) (?:- )?long');
+/** "Week in Rome", with the "a" left out. */
+const OPENING_WEEK = phrase('(week)(?= (?:in|away) )');
 const A_CERTAIN_ONE = leadIn(`the|this|upcoming|${MONTH}`);
 const NEXT_DAY = phrase(
   '(?:back|return|returning|home) (?:on )?(?:the )?(?:(?:next|following) day|day after(?= (?:$|,|#|for |under )))',
@@ -42,13 +47,21 @@ const NEXT_DAY = phrase(
 const MERE_DAY = phrase('an? (?:day|night)|one day');
 /** "A week on Friday" may be a date, or a stay that starts on Friday. */
 const FROM_A_WEEKDAY = phrase(`(?:on|from) (?:${WEEKDAY})`);
+const ONE_NIGHT = phrase('\\d\\d? night(?! (?:stay|trip|break|holiday|vacation|in) )');
 const AFTER_A_NUMBER = leadIn(`(?:${NUMERAL})(?: -)?`);
 const AFTER_A_MONTH = leadIn(MONTH);
 
 /** The 3 of "July 3 - 7 nights", but not the 5 of "in July 5-7 nights". */
 const isDayOfMonth = (sentence: Sentence, at: number) =>
   sentence.follows(at, AFTER_A_MONTH) &&
+  sentence.word(at + 1) !== 'or' &&
   !(sentence.word(at + 1) === '-' && sentence.tokens[at + 1]?.attached);
+
+/** "May 18 night flight", but not "May, 3 night stay" or "5 May 3 night". */
+const isNightOfDate = (sentence: Sentence, at: number) =>
+  sentence.follows(at, AFTER_A_MONTH) &&
+  !/^\d/.test(sentence.word(at - 2)) &&
+  !!sentence.match(at, ONE_NIGHT);
 
 function stayOf(sentence: Sentence, match: Match): Stay & { start: number } {
   const [low, lowUnit, high, halfBefore, unit, halfAfter, orTwo] = match.groups;
@@ -69,12 +82,14 @@ function stayOf(sentence: Sentence, match: Match): Stay & { start: number } {
 /** "For a week", "7-10 nights". Days count as nights, as airlines count them. */
 export function readStay(sentence: Sentence): Stay | undefined {
   const stays: Stay[] = [];
-  const dayTrips = sentence.findAll(DAY_TRIP).filter(({ start }) => !sentence.follows(start, AFTER_A_NUMBER));
+  const isLonger = (at: number) => sentence.word(at) === 'day' && sentence.follows(at, AFTER_A_NUMBER);
+  const dayTrips = sentence.findAll(DAY_TRIP).filter(({ start }) => !isLonger(start));
   sentence.take('return', ...dayTrips);
   if (dayTrips.length > 0) stays.push({ nights_min: 0, nights_max: 0 });
   if (sentence.takeAll('return', NEXT_DAY).length > 0) stays.push({ nights_min: 1, nights_max: 1 });
   for (const { groups } of sentence.takeAll('return', DAYS_AND_NIGHTS)) {
-    stays.push({ nights_min: Number(groups[0]), nights_max: Number(groups[0]) });
+    const nights = Number(groups.find(Boolean));
+    stays.push({ nights_min: nights, nights_max: nights });
   }
   for (const match of sentence.findAll(NO_LENGTH)) {
     // "In a few days" and "the May long weekend" are dates too.
@@ -82,8 +97,10 @@ export function readStay(sentence: Sentence): Stay | undefined {
     sentence.doubt(match, 'return', ...(isDate ? (['departure'] as const) : []));
   }
   for (const match of sentence.findAll(STAY)) {
-    if (sentence.follows(match.start, NOT_A_STAY) && !sentence.follows(match.start, BACK_IN)) continue;
+    const isStayAnyway = [BACK_IN, AFTER_A_DAY].some((lead) => sentence.follows(match.start, lead));
+    if (sentence.follows(match.start, NOT_A_STAY) && !isStayAnyway) continue;
     if (sentence.match(match.start, MERE_DAY) && sentence.word(match.start - 1) !== 'for') continue;
+    if (isNightOfDate(sentence, match.start)) continue;
     const countedFrom = sentence.match(match.end, FROM_A_WEEKDAY);
     if (
       countedFrom &&
@@ -106,7 +123,8 @@ export function readStay(sentence: Sentence): Stay | undefined {
       stays.push(stay);
     }
   }
-  for (const match of sentence.findAll(UNCOUNTED)) {
+  const opening = sentence.match(0, OPENING_WEEK);
+  for (const match of [...sentence.findAll(UNCOUNTED), ...(opening ? [opening] : [])]) {
     if (sentence.follows(match.start, NOT_A_STAY)) continue;
     const nights = daysIn('1', match.groups.find(Boolean));
     sentence.take('return', match);

@@ -10,7 +10,7 @@ import { phrase, type Sentence, type Stretch } from './sentence';
 import { readStay } from './stay';
 import { readWeekends, weeklyPattern } from './weekdays';
 
-const RETURN_WORDS = phrase('returns?|returning|rtn|(?:and|come|coming) back(?! to)');
+const RETURN_WORDS = phrase('returns?|returning|(?:and|come|coming) back(?! to)');
 /** Left over when nothing shows whether the day or the month comes first: "03/04". */
 const DATE_IN_FIGURES = phrase('\\d\\d?/\\d\\d?(?:/\\d+)?|\\d\\d?[-.]\\d\\d?[-.]\\d*');
 
@@ -99,12 +99,12 @@ export function readTravelDates(sentence: Sentence, today: string, ticket: boole
   const stay = readStay(sentence);
   const isReturn = ticket ?? (sentence.findAll(RETURN_WORDS).length > 0 || undefined);
   const { mentions, occasions } = findDates(sentence, today);
-  const legs = readLegs(sentence, mentions, { today, isReturn, isRange: stay !== undefined || leeway > 0 });
+  const legs = readLegs(sentence, mentions, { today, isReturn, stay, leeway });
   const dates = datesOfLegs(sentence, legs, today, leeway, isReturn);
   checkExcluded(sentence, legs.excluded, { from: dates.date_from, to: dates.date_to }, today);
   checkVagueDates(sentence, occasions, legs.out);
   sentence.takeAll('ticket', RETURN_WORDS);
-  const said = readWeekends(sentence, { ...dates, ...stay, is_return: isReturn });
+  const said = readWeekends(sentence, { ...dates, ...legs.stay, is_return: isReturn });
 
   const comesBack = legs.back !== undefined || said.nights_min !== undefined;
   if (comesBack && ticket === false) sentence.doubtAll('return');

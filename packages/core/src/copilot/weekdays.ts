@@ -5,7 +5,7 @@ import type { TravelDates } from './draft';
 import { phrase, type Sentence } from './sentence';
 
 const ANY_WEEKEND = phrase('(?:(?:any|every|one) )?weekends?');
-const ANY_WEEKDAY = phrase('(?:any )?weekdays?');
+const ANY_WEEKDAY = phrase('(?:any )?weekdays?|(?:no|not|avoid)(?: on| at)?(?: the| a)? weekends?');
 const ANY_DAY = phrase('any days?');
 const WEEK = 7;
 
