@@ -1,3 +1,4 @@
+import { WEEKDAY } from './calendarDates';
 import { COUNT, NUMERAL, numberOf } from './counts';
 import type { DraftFields, TOPIC_FIELDS } from './draft';
 import { UNWANTED } from './options';
@@ -6,16 +7,17 @@ import { leadIn, phrase, type Sentence } from './sentence';
 type Said = Pick<DraftFields, (typeof TOPIC_FIELDS.dealBreakers)[number]>;
 type Times = Pick<Said, 'earliest_departure' | 'latest_departure'>;
 
-const BAG = '(?:bags?|luggage|baggage|suitcases?)';
-const CHECKED = '(?:checked(?: in)?|check (?:- )?in|hold|\\d\\d kg)';
-const BAG_ENDS = '(?: (?:(?:of )?[1-4]\\d kgs?|each|included|incl|(?:to|for) check(?: in)?))*';
+const BAG = '(?:bags?|luggage|baggage|(?:suit)?cases?)';
+const HOLD_WEIGHT = '(?:1[5-9]|[2-4]\\d) kgs?';
+const CHECKED = `(?:checked(?: in)?|check ?(?:- )?in|hold|${HOLD_WEIGHT})`;
+const BAG_ENDS = '(?: (?:(?:of )?[1-4]\\d kgs?|x [1-9]|each|included|incl|(?:to|for) check(?: in)?))*';
 const NO_BAG = phrase(
   `(?:${UNWANTED}|0|zero) (?:an? |any )?(?:${CHECKED} )?${BAG}${BAG_ENDS}|` +
     `(?:just|only) (?:a )?(?:(?:hand|cabin) ${BAG}|carry (?:- )?on)|(?:(?:hand|cabin) ${BAG}|carry (?:- )?on) only`,
 );
 const WITH_BAG = phrase(
   `(?:(?:with|incl|inc|including|includes?|plus|and|need) (?:(?:${COUNT}) )?(?:${CHECKED} )*|(?:(?:${COUNT}) (?:x )?)?(?:${CHECKED} )+|` +
-    `(?:[1-9]|one|two|three|four) )${BAG}${BAG_ENDS}|(?:with|incl|inc|plus) (?:1[5-9]|[2-4]\\d) kgs?|${BAG} (?:included|incl)|check(?:ing)? (?:in )?(?:${COUNT}) ${BAG}`,
+    `(?:[1-9]|one|two|three|four) )${BAG}${BAG_ENDS}|(?:with|incl|inc|plus) ${HOLD_WEIGHT}|${HOLD_WEIGHT}(?! [a-z])|${BAG} (?:included|incl|needed|required)|check(?:ing)? (?:in )?(?:${COUNT}) ${BAG}`,
 );
 const SELF_TRANSFER = phrase(
   `${UNWANTED} (?:a |any )?(?:self (?:- )?(?:transfers?|connect(?:ions?|ing)?)|(?:separate|split) tickets)|(?:all )?on one (?:ticket|booking)`,
@@ -35,7 +37,7 @@ const ABOUT_A_STOPOVER = {
   after: phrase(`(?:of )?${STOPOVER}|from`),
 };
 
-const CLOCK = '(\\d\\d?(?:[:.]?\\d\\d)? [ap]m|\\d\\d?:\\d\\d|noon|midday)';
+const CLOCK = '(\\d\\d?(?:[:.]?\\d\\d)? [ap]m|\\d\\d?:\\d\\d|0\\d{3}|noon|midday)';
 const LEAVING = '(?: (?:flights?|departures?|leaving|leave|departing))*';
 const FLIGHTS = '(?:flights?|departures?|starts?)';
 const PARTS_OF_DAY: Record<string, Times> = {
@@ -55,11 +57,14 @@ function clockOf(words = ''): string | undefined {
 /** In order, since "not before 9am" holds "before 9am". A rule with no times leaves its words unread. */
 const TIME_RULES: [RegExp, (groups: (string | undefined)[]) => Times][] = [
   [
-    phrase(`(?:between |from )?${CLOCK} (?:and|to|-) ${CLOCK}`),
-    ([a, b]) => ({ earliest_departure: clockOf(a), latest_departure: clockOf(b) }),
+    phrase(`(?:between |from )?(?:${CLOCK} (?:and|to|-) ${CLOCK}|(0\\d{3}) (?:and|to|-) (\\d{4}))`),
+    (groups) => {
+      const [first, last] = groups.filter(Boolean);
+      return { earliest_departure: clockOf(first), latest_departure: clockOf(last) };
+    },
   ],
   [
-    phrase('between (\\d\\d?) and (\\d\\d?) ([ap]m)'),
+    phrase('(?:between (?=\\d+ and)|(?=(?:\\d|1[0-2]) -))(\\d\\d?) (?:and|-) (\\d\\d?) ([ap]m)'),
     ([a, b, half]) => {
       const isOverNoon = Number(a) % 12 > Number(b) % 12;
       return isOverNoon
@@ -94,6 +99,21 @@ const TIME_RULES: [RegExp, (groups: (string | undefined)[]) => Times][] = [
     ),
     () => ({}),
   ],
+  // These leave the day that they touch alone: "early Monday morning", "Friday after 5".
+  [
+    phrase(
+      `(?:early|late)(?= (?:${WEEKDAY}|tomorrow) (?:morning|afternoon|evening|night) )|` +
+        '(?:after|before) (?:midnight|(?:[1-9]|1[0-2])(?: o ?clock|(?= (?:$|, |under |max ))))',
+    ),
+    () => ({}),
+  ],
+  [
+    phrase('(morning(?=s? \\S+ afternoon)|afternoon(?=s? \\S+ evening))s? (?:or|/) (afternoon|evening)s?'),
+    ([first = '', last = '']) => ({
+      ...PARTS_OF_DAY[last],
+      earliest_departure: PARTS_OF_DAY[first]!.earliest_departure,
+    }),
+  ],
   [phrase('(?:in the )?(morning|afternoon|evening)s?'), ([part = '']) => PARTS_OF_DAY[part]!],
 ];
 const GREETING = phrase('good (?:morning|afternoon|evening|day)');
@@ -108,7 +128,10 @@ function readTimes(sentence: Sentence): Times {
   if (opening) sentence.take(undefined, opening);
   const said: Times = {};
   for (const [pattern, timesOf] of TIME_RULES) {
-    for (const match of sentence.takeAll('times', pattern)) {
+    for (const match of sentence.findAll(pattern)) {
+      // The 6 of "May 6 - 10am" is a day, where that of "6-10am" is an hour.
+      if (/^\d+ [-–]/.test(sentence.typed(match))) continue;
+      sentence.take('times', match);
       const times = Object.entries(timesOf(match.groups));
       const isClear = times.length > 0 && times.every(([field, clock]) => clock && !(field in said));
       if (isClear && !sentence.follows(match.start, ARRIVING)) Object.assign(said, Object.fromEntries(times));
