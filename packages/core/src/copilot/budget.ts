@@ -46,12 +46,12 @@ const CEILING = leadIn(
 );
 /** The part of a ceiling that would mean something else to a later reader. */
 const LIMIT_WORDS = leadIn(
-  '(?:(?:no|not|nothing) )?(?:(?:more|less|cheaper|lower) than|over|above|exceed|exceeding)|within|(?:up|drops?|falls?|down|gets?) to|<|sub|upto',
+  '(?:(?:no|not|nothing) )?(?:(?:more|less|cheaper|lower) than|over|above|exceed|exceeding)|within|(?:up|drops?|falls?|down|gets?) to|<|sub|upto|until',
 );
 const OR_LESS = '(?:or|and) (?:less|under|below|cheaper|lower)|at (?:the )?most';
 const CLOSING = phrase(`${OR_LESS}|ish`);
 const TRAILING_CEILING = phrase(
-  `${OR_LESS}|max|maximum|tops|budget|pp|per [a-z]+|a (?:head|person|ticket|seat)|each|(?:in )?total|in all|to spend`,
+  `${OR_LESS}|max|maximum|tops|budget|pp|per [a-z]+|a (?:head|person|ticket|seat|pop)|a ?piece|each|combined|altogether|overall|(?:in )?total|in all|to spend`,
 );
 const ROUGHLY = leadIn('for|around|about|approx|roughly|have|got|with|saved(?: up)?|total(?: of)?');
 const FLOOR = leadIn(
@@ -177,7 +177,8 @@ function currencyNamedAlone(sentence: Sentence): Budget | undefined {
     const found = markAt(sentence, at);
     if (!found?.mark.usual || (found.end === at + 1 && ONLY_AFTER_AMOUNT.has(sentence.word(at)))) continue;
     // Some currency codes are airports too.
-    if (sentence.standsOut(at) && sentence.isBesideRouteWord(at)) continue;
+    if (sentence.word(at).length <= 3 && sentence.word(at - 1) !== 'in' && sentence.isBesideRouteWord(at))
+      continue;
     sentence.take('budget', found);
     return { mark: found.mark };
   }

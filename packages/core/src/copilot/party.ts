@@ -20,6 +20,7 @@ const SPEAKER_IS_EXTRA = phrase(
   '(?:, )?(?:(?:[a-z]+ ){0,2}(?:with|joining)|and|plus|besides|excluding|not (?:including|counting)|apart from|other than|as well as) (?:me|myself)|' +
     'and i(?= (?:$|,|#|are |to |from ))',
 );
+const A_GROUP_OF_FRIENDS = new RegExp(`^(?:${NUMERAL}) (?:friends|mates|lads|blokes|girls|ladies)$`, 'i');
 const HAS = leadIn('have|got');
 const COUNTS_EVERYONE = /\b(?:total|all|altogether|us|in (?:my|our|the))\b/i;
 const SPEAKER_IS_COUNTED = phrase(
@@ -35,7 +36,7 @@ const isWe = (sentence: Sentence, at: number) =>
   !IS_THE_COUNTRY.test(sentence.typed({ start: at, end: at + 2 }));
 
 export const speaksForSeveral = (sentence: Sentence): boolean =>
-  sentence.tokens.some((_, at) => isWe(sentence, at));
+  sentence.tokens.some(({ word }, at) => isWe(sentence, at) || word === 'honeymoon');
 
 /** Whether "I" or "we" was said last before `start`. */
 function speakerBefore(sentence: Sentence, start: number): 'I' | 'we' | undefined {
@@ -46,12 +47,19 @@ function speakerBefore(sentence: Sentence, start: number): 'I' | 'we' | undefine
   return undefined;
 }
 
+/** "For me and my son. My son loves it" starts afresh, where "2 adults. 2 kids" goes on. */
+const startsAfresh = (sentence: Sentence, list: List, member: Member) =>
+  sentence.isFullStop(list.end) && isCompanion(member) && !member.isNumbered;
+
 function listsOf(sentence: Sentence, members: Member[]): List[] {
   const lists: List[] = [];
   for (const member of members) {
     const { start, end } = member;
     const list = lists[lists.length - 1];
-    const isNext = list && LIST_LINK.test(sentence.wordsOf({ start: list.end, end: start }).join(' '));
+    const isNext =
+      list &&
+      !startsAfresh(sentence, list, member) &&
+      LIST_LINK.test(sentence.wordsOf({ start: list.end, end: start }).join(' '));
     // "2 adults to Rome with a child"
     const isTheirChild =
       isChild(member) && ADDS.test(sentence.word(start - 1)) && list?.members.every(isAdults);
@@ -101,6 +109,12 @@ const namesSpeaker = (sentence: Sentence, { start, members }: List) =>
   (sentence.word(start - 1) === 'me' && sentence.tokens[start]!.word === 'my') ||
   (!sentence.follows(start, HAS) && members.some(({ end }) => sentence.match(end, SPEAKER_FOLLOWS)));
 
+/** "Ibiza, 4 friends": where nobody speaks of themselves, there is no one to add. */
+const isWholeGroup = (sentence: Sentence, member: Member) =>
+  A_GROUP_OF_FRIENDS.test(sentence.typed(member)) &&
+  !sentence.follows(member.start, BROUGHT) &&
+  !speakerBefore(sentence, sentence.length);
+
 /** How many a list comes to: NaN if it does not say, and nothing if it may not be travelling. */
 function sizeOf(sentence: Sentence, list: List, isSpeakerNamed: boolean): number | undefined {
   const { start, end, members } = list;
@@ -134,6 +148,7 @@ function isAmong(member: Member, counted: Member[]): boolean {
 /** The number of travellers. Where it is not certain, the party is left in doubt. */
 export function countParty(sentence: Sentence, named: Member[]): number | undefined {
   const members = [...named, ...readBareNumbers(sentence)].sort((a, b) => a.start - b.start);
+  if (members.length === 1 && isWholeGroup(sentence, members[0]!)) return members[0]!.count;
   const lists = listsOf(sentence, members);
   const isSpeakerNamed = lists.some((list) => namesSpeaker(sentence, list));
   const sized = lists.map((list) => ({ ...list, size: sizeOf(sentence, list, isSpeakerNamed) }));
