@@ -25,7 +25,7 @@ const LONGEST_NAME = 6;
 const LONGEST_QUALIFIER = 4;
 const LONGEST_UNKNOWN_NAME = 4;
 const AIRPORT_WORDS = wordSet('airport airports international intl');
-const INITIALS = wordSet('nyc ny sf sd dc kl hk ldn');
+const INITIALS = wordSet('nyc ny sf sd dc kc kl hk ldn');
 const COUNTRY_INITIALS = wordSet('usa uk uae nz');
 /** Everyday words that do tell a city's airports apart. */
 const AIRPORT_QUALIFIERS = wordSet('city north south national');
@@ -104,8 +104,13 @@ function withAirport(sentence: Sentence, mention: PlaceMention, place: NamedPlac
 function withArea(sentence: Sentence, mention: PlaceMention, place: NamedPlace): PlaceMention {
   const link = sentence.word(mention.end);
   const start = mention.end + Number(link === ',' || link === 'in');
-  const mayBeState = sentence.standsOut(start) || (link === ',' && isJoiningWord(sentence.word(start + 1)));
-  if (isJoiningWord(sentence.word(start)) && !sentence.standsOut(start)) return mention;
+  // "Portland me to Boston": here the word can be nothing but a state.
+  const endsName =
+    /^(?:to|from|)$/.test(sentence.word(start + 1)) ||
+    (!isJoiningWord(sentence.word(start)) && sentence.subjectAt(start + 1) === 'departure');
+  const isCode = sentence.standsOut(start) || endsName;
+  const mayBeState = isCode || (link === ',' && isJoiningWord(sentence.word(start + 1)));
+  if (isJoiningWord(sentence.word(start)) && !isCode) return mention;
   for (const { words, end } of runsFrom(sentence, start, LONGEST_QUALIFIER)) {
     if ((isEverydayWord(words) && !mayBeState) || !isArea(words)) continue;
     const there = placeInArea(place, words);

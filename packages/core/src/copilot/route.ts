@@ -11,7 +11,7 @@ type RouteFields = Pick<CopilotDraft, Side | 'origin_codes' | 'dest_codes' | 'un
 };
 
 const OFF_ROUTE = leadIn(
-  '(?:via|through|thru|not|except|anywhere but|(?:other|rather) than|instead of|avoid|avoiding|(?:cant|cannot) (?:do|leave|fly|go)|not in|forget(?: about)?|(?:dont|not) (?:(?:want|like|wish) to|wanna) (?:go|fly|travel)|already been|with|air|(?:stop|stopover|layover|stopping|connecting) (?:in|at))(?: from| to)?',
+  '(?:via|through|thru|not|except|anywhere but|(?:other|rather) than|instead of|avoid|avoiding|(?:cant|cannot) (?:do|leave|fly|go)|not in|forget(?: about)?|(?:dont|not) (?:(?:want|like|wish) to|wanna) (?:go|fly|travel)|already been|(?:walk|(?:then|and)(?: take| get)?(?: a| the)? (?:drive|driving|train|bus|ferry))(?: over| on| down| up)?(?= (?:from|to) )|with|air|(?:stop|stopover|layover|stopping|connecting) (?:in|at))(?: from| to)?',
 );
 const FARTHER_ON = /^(?:,|and|, and|(?:, )?(?:and )?then(?: on)?(?: to)?|or(?: maybe| to| from)?|to|-)$/;
 const AIRLINE = phrase('air|airlines?|airways');
@@ -64,7 +64,9 @@ function doubtOtherPlaces(
     const rivalled = chosen.filter(
       ([side, one]) =>
         (other.side === side && !other.place?.area) ||
-        (one.end <= other.start && FARTHER_ON.test(gap(sentence, one, other))),
+        (one.end <= other.start &&
+          !sentence.isFullStop(one.end) &&
+          FARTHER_ON.test(gap(sentence, one, other))),
     );
     sentence.doubt(other, ...rivalled.map(([side]) => side));
   }

@@ -15,18 +15,22 @@ export interface Candidate extends PlaceMention {
 
 const FILLER = '(?: (?:the|either|sunny|beautiful|lovely|any|all|near|around|central|(?:city|town) of))*';
 const FROM = leadIn(
-  `(?:from|frm|fro|form|out of|get out|outta|ex|leaving|departing|leaves?|departs?|flee|escape|(?:origin|departure|starting)(?: city| airport| point| location)?(?: is| will be| would be)?|` +
-    `(?:live|s?he lives|living|reside|settled|based|located|stuck(?: [a-z]+)?|here|(?:from|out of) (?:my |our |the )?(?:homes?|airport)|(?:im|am|were|we are)(?: currently(?: staying)?| presently| here| now| out)?|leaving|departing|live and work|i work|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
+  `(?:from|frm|fro|form|out of|get out|outta|ex|leaving|departing|leaves?|departs?|flee|escape|from (?:my|our) (?:home|hometown|city) of|(?:origin|departure|starting)(?: city| airport| point| location)?(?: is| will be| would be)?|` +
+    `(?:live|s?he lives|living|reside|settled|based|located|stuck(?: [a-z]+)?|here|(?:from|out of) (?:my |our |the )?(?:homes?|airport)|(?:i|we) go to (?:school|college|uni|university)|(?:im|am|were|we are)(?: currently(?: staying)?| presently| here| now| out)?|leaving|depart|departing|departure|catch (?:the|a|my) (?:plane|flight)|live and work|i work|(?:start|starting)(?: out)?) (?:in|at))${FILLER}`,
 );
 const TO = leadIn(
   `(?:to|into|2|towards|(?:destination|arrival)(?: city| airport)?(?: is| will be| would be)?|visit|visiting|check out|explore|(?:need|have|got|want) to be in|(?:arriving|landing) (?:in|at))${FILLER}`,
+);
+/** "Anything in Kobe?" asks for it as plainly as "to Kobe" does. */
+const ASKED_ABOUT = leadIn(
+  '(?:anything|something|(?:is|whats|anything|you have) available|options|packages?|(?:you|whatcha) (?:have|got|offer)) in',
 );
 /** Here "to" leads a verb, so an unknown word after it is no place. */
 const INFINITIVE = leadIn(
   '(?:want|wants|like|love|need|hope|hoping|plan|planning|looking|trying|have|able|happy|willing|nice|how) to',
 );
 const IS_HOME = phrase(
-  '(?:is|being|as) (?:where (?:i|we) (?:live|am|are|call home)|(?:my )?home|(?:the|my) (?:origin|(?:point of )?departure|starting point))',
+  'based(?! in )|(?:is|being|as) (?:where (?:i|we) (?:live|am|are|call home)|(?:my )?home|(?:the|my) (?:origin|(?:point of )?departure|starting point))',
 );
 /** Where someone is or was, which may be either end of the trip. */
 const PRESENT_IN = leadIn(
@@ -34,9 +38,10 @@ const PRESENT_IN = leadIn(
 );
 /** These put a place forward without saying "to". */
 const PROPOSED = leadIn(
-  '(?:how|what|hows) about|check|try|book|do|(?:look|looking) (?:at|into)|considering|thinking(?: of| about)?|maybe|perhaps|guess',
+  '(?:how|what|hows) about|check|try|book|do|(?:look|looking) (?:at|into)|considering|thinking(?: of| about)?|fancy|maybe|perhaps|guess|(?:one|considering|list|choice) is',
 );
 const IS_REMARKED_ON = phrase('is|was|sounds|looks|seems|would|wants|needs');
+const NAMES_A_TRIP = phrase('trips?|flights?|packages?');
 const FROM_THERE = phrase('(?:from|out of) t?here');
 const WHEREABOUTS = leadIn('(?:be|being|staying|currently) in');
 const OPEN_ENDED = phrase('to (?:anywhere|somewhere|wherever|the|a|#|$)');
@@ -79,6 +84,8 @@ function sideByLeadIn(sentence: Sentence, candidate: Candidate): Side | undefine
     candidate.place &&
     sentence.findAll(FROM_THERE).some(({ start }) => start >= candidate.end);
   if (isLeftLater) return 'origin';
+  if (candidate.place && !candidate.place.area && sentence.follows(candidate.start, ASKED_ABOUT))
+    return 'destination';
   const isVerb = !candidate.isSure && sentence.follows(candidate.start, INFINITIVE);
   return sentence.follows(candidate.start, TO) && !isVerb ? 'destination' : undefined;
 }
@@ -101,7 +108,7 @@ function isPair(sentence: Sentence, left: Candidate, right: Candidate): boolean 
     );
     return areKnown && areLikely && (left.isSure || !!sentence.match(right.end, PHRASE_END));
   }
-  return /^(?:to|2|til|till)(?: the| sunny)?$/.test(link);
+  return /^(?:to|too|2|til|till)(?: the| sunny)?$/.test(link);
 }
 
 /** "Nice in July": a doubtful name that is the whole subject of a request. */
@@ -117,9 +124,13 @@ function standsAlone(sentence: Sentence, { place, start, end }: Candidate): bool
 function isPutForward(sentence: Sentence, { place, start, end }: Candidate): boolean {
   const word = sentence.word(start);
   const isOnlyAName = word.length > 3 && !isCommonWord(word) && !AMBIGUOUS_NAMES.has(word);
-  const opensAlone = start === 0 && isJoiningWord(sentence.word(end));
-  const isLedTo = opensAlone || sentence.word(start - 1) === 'in' || sentence.follows(start, PROPOSED);
-  return !!place && isOnlyAName && isLedTo;
+  const opensSentence = start === 0 || sentence.isFullStop(start - 1);
+  const isSubject =
+    opensSentence && (isJoiningWord(sentence.word(end)) || !!sentence.match(end, IS_REMARKED_ON));
+  const isLedTo = sentence.word(start - 1) === 'in' || sentence.follows(start, PROPOSED);
+  if (!place) return false;
+  if (!isOnlyAName) return isLedTo && isWellKnown(place) && sentence.isTitled(start);
+  return isLedTo || isSubject || !!sentence.match(end, NAMES_A_TRIP);
 }
 
 const isIn = (place: NamedPlace | undefined, area: NamedPlace | undefined) =>
@@ -140,11 +151,12 @@ function isStart(sentence: Sentence, { place, start, end }: Candidate, destinati
 export function assignSides(sentence: Sentence, candidates: Candidate[]): Partial<Record<Side, Candidate>> {
   for (const candidate of candidates) candidate.side = sideByLeadIn(sentence, candidate);
   const hasOrigin = candidates.some(({ side }) => side === 'origin');
+  const firstPlace = candidates.find(({ place }) => place);
   candidates.forEach((left, index) => {
     const right = candidates[index + 1];
     // With no other origin, the first "to" of "to Leeds to Faro" is a slip for "from".
     const areTwoPlaces = left.place && right?.place && !repeats(left, right);
-    if (!hasOrigin && index === 0 && areTwoPlaces && gap(sentence, left, right) === 'to')
+    if (!hasOrigin && left === firstPlace && areTwoPlaces && gap(sentence, left, right) === 'to')
       left.side = undefined;
     if (right && isPair(sentence, left, right)) [left.side, right.side] = ['origin', 'destination'];
     else if (left.isSure && sentence.match(left.end, OPEN_ENDED)) left.side ??= 'origin';
@@ -167,8 +179,7 @@ export function assignSides(sentence: Sentence, candidates: Candidate[]): Partia
       !one.side &&
       ((one.isSure && sentence.word(one.start - 1) !== 'of') || isPutForward(sentence, one)) &&
       one !== within &&
-      !repeats(one, origin) &&
-      !repeats(one, destination),
+      !candidates.some((other) => (other.side || other === within) && repeats(one, other)),
   );
   const proposed = loose.filter(({ start }) => sentence.follows(start, PROPOSED));
   const choice = proposed.length === 1 ? proposed[0] : undefined;
@@ -178,7 +189,7 @@ export function assignSides(sentence: Sentence, candidates: Candidate[]): Partia
       origin,
       destination: destination ?? candidates.find((one) => !one.side && standsAlone(sentence, one)),
     };
-  if (origin) return { origin, destination: destination ?? choice ?? first };
+  if (origin) return { origin, destination: destination ?? choice ?? (second ? undefined : first) };
   if (destination) return { origin: isStart(sentence, first, destination) ? first : undefined, destination };
   // "Dublin, Faro" is a route. With other words between two places, at most one is known to be meant.
   if (second)

@@ -99,7 +99,7 @@ const RANGES_OF_DAYS = labelled(`
   San Diego to Portland Oregon labor day weekend sept 3-6 | SAN > PDX | 09-03..09-06
   Calgary to Halifax over the last week of August for around 400 canadian | YYC > YHZ | 08-25..08-31 | 400 CAD
   Southampton to Jersey, second week of May, under 60 | SOU > JER | 05-08..05-14 | 60
-  Honeymoon!! Zurich to the Maldives, business, 2-9 Oct, CHF 3'500 | ZRH > MLE | 10-02..10-09 | 3500 CHF | business
+  Honeymoon!! Zurich to the Maldives, business, 2-9 Oct, CHF 3'500 | ZRH > MLE | 10-02..10-09 | 3500 CHF | business | !party
   watch prices for Riga-Tbilisi thru march | RIX > TBS | 01-06..03-31
   New Orleans from Detroit, Feb 5th-9th, $180 max, no connections | DTW > MSY | 02-05..02-09 | 180 USD | direct
   Düsseldorf - Palma, 17.07.2027 - 24.07.2027, max. 120 EUR | DUS > PMI | 07-17..07-24 | 120 EUR
@@ -279,7 +279,7 @@ const PARTLY_UNDERSTOOD = labelled(`
   amsterdam to barcelonna in may under 90 euro | AMS > | 05-01..05-31 | 90 EUR | ?barcelonna | !destination
   Stockholm to Phuket over christmas, 7000 sek, 1 layover max | ARN+ > HKT | 7000 SEK | one | ~christmas | !departure
   flights from narnia to edinburgh in august | > EDI | 08-01..08-31 | ?narnia | !origin
-  Dublin to Vienna for the christmas markets | DUB > VIE | ~christmas markets
+  Dublin to Vienna for the christmas markets | DUB > VIE
   Dublin to Vienna christmas trip in December | DUB > VIE | ~christmas ~December | !departure
   round trip Denver to Miami in March | DEN > MIA | 03-01..03-31 | !return
   round trip Denver to Miami March 3 or March 4 | DEN > MIA | 03-03..03-04 | !return

@@ -10,7 +10,8 @@ import { AIRLINES, isPlainWord } from './vocabulary';
 const UNSUPPORTED = phrase(
   `(?:south |new )?(?:[a-z]+ )?(?:airlines|airways)|jet (?:2|blue)|wizz air|${[...AIRLINES].join('|')}|basic(?= #)|` +
     '(?:[1-5](?:\\.5)?|three|four|five) (?:- )?stars?|hotels?|resorts?|accommodation|(?:non (?:- )?)?refundable|(?:window|aisle) seats?|legroom|red (?:- )?eyes?|redeyes?|' +
-    'nearby|(?:(?:hand|cabin) )?(?:bags?|luggage|baggage)|carry (?:- )?on|pets?|dogs?|cats?|skis|bikes?|via|mid (?:- )?week|midweek|after work|wheelchair|points|miles|multi (?:- )?city|overnight|daytime',
+    'nearby|(?:(?:hand|cabin) )?(?:bags?|luggage|baggage)|carry (?:- )?on|pets?|dogs?|cats?|skis|bikes?|via|mid (?:- )?week|midweek|after work|wheelchair|points|miles|multi (?:- )?city|overnight|daytime|lunchtime|first thing|' +
+    '(?:not|nothing) too (?:early|late)|(?:no )?(?:early|late|night) (?:flights?|departures?)',
 );
 const ANY_AIRLINE = phrase(
   '(?:any|whatever|whichever|no (?:\\w+ )?preferences? (?:of|on|for|about|regarding)(?: the)?) (?:airlines?|carrier)',
@@ -18,8 +19,8 @@ const ANY_AIRLINE = phrase(
 /** Says nothing that an empty field or a default does not already say. */
 const REMARK = phrase(
   'or (?:so|thereabouts|something|(?:somewhere |sometime )?around (?:there|then))|no (?:budget|limit|preference|rush)|not (?:sure|fussed|fussy|picky|too (?:expensive|pricey))|' +
-    'as (?:cheap|low) as possible|last minute|first time|all in|all adults|thank you|2 (?:go|get|fly|bring|take|book|see|visit|travel|leave|be)|' +
-    'or (?:else|i|ill|we|well)|start(?= on )',
+    'as (?:cheap|low) as possible|last minute|(?:christmas|xmas) markets?|first time|all in|all adults|thank you|2 (?:go|get|fly|bring|take|book|see|visit|travel|leave|be)|' +
+    '(?:those|these) two|(?:[2-4]|two|three|four) (?:options|things|words|questions|(?:places|destinations) in mind)|or (?:else|i|ill|we|well)|start(?= on )',
 );
 
 /** Words that only one reader could have had a use for. Its whole topic is then in doubt. */
@@ -49,7 +50,7 @@ const TELLTALES: [Topic | undefined, RegExp][] = [
   ],
 ];
 
-const ABOUT_DAYS = `one before after until till til by since within next last following previous past ago early mid late end start
+const ABOUT_DAYS = `one before after until till til by within next last following previous past ago early mid late end start
   beginning middle half first second third day days night nights week weeks weekend weekends month months year years eve
   every other earliest latest earlier later longer shorter more least plus minus back through sooner`;
 /** Everyday words that change the meaning of the field that they touch: "the week before 5 May", "£50 a night". */
@@ -68,6 +69,7 @@ const SMALL_NUMBER = phrase('[2-9]|two|three|four|five|six|seven|eight|nine');
 const BEFORE_COMPANIONS = leadIn('my|our|(?:me|myself) (?:and|plus)');
 const BEFORE_A_TRAVELLER = leadIn('(?:me|myself) (?:and|plus)(?: my| our)?|with (?:my|our)');
 const TIME_OF_DAY = phrase('night|am|pm');
+const SIDES = wordSet('origin destination');
 const HOLDS_DAYS = wordSet('departure return');
 const HOLDS_NUMBERS = wordSet('departure return budget party');
 const BENT_BY_ENGLISH = wordSet('departure return budget stops times dealBreakers');
@@ -96,7 +98,7 @@ function mayBeTraveller(sentence: Sentence, at: number): boolean {
   const isEnglish = isCommonWord(sentence.word(at));
   if (subjectBeside(sentence, at, -1, PARTY_LINKS) === 'party')
     return !isEnglish || sentence.subjectAt(at - 1) !== 'party';
-  const isSomeone = /^[A-Z][a-z]/.test(sentence.tokens[at]!.typed) || sentence.word(at - 1) === 'my';
+  const isSomeone = sentence.isTitled(at) || sentence.word(at - 1) === 'my';
   return sentence.follows(at, BEFORE_A_TRAVELLER) || (isSomeone && !!sentence.match(at + 1, SPEAKER_FOLLOWS));
 }
 
@@ -116,7 +118,10 @@ function subjectsDoubtedBy(sentence: Sentence, at: number): Subject[] | undefine
     // An English word is no part of a place's name, where an unknown one may be: "London Ontraio".
     const mayBend = isCommonWord(word) ? BENT_BY_ENGLISH : undefined;
     const touched = beside(TIGHT_LINKS, -1, 1);
-    const bent = touched.filter((subject) => mayBend?.has(subject) ?? subject !== 'ticket');
+    // What narrows a place comes after it, so a word straight before one matters only if it is written as a name.
+    const isTalkBeforePlace = SIDES.has(sentence.subjectAt(at + 1) ?? '') && !sentence.isTitled(at);
+    const reached = isTalkBeforePlace ? beside(TIGHT_LINKS, -1) : touched;
+    const bent = reached.filter((subject) => mayBend?.has(subject) ?? subject !== 'ticket');
     const doubted = [...party, ...rangeStart, ...bent];
     return doubted.length + touched.length === 0 && isSmallTalk(sentence, at) ? undefined : doubted;
   }

@@ -22,7 +22,7 @@ describe('a wish in plain English does', () => {
     to Lisbon, i like spirit | > LIS | ~spirit
     to Lisbon june vueling | > LIS | 06-01..06-30 | ~vueling
     to Lisbon, no basic economy | > LIS | economy | ~basic
-    10 june am | 06-10 | ~am
+    10 june pm | 06-10 | ~pm
     mid week in March | 03-01..03-31 | ~mid week
   `);
 });
@@ -75,7 +75,7 @@ describe('a party in figures', () => {
     me my wife and 2 kids | x4
     1 child ticket and 1 adult ticket | x2
     I have a friend tagging along | x2
-    with a bag x2 | ~with a bag x2 | !dealBreakers
+    with a bag x2 | bag
   `);
 });
 
@@ -114,7 +114,7 @@ describe('a place that is put forward, or set aside, with no "to"', () => {
     Madrid was fun. Now to Lisbon | > LIS | ~Madrid
     I don't want to go to Madrid, fly me to Lisbon | > LIS | ~don't want to go to Madrid
     I'll be in Dublin, so from there please | DUB >
-    we go to college in Dublin | ~Dublin | !party
+    we go to college in Dublin | DUB > | !party
     Eugene wants to go to Rome | > FCO+ | ~Eugene
     to Spain to Madrid | > MAD
     to Dublin to Faro | DUB > FAO
