@@ -11,7 +11,7 @@ config.cacheVersion = JSON.stringify([
 ]);
 
 // Metro drops nothing that is imported, so what the app never runs is left out here.
-const UNUSED_IN_ZOD = /\/(locales\/index|compile|(de)?serialize|from-json-schema|json-schema-generator)\.js$/;
+const UNUSED_IN_ZOD = /\/(locales\/index|compile|(de)?serialize|(from|to)-json-schema|json-schema-\w+)\.js$/;
 const DEVELOPMENT_CHECK = 'react-native-reanimated/scripts/validate-worklets-version';
 
 const isUnused = ({ originModulePath, dev }, name) =>
