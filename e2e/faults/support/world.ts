@@ -28,10 +28,10 @@ export const alertTo = (dest: string, origin = 'LHR') => ({
   depart_to: DAY,
 });
 
-const offerTo = (origin: string, dest: string, price: number) =>
+export const offerTo = (origin: string, dest: string, price: number, day = DAY) =>
   offer(price, {
     segments: [
-      flight({ from_code: origin, to_code: dest, depart_at: `${DAY}T09:00Z`, arrive_at: `${DAY}T11:00Z` }),
+      flight({ from_code: origin, to_code: dest, depart_at: `${day}T09:00Z`, arrive_at: `${day}T11:00Z` }),
     ],
   });
 
@@ -44,6 +44,8 @@ interface WorldOptions {
   origins?: string[];
   dests?: string[];
   travellers?: number;
+  /** Laid over every alert. */
+  trip?: object;
   env?: Env;
 }
 
@@ -52,6 +54,7 @@ export async function createWorld({
   origins = ['LHR'],
   dests = ['BCN'],
   travellers = 1,
+  trip,
   env,
 }: WorldOptions = {}) {
   const gateway = await startPeer(sellingAt(() => OVER_BUDGET));
@@ -66,7 +69,9 @@ export async function createWorld({
     await setPremium(setup.services.db, user.id, Date.now() + DAY_MS);
     await user.patch('/me', { push_token: pushToken, push_platform: 'android' });
     const alerts = await Promise.all(
-      origins.flatMap((origin) => dests.map((dest) => user.post('/alerts', alertTo(dest, origin)))),
+      origins.flatMap((origin) =>
+        dests.map((dest) => user.post('/alerts', { ...alertTo(dest, origin), ...trip })),
+      ),
     );
     users.push({ token: user.token, pushToken, alertIds: alerts.map(({ id }) => id) });
   }
