@@ -3,7 +3,7 @@ import type { ScreenName } from '../../apps/mobile/lib/analytics';
 import { card, fillLondonBarcelona } from './alerts';
 import { button, onboard, openTab, sees } from './app';
 
-const TYPED_SENTENCE = 'honeymoon from Dublin to Lisbon in July under 90 euros';
+const TYPED_SENTENCE = 'flights from Dublin to Lisbon in July under 90 euros';
 
 /** Uses every screen of a fresh install on sample fares, and calls `visit` while each is in front. */
 export async function tourEveryScreen(page: Page, visit: (screen: ScreenName) => unknown) {
