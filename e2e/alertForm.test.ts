@@ -231,15 +231,16 @@ describe('the budget', () => {
     await sees(page, 'Budget SEK 1,500');
   });
 
-  it('follows the slider from 10 to 5,000', async () => {
+  it('follows the slider from 10 to 5,000, wherever that has moved since it was laid out', async () => {
     const { page } = await appWithFares();
     await button(page, 'Create alert').click();
     const slider = page.getByRole('slider', { name: 'Budget slider' });
-    await slider.scrollIntoViewIfNeeded();
+    await slider.hover();
+    await slider.evaluate((element) => void (element.style.translate = '-30px'));
     const { x, y, width, height } = (await slider.boundingBox())!;
     for (const [end, amount] of [
-      [x + width + 20, '5,000'],
-      [x - 20, '10'],
+      [x + width + 2, '5,000'],
+      [x - 2, '10'],
     ] as const) {
       await page.mouse.move(x + width / 2, y + height / 2);
       await page.mouse.down();

@@ -29,6 +29,9 @@ export function Slider({ label, valueText, value, min, max, step = 1, isLowerBou
     'aria-valuetext': valueText,
     // A drag must outlast the page's scrolling, which a notice about the new amount can set off.
     onResponderTerminationRequest: () => false,
+    // The web slider can miss its own position when it is laid out. A scroll event makes it measure again.
+    onPointerDown: ({ currentTarget }: { currentTarget: unknown }) =>
+      (currentTarget as Element).dispatchEvent(new Event('scroll')),
     // The web slider has no keyboard control of its own.
     tabIndex: 0 as const,
     onKeyDown: ({ nativeEvent: { key } }: { nativeEvent: { key: string } }) => {
