@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -5,8 +6,8 @@ const resolve = { alias: { '@': fileURLToPath(new URL('apps/mobile', import.meta
 
 export default defineConfig({
   test: {
-    // The process and browser tests spend much of their time waiting, so no core is left spare.
-    maxWorkers: '100%',
+    // The process and browser tests spend much of their time waiting, so there are more workers than cores.
+    maxWorkers: availableParallelism() + 1,
     projects: [
       {
         test: {

@@ -4,6 +4,23 @@ import { chromium, type Browser } from 'playwright-core';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+/** Each starts a process for every window, which took a seventh of the browser tests' time. */
+const COSTLY_FEATURES = ['SpareRendererForSitePerProcess', 'WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+/** Chromium reads only the last such list, so these repeat Playwright's: they call outside hosts, or upset its control. */
+const UNWANTED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+];
+
 function findChromium(): string {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const found = [
@@ -23,5 +40,9 @@ export const launchChromium = (): Promise<Browser> =>
     executablePath: findChromium(),
     ignoreDefaultArgs: ['--disable-popup-blocking'],
     // With no GPU at hand, Chromium's emulation of one costs more than drawing without it.
-    args: ['--disable-quic', '--disable-gpu'],
+    args: [
+      '--disable-quic',
+      '--disable-gpu',
+      `--disable-features=${[...COSTLY_FEATURES, ...UNWANTED_FEATURES].join()}`,
+    ],
   });
