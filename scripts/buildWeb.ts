@@ -18,10 +18,8 @@ function filesIn(folder: string, skipped?: RegExp): string[] {
     );
 }
 
-function fingerprint(env: NodeJS.ProcessEnv): string {
-  const settings = Object.entries({ ...process.env, ...env }).filter(([name]) =>
-    name.startsWith('EXPO_PUBLIC_'),
-  );
+function fingerprint(): string {
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   const sources = [APP_DIR, join(ROOT, 'packages/core/src')].flatMap((folder) => filesIn(folder, NOT_SOURCE));
   const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
   for (const file of [...sources, join(ROOT, 'package-lock.json')].sort())
@@ -50,12 +48,12 @@ export async function buildWorker(folder: string): Promise<void> {
 }
 
 /** Builds the web app, unless `folder` already holds a build of these sources and settings. */
-export async function buildWeb(folder = WEB_BUILD, env: NodeJS.ProcessEnv = {}): Promise<void> {
+export async function buildWeb(folder = WEB_BUILD): Promise<void> {
   const stampFile = join(folder, '.sources');
-  const stamp = fingerprint(env);
+  const stamp = fingerprint();
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
   console.error('Building the web app. The first time takes a minute or two.');
-  await exportApp(['--platform', 'web', '--output-dir', folder], env);
+  await exportApp(['--platform', 'web', '--output-dir', folder]);
   for (const file of filesIn(folder).filter((name) => /\.(js|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   }
