@@ -48,6 +48,7 @@ const MONTH_DAY = phrase(`${LEAD}${MONTH} (?:the )?${DAY}${YEAR}`);
 const DAY_FROM_NOW = phrase(`${LEAD}${DAY} (?:of )?(this|next) month`);
 const DAY_ALONE = phrase(`${LEAD}${DAY}${YEAR}`);
 const MONTH_ALONE = phrase(`(?:(this|next) )?${MONTH}${YEAR}`);
+export const AFTER_A_MONTH = leadIn(MONTH);
 const MONTH_FROM_NOW = phrase('(?:later )?(this|next|the) month');
 const NTH = 'first|1st|second|2nd|third|3rd|fourth|4th|last';
 const PART = phrase(

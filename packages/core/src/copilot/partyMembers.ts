@@ -1,4 +1,4 @@
-import { MONTH } from './calendarDates';
+import { AFTER_A_MONTH, MONTH } from './calendarDates';
 import { NUMERAL, numberOf } from './counts';
 import { leadIn, phrase, wordSet, type Match, type Sentence, type Stretch } from './sentence';
 
@@ -68,7 +68,6 @@ const AFTER_A_BYSTANDER = phrase(
 );
 const TRAVELLING = phrase('(?:also )?(?:com|go|fly|join|tagg|travell?)ing|with|tickets?|seats?');
 const AN_EVENT = phrase('wedding|funeral|emergency|reunion|event|gathering|birthday|graduation|friendly');
-const AFTER_A_MONTH = leadIn(MONTH);
 const AFTER_A_DAY = leadIn(`(?:\\d\\d?(?:st|nd|rd|th)?(?: of)?|in|early|mid|late) ${MONTH}`);
 const FEW_SEATS = phrase('[1-9] (?:tickets?|seats?|tix)');
 const COUPLES = phrase('([2-4]|two|three|four) couples|couple(?= (?:$|,|#|from |to |with |under ))');
@@ -174,5 +173,5 @@ export function readPartyMembers(sentence: Sentence): Member[] {
     if (!isCounted(match.start - 1) && !(match.groups[1] && isCounted(match.end)))
       add(match, { kind: 'whole', count: Number(match.groups[0] ?? match.groups[1]) });
   }
-  return members.sort((a, b) => a.start - b.start);
+  return members;
 }

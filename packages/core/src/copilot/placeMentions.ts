@@ -33,7 +33,6 @@ const NAME_ENDINGS = wordSet('city town beach coast island islands');
 const COMPASS = wordSet('north south east west');
 const NAME_PARTICLES = wordSet('of the');
 
-const hasCapital = (sentence: Sentence, at: number) => /^[A-Z]/.test(sentence.tokens[at]?.typed ?? '');
 const isName = (word: string) => /^[^\d#,/<]/.test(word);
 
 /** The words from `start` on, longest run first, with hyphens left out. */
@@ -156,7 +155,7 @@ function unknownNameAt(sentence: Sentence, start: number): PlaceMention | undefi
   while (end < start + LONGEST_UNKNOWN_NAME) {
     const next = end + Number(NAME_PARTICLES.has(sentence.word(end)));
     if (isEverydayWord(sentence.word(next)) || nameAt(sentence, next)?.isSure) break;
-    if (!hasCapital(sentence, start) && hasCapital(sentence, next)) break;
+    if (!sentence.hasCapital(start) && sentence.hasCapital(next)) break;
     end = next + 1;
   }
   return { start, end: end + Number(NAME_ENDINGS.has(sentence.word(end))), isSure: false };
@@ -172,8 +171,8 @@ export function findPlaces(sentence: Sentence): PlaceMention[] {
     const endsRoute = sentence.word(at - 1) === '-' && mentions[mentions.length - 1]?.end === at - 1;
     // "To Kabul suddenly": plain English is no part of a name.
     const isNameAlone =
-      hasCapital(sentence, at) || (sentence.word(at).length > 3 && !isCommonWord(sentence.word(at)));
-    const englishFollows = known && isNameAlone && !hasCapital(sentence, known.end) && isCommonWord(next);
+      sentence.hasCapital(at) || (sentence.word(at).length > 3 && !isCommonWord(sentence.word(at)));
+    const englishFollows = known && isNameAlone && !sentence.hasCapital(known.end) && isCommonWord(next);
     const startsLongerName =
       !isEverydayWord(next) && !endsRoute && !englishFollows && !nameAt(sentence, known!.end);
     const mention = known && !startsLongerName ? known : unknownNameAt(sentence, at);

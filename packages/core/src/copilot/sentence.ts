@@ -82,6 +82,10 @@ export class Sentence {
     return /^[.!?]$/.test(this.tokens[at]?.typed ?? '');
   }
 
+  hasCapital(at: number): boolean {
+    return /^[A-Z]/.test(this.tokens[at]?.typed ?? '');
+  }
+
   /** Whether the word is written as a name is: "Tom", but not "TOM". */
   isTitled(at: number): boolean {
     return /^[A-Z][a-z]/.test(this.tokens[at]?.typed ?? '');

@@ -56,7 +56,7 @@ export function joinChoices(sentence: Sentence, mentions: PlaceMention[]): Candi
   const candidates: Candidate[] = [];
   for (const mention of mentions) {
     const last = candidates[candidates.length - 1];
-    const isName = mention.place || /^[A-Z]/.test(sentence.typed(mention));
+    const isName = mention.place || sentence.hasCapital(mention.start);
     const link = last?.place && isName ? gap(sentence, last, mention).replace(/^, or$/, 'or') : '';
     const isListed =
       link === ',' && sentence.word(mention.end + Number(sentence.word(mention.end) === ',')) === 'or';

@@ -1,4 +1,4 @@
-import { MONTH, WEEKDAY } from './calendarDates';
+import { AFTER_A_MONTH, MONTH, WEEKDAY } from './calendarDates';
 import { COUNT, NUMERAL } from './counts';
 import { daysIn } from './relativeDates';
 import { leadIn, phrase, type Match, type Sentence } from './sentence';
@@ -49,7 +49,6 @@ const MERE_DAY = phrase('an? (?:day|night)|one day');
 const FROM_A_WEEKDAY = phrase(`(?:on|from) (?:${WEEKDAY})`);
 const ONE_NIGHT = phrase('\\d\\d? night(?! (?:stay|trip|break|holiday|vacation|in) )');
 const AFTER_A_NUMBER = leadIn(`(?:${NUMERAL})(?: -)?`);
-const AFTER_A_MONTH = leadIn(MONTH);
 
 /** The 3 of "July 3 - 7 nights", but not the 5 of "in July 5-7 nights". */
 const isDayOfMonth = (sentence: Sentence, at: number) =>

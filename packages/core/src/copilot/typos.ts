@@ -47,11 +47,11 @@ function spellOut(sentence: Sentence): void {
 /** Reads "retrun", "agust" and "sooo" as meant. A word that is English, a place or money is never taken for a slip. */
 export function mendTypos(sentence: Sentence): void {
   spellOut(sentence);
-  sentence.tokens.forEach(({ word, typed }, at) => {
+  sentence.tokens.forEach(({ word }, at) => {
     if (word.length < SHORTEST || KEYWORDS.has(word) || isEverydayWord(word)) return;
     const unstretched = word.replace(/(.)\1{2,}/g, '$1');
     if (isPlainWord(unstretched)) return sentence.respell(at, unstretched);
-    const meant = [...KEYWORDS].find((keyword) => isSlipFor(word, keyword, /^[A-Z]/.test(typed)));
+    const meant = [...KEYWORDS].find((keyword) => isSlipFor(word, keyword, sentence.hasCapital(at)));
     if (!meant || isCommonWord(word) || MONEY_MARKS.has(word)) return;
     const isPlace = placeNamed(word) ?? placeNamed(`${word} ${sentence.word(at + 1)}`);
     if (!NAME_PREFIXES.has(sentence.word(at - 1)) && !isPlace) sentence.respell(at, meant);
